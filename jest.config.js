@@ -1,0 +1,11 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/test/screens'],
+  testMatch: ['**/*.test.tsx'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./test/screens/setup.js'],
+  transformIgnorePatterns: ['node_modules/(?!(@?react-native|@react-navigation))'],
+  // The first test of a cold run also pays for Babel compiling React Native.
+  testTimeout: 180_000,
+};
