@@ -1,0 +1,4 @@
+export * from './boundingBox.ts';
+export * from './distance.ts';
+export * from './measuredLine.ts';
+export * from './polyline.ts';

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { idSchema } from './primitives.ts';
+
+export const errorResponseSchema = z
+  .object({
+    /** A stable identifier in snake case, such as `stale_version`. */
+    code: z.string(),
+    message: z.string(),
+    /** With 422: messages by dotted field path, such as `conditions.0.speedLimitKmh`. */
+    fieldErrors: z.record(z.string(), z.array(z.string())).optional(),
+    /** With `duplicate_structure`: the id of the stored structure. */
+    duplicateOf: idSchema.optional(),
+  })
+  .meta({ id: 'Error' });
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+
+/** Has no error message, because a message can quote the user's data. */
+export const crashReportSchema = z.object({
+  errorName: z.string().max(100),
+  stackFrames: z.array(z.string().max(300)).max(50),
+  appVersion: z.string().max(40),
+  platform: z.string().max(40),
+});
+export type CrashReport = z.infer<typeof crashReportSchema>;
