@@ -1,3 +1,5 @@
 export * from './geometry/index.ts';
+export * from './permits/index.ts';
 export * from './regions.ts';
 export * from './schemas/index.ts';
+export * from './units/index.ts';

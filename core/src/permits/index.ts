@@ -1,0 +1,2 @@
+export * from './calendarDay.ts';
+export * from './validity.ts';
