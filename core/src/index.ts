@@ -1,3 +1,4 @@
+export * from './compliance/index.ts';
 export * from './geometry/index.ts';
 export * from './permits/index.ts';
 export * from './regions.ts';

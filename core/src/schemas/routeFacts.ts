@@ -6,23 +6,6 @@ import { structureKindSchema } from './structure.ts';
 /** Meters along the route's decoded polyline. */
 const spanShape = { startM: z.number(), endM: z.number() };
 
-/** One pass over or under a structure. The limits are those that bind the road driven. */
-export const routeStructureSchema = z.object({
-  id: idSchema,
-  name: z.string(),
-  kind: structureKindSchema,
-  source: z.enum(['fleet', 'map']),
-  level: z.enum(['on', 'under']),
-  ...latLonSchema.shape,
-  ...spanShape,
-  maxHeightM: z.number().nullable(),
-  maxMassT: z.number().nullable(),
-  riskLevel: z.enum(['none', 'high']),
-  restricted: z.boolean(),
-  condition: permitConditionSchema.nullable(),
-});
-export type RouteStructure = z.infer<typeof routeStructureSchema>;
-
 export const limitRuleSchema = z.enum([
   'height',
   'width',
@@ -42,6 +25,36 @@ export const limitRuleSchema = z.enum([
 ]);
 export type LimitRule = z.infer<typeof limitRuleSchema>;
 
+/** Something that the data does not establish about a structure. It warns but never blocks. */
+export const structureUnknownSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('unknown_clearance') }),
+  z.object({ type: z.literal('unreadable_limit'), rule: limitRuleSchema }),
+  z.object({ type: z.literal('ford') }),
+  /** A deck that has no mass limit and is off the counted networks. */
+  z.object({ type: z.literal('unrated_bridge') }),
+]);
+export type StructureUnknown = z.infer<typeof structureUnknownSchema>;
+
+/** One pass over or under a structure. The limits are those that bind the road driven. */
+export const routeStructureSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  kind: structureKindSchema,
+  source: z.enum(['fleet', 'map']),
+  level: z.enum(['on', 'under']),
+  ...latLonSchema.shape,
+  ...spanShape,
+  maxHeightM: z.number().nullable(),
+  maxMassT: z.number().nullable(),
+  riskLevel: z.enum(['none', 'high']),
+  restricted: z.boolean(),
+  condition: permitConditionSchema.nullable(),
+  /** Set beneath a bridge, where the permit's exclusion or condition concerns only the deck. */
+  isClearanceOnly: z.boolean().optional(),
+  unknowns: z.array(structureUnknownSchema).optional(),
+});
+export type RouteStructure = z.infer<typeof routeStructureSchema>;
+
 /** A limit of the road data or of a network segment, on a span of the route. */
 export const routeLimitSchema = z.object({
   rule: limitRuleSchema,
@@ -52,6 +65,8 @@ export const routeLimitSchema = z.object({
   ...spanShape,
   /** Meters, tonnes or a count, according to `rule`. Null for a ban. */
   value: z.number().nullable(),
+  /** Set when the limit does not apply to a trip that starts, ends or stops within it. */
+  exemptsLocalAccess: z.boolean().optional(),
 });
 export type RouteLimit = z.infer<typeof routeLimitSchema>;
 

@@ -1,17 +1,14 @@
 import { z } from 'zod';
 import { permitConditionSchema } from './permit.ts';
 import { idSchema } from './primitives.ts';
-import { limitRuleSchema } from './routeFacts.ts';
+import { structureUnknownSchema } from './routeFacts.ts';
 
 /** The parts of a warning, which the app words in the driver's units and language. */
 export const hazardSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('condition'), condition: permitConditionSchema }),
   z.object({ type: z.literal('low_clearance'), clearanceM: z.number() }),
-  z.object({ type: z.literal('unknown_clearance') }),
-  z.object({ type: z.literal('unreadable_limit'), rule: limitRuleSchema }),
   z.object({ type: z.literal('high_risk') }),
-  z.object({ type: z.literal('ford') }),
-  z.object({ type: z.literal('unrated_bridge') }),
+  ...structureUnknownSchema.options,
 ]);
 export type Hazard = z.infer<typeof hazardSchema>;
 
