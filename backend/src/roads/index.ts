@@ -9,3 +9,4 @@ export * from './graph/strings.ts';
 export * from './graph/structures.ts';
 export * from './graph/turns.ts';
 export * from './graph/vehicleConditions.ts';
+export * from './graph/roadPath.ts';
