@@ -32,7 +32,7 @@ export const blockingStructureSchema = z.object({
 export type BlockingStructure = z.infer<typeof blockingStructureSchema>;
 
 export const noRouteSchema = z.object({
-  cause: z.enum(['blocked', 'network_share', 'no_network_data', 'disconnected']),
+  cause: z.enum(['blocked', 'network_share', 'no_network_data', 'tight_turn', 'disconnected']),
   /** Every cause found, those of the blocking structures included. */
   violations: z.array(violationSchema),
   /** In English and metric units. */
