@@ -1,0 +1,4 @@
+// Each export is an i18next namespace.
+export { common } from './common';
+export { map } from './map';
+export { wording } from './wording';

@@ -1,0 +1,22 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import * as english from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof english;
+  }
+}
+
+export const i18n = createInstance();
+
+// The resources are bundled, so `initAsync: false` makes `i18n.t` usable as soon as this returns.
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  defaultNS: 'common',
+  resources: { en: { ...english } },
+  initAsync: false,
+  // React Native draws strings as text, never as markup.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,15 @@
+export { createFitCamera, createRegionCamera } from './cameras';
+export { createEndpointSource } from './endpointSource';
+export { matchProperty, ROUND_LINE_LAYOUT, scaleByZoom } from './expressions';
+export { createFeatureCollection, createLineFeature, createPointFeature } from './features';
+export { createOverlaySource } from './overlaySource';
+export { createRouteSource, getPressedRouteIndex, getRouteColor } from './routeSource';
+export {
+  createClusteredStructureSource,
+  createTripStructureSource,
+  getPressedStructureId,
+  getWarnedMarkers,
+  type StructureMarker,
+  type StructureStatus,
+} from './structureSource';
+export { useMapPadding } from './useMapPadding';

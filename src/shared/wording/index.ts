@@ -1,0 +1,4 @@
+export { formatCondition, formatHazard, formatRouteNotice } from './hazards';
+export * from './labels';
+export { getLimitSign, getStructureSigns } from './limits';
+export { describeViolation } from './violations';
