@@ -5,7 +5,9 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/screens/setup.js'],
-  transformIgnorePatterns: ['node_modules/(?!(@?react-native|@react-navigation))'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|flatbush|flatqueue))',
+  ],
   // The first test of a cold run also pays for Babel compiling React Native.
   testTimeout: 180_000,
 };

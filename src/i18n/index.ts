@@ -1,6 +1,8 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import * as english from './en';
+import { speech as americanSpeech } from './en-US/speech';
+import { speech as spanishSpeech } from './es/speech';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -15,7 +17,12 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: 'en',
   defaultNS: 'common',
-  resources: { en: { ...english } },
+  fallbackLng: 'en',
+  resources: {
+    en: { ...english },
+    'en-US': { speech: americanSpeech },
+    es: { speech: spanishSpeech },
+  },
   initAsync: false,
   // React Native draws strings as text, never as markup.
   interpolation: { escapeValue: false },

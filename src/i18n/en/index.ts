@@ -2,3 +2,4 @@
 export { common } from './common';
 export { map } from './map';
 export { wording } from './wording';
+export { speech } from './speech';

@@ -1,0 +1,86 @@
+// Decides whether the vehicle is on the route, and how far along. Re-routing is decided elsewhere.
+import type { LatLon } from '@spanwise/core';
+import type { LocationFix } from '../../../shared/services/location';
+import {
+  extendDeviation,
+  hasLeftApproach,
+  isDeviationConfirmed,
+  type Deviation,
+} from './deviation';
+import { continueMatch, MAX_BACKTRACK_M, startMatch, type RouteMatch } from './matching';
+import { cancelReroute } from './reroutePolicy';
+import {
+  createInterruptingTransition,
+  createTransition,
+  type GuidanceState,
+  type Transition,
+} from './state';
+
+export interface Tracking {
+  status: 'not_joined' | 'on_route' | 'off_route';
+  /** The last match. It is held while the vehicle is not on the route. */
+  match: RouteMatch;
+  deviation: Deviation | null;
+  /** The first position while `not_joined`. */
+  approachStart: LatLon | null;
+}
+
+export function createTracking(progressM: number): Tracking {
+  const match = { offsetM: progressM, furthestM: progressM, timestampMs: 0 };
+  return { status: 'not_joined', match, deviation: null, approachStart: null };
+}
+
+function applyMatch(state: GuidanceState, match: RouteMatch): GuidanceState {
+  const hasMovedBack = match.furthestM < state.progressM - MAX_BACKTRACK_M;
+  return {
+    ...state,
+    tracking: { status: 'on_route', match, deviation: null, approachStart: null },
+    progressM: match.furthestM,
+    lastPrompt: hasMovedBack ? null : state.lastPrompt,
+  };
+}
+
+function applyDeviation(state: GuidanceState, fix: LocationFix): GuidanceState {
+  const deviation = extendDeviation(state.tracking.deviation, fix);
+  const progressM = state.tracking.match.furthestM;
+  if (!isDeviationConfirmed(deviation)) {
+    return { ...state, progressM, tracking: { ...state.tracking, deviation } };
+  }
+  return {
+    ...state,
+    progressM,
+    tracking: { ...state.tracking, status: 'off_route', deviation },
+    lastPrompt: null,
+    announcedWarnings: [],
+  };
+}
+
+function applyApproach(state: GuidanceState, fix: LocationFix): GuidanceState {
+  const approachStart = state.tracking.approachStart ?? fix;
+  if (hasLeftApproach(state.prepared, approachStart, fix)) {
+    return applyDeviation(state, fix);
+  }
+  return { ...state, tracking: { ...state.tracking, deviation: null, approachStart } };
+}
+
+export function updateTracking(state: GuidanceState, fix: LocationFix): Transition {
+  const { segmentIndex } = state.prepared;
+  const { status, match: previousMatch } = state.tracking;
+  if (status === 'on_route') {
+    const match = continueMatch(segmentIndex, previousMatch, fix);
+    return createTransition(match ? applyMatch(state, match) : applyDeviation(state, fix));
+  }
+
+  const match = startMatch(segmentIndex, state.progressM, fix);
+  if (status === 'not_joined') {
+    return createTransition(match ? applyMatch(state, match) : applyApproach(state, fix));
+  }
+
+  // A stopped vehicle has no heading, and can be facing the wrong way or waiting on an overpass.
+  const isStopped = fix.headingDeg === null && fix.speedMps !== null;
+  if (match === null || isStopped) {
+    return createTransition(state);
+  }
+  const rejoinedState = cancelReroute(applyMatch(state, match));
+  return createInterruptingTransition(rejoinedState, { type: 'status', status: 'rejoined' });
+}
