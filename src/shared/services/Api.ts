@@ -29,6 +29,7 @@ import type {
   TraceRequest,
   TraceResponse,
 } from '@spanwise/core';
+import type { Unsubscribe } from './system';
 
 export interface WriteOptions {
   /** Sent as `Idempotency-Key`, so that a repeated write is applied once. */
@@ -38,6 +39,8 @@ export interface WriteOptions {
 /** The backend's HTTP API. Every method rejects with an `ApiError`. */
 export interface Api {
   setAccessToken(accessToken: string | null): void;
+  /** Calls `listener` when the backend responds with 401 to the current access token. */
+  subscribeUnauthorized(listener: () => void): Unsubscribe;
 
   requestCode(email: string): Promise<void>;
   verifyCode(email: string, code: string): Promise<SignInResponse>;

@@ -1,0 +1,73 @@
+import type { Services } from '../shared/services/Services';
+import type { AccountScoped } from './accountScope';
+import { createConnectionStore, type ConnectionStore } from './connectionStore';
+import { createDownloads } from './downloads/createDownloads';
+import type { DownloadsStore } from './downloads/downloadsState';
+import { createFleetData } from './fleetData/createFleetData';
+import type { FleetDataStore } from './fleetData/fleetDataState';
+import { logError } from './logError';
+import { createRouting, type Routing } from './routing/createRouting';
+import { createSession, type SessionStore } from './sessionStore';
+import { createSettings, type SettingsStore } from './settingsStore';
+
+export interface AppContext {
+  services: Services;
+  connection: ConnectionStore;
+  session: SessionStore;
+  settings: SettingsStore;
+  fleetData: FleetDataStore;
+  downloads: DownloadsStore;
+  routing: Routing;
+}
+
+/** Creates the app's state outside React, and starts restoring the stored session. */
+export function createAppContext(services: Services): AppContext {
+  // Opened in this order at sign-in, and closed in reverse order.
+  const scopedStores: AccountScoped[] = [];
+  const connection = createConnectionStore(services.connectivity);
+  const session = createSession(services, scopedStores);
+  const fleetData = createFleetData(services);
+  const settings = createSettings(fleetData.store);
+  const routing = createRouting(services, fleetData.store);
+  const downloads = createDownloads(services, routing, settings.store);
+  scopedStores.push(fleetData, settings, routing, downloads);
+
+  function refreshFromBackend(): void {
+    void fleetData.store.getState().synchronize();
+    if (session.store.getState().account && services.connectivity.isOnline()) {
+      session.refreshAccount().catch(logError);
+      downloads.refreshDownloads().catch(logError);
+    }
+  }
+
+  session.store.subscribe(({ account }, previous) => {
+    if (account !== previous.account) {
+      refreshFromBackend();
+    }
+  });
+  connection.subscribe(({ isOnline }) => {
+    if (isOnline) {
+      refreshFromBackend();
+    }
+  });
+  services.appVisibility.subscribe(isVisible => {
+    if (isVisible) {
+      refreshFromBackend();
+    }
+  });
+  fleetData.store.subscribe(({ syncError }, previous) => {
+    if (syncError?.kind === 'forbidden' && syncError !== previous.syncError) {
+      session.refreshAccount().catch(logError);
+    }
+  });
+
+  return {
+    services,
+    connection,
+    session: session.store,
+    settings: settings.store,
+    fleetData: fleetData.store,
+    downloads: downloads.store,
+    routing,
+  };
+}

@@ -1,0 +1,74 @@
+import type { Collection, Fleet, RecordByCollection, StructureMerge } from '@spanwise/core';
+import { ApiError } from '../../shared/services/ApiError';
+
+export type FleetRecord = RecordByCollection[Collection];
+export type FieldValues = Record<string, unknown>;
+
+interface Target {
+  recordId: string;
+  /** Names the edit on screen, also after the record is deleted. */
+  recordName: string;
+}
+
+interface VersionedTarget extends Target {
+  /** The version that the user saw. The backend refuses the edit when it has a newer one. */
+  baseVersion: number;
+}
+
+export type EditOperation =
+  | (Target & { type: 'create'; collection: Collection; fields: FieldValues })
+  | (VersionedTarget & {
+      type: 'update';
+      collection: Collection | 'fleet';
+      /** Only the fields that changed. */
+      fields: FieldValues;
+      /** The same fields at `baseVersion`. */
+      baseFields: FieldValues;
+    })
+  | (VersionedTarget & { type: 'delete'; collection: Collection })
+  | (VersionedTarget & { type: 'merge'; collection: 'structures'; merge: StructureMerge });
+
+export type OperationOfType<T> = Extract<EditOperation, { type: T }>;
+
+export type Refusal = Pick<ApiError, 'kind' | 'code' | 'message' | 'fieldErrors' | 'duplicateOf'>;
+
+type EditState =
+  | { status: 'waiting' }
+  | { status: 'refused'; refusal: Refusal }
+  /** Stays in the queue until a refresh has stored the result in the snapshot. */
+  | { status: 'sent'; result: FleetRecord | Fleet | null };
+
+export type Edit = EditState & {
+  /** Also the idempotency key. */
+  id: string;
+  createdAt: string;
+  operation: EditOperation;
+};
+
+export type RefusedEdit = Extract<Edit, { status: 'refused' }>;
+
+/** The version that the backend gives a new record. */
+export const INITIAL_VERSION = 1;
+
+const NAME_FIELDS: Record<Collection | 'fleet', string> = {
+  fleet: 'name',
+  vehicles: 'label',
+  permits: 'reference',
+  structures: 'name',
+  networkSegments: 'source',
+  members: 'displayName',
+};
+
+export function getRecordName(collection: Collection | 'fleet', fields: FieldValues): string {
+  return String(fields[NAME_FIELDS[collection]]);
+}
+
+export function isVersionConflict(edit: Edit): boolean {
+  return edit.status === 'refused' && edit.refusal.code === 'stale_version';
+}
+
+export function toApiError({ kind, code, message, fieldErrors, duplicateOf }: Refusal): ApiError {
+  return code === null
+    ? new ApiError(kind)
+    : new ApiError(kind, { code, message, fieldErrors, duplicateOf: duplicateOf ?? undefined });
+}

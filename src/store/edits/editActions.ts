@@ -1,0 +1,96 @@
+import type { Collection, Fleet } from '@spanwise/core';
+import isDeepEqual from 'fast-deep-equal';
+import { createId } from '../../shared/createId';
+import { ApiError } from '../../shared/services/ApiError';
+import type { EditActions, FleetView, SaveResult } from '../fleetData/fleetDataState';
+import { getRecordName, type EditOperation, type FieldValues, type FleetRecord } from './edit';
+
+/** Set by the backend, so they are never sent and a change to them is no conflict. */
+const SERVER_FIELDS = new Set([
+  ...['id', 'fleetId', 'version', 'createdAt', 'updatedAt', 'unbound', 'unmatched'],
+  ...['userId', 'status', 'inviteCode', 'inviteExpiresAt'],
+]);
+
+function findChangedFieldNames(original: FieldValues, fields: FieldValues): string[] {
+  return Object.keys(fields).filter(
+    name =>
+      !SERVER_FIELDS.has(name) &&
+      fields[name] !== undefined &&
+      !isDeepEqual(original[name], fields[name]),
+  );
+}
+
+function pickFields(fields: FieldValues, names: string[]): FieldValues {
+  return Object.fromEntries(names.map(name => [name, fields[name]]));
+}
+
+function createNotFoundResult(): Promise<SaveResult> {
+  return Promise.resolve({ status: 'refused', error: new ApiError('not_found') });
+}
+
+export function createEditActions(
+  getView: () => FleetView,
+  submitOperation: (operation: EditOperation) => Promise<SaveResult>,
+): EditActions {
+  /** An earlier edit that is sent while a form is open changes the version but not the fields. */
+  function getBaseVersion(collection: Collection | 'fleet', original: FleetRecord | Fleet) {
+    const { fleet, recordsById } = getView();
+    const current = collection === 'fleet' ? fleet : recordsById[collection].get(original.id);
+    const isUnchanged = current && findChangedFieldNames(original, current).length === 0;
+    return isUnchanged ? current.version : original.version;
+  }
+
+  function submitUpdate(
+    collection: Collection | 'fleet',
+    original: FleetRecord | Fleet,
+    fields: FieldValues,
+  ): Promise<SaveResult> {
+    const changedNames = findChangedFieldNames(original, fields);
+    if (changedNames.length === 0) {
+      return Promise.resolve({ status: 'saved', recordId: original.id });
+    }
+    return submitOperation({
+      type: 'update',
+      collection,
+      recordId: original.id,
+      recordName: getRecordName(collection, original),
+      baseVersion: getBaseVersion(collection, original),
+      fields: pickFields(fields, changedNames),
+      baseFields: pickFields(original, changedNames),
+    });
+  }
+
+  return {
+    createRecord(collection, fields, recordId = createId()) {
+      const recordName = getRecordName(collection, fields);
+      return submitOperation({ type: 'create', collection, recordId, recordName, fields });
+    },
+    updateRecord: submitUpdate,
+    deleteRecord: (collection, original) =>
+      submitOperation({
+        type: 'delete',
+        collection,
+        recordId: original.id,
+        recordName: getRecordName(collection, original),
+        baseVersion: getBaseVersion(collection, original),
+      }),
+    mergeStructure(targetId, merge) {
+      const target = getView().recordsById.structures.get(targetId);
+      if (!target) {
+        return createNotFoundResult();
+      }
+      return submitOperation({
+        type: 'merge',
+        collection: 'structures',
+        recordId: targetId,
+        recordName: target.name,
+        baseVersion: target.version,
+        merge,
+      });
+    },
+    updateFleet(fields) {
+      const { fleet } = getView();
+      return fleet ? submitUpdate('fleet', fleet, fields) : createNotFoundResult();
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import {
+  checkCompliance,
+  deduplicateViolations,
+  getWarnings,
+  isPermitValid,
+  type ClosedStructure,
+  type Permit,
+  type Route,
+  type RouteCheckResponse,
+  type Violation,
+} from '@spanwise/core';
+import type { EditedRecords } from '../fleetData/fleetDataState';
+import { applyStructureChanges } from './structureChanges';
+
+export interface RouteVerification {
+  /** With current structures, conditions and warnings. */
+  route: Route;
+  /** Empty when the route is compliant. */
+  violations: Violation[];
+  /** Within 5 km of the route. Empty until the backend has checked the route. */
+  closedStructures: ClosedStructure[];
+  /** When the backend last calculated or checked the route. */
+  checkedAt: string;
+  /** Whether the backend responded to this verification. */
+  isConfirmed: boolean;
+}
+
+function applyPermitTerms(route: Route, permit: Permit): Route {
+  const conditions = new Map(permit.conditions.map(entry => [entry.structureId, entry]));
+  const structures = route.structures.map(structure =>
+    structure.isClearanceOnly && !structure.condition
+      ? structure
+      : { ...structure, condition: conditions.get(structure.id) ?? null },
+  );
+  return { ...route, structures, permitSpeedLimitKmh: permit.speedLimitKmh };
+}
+
+function checkPermit(route: Route, permit: Permit, today: string): Violation[] {
+  const coversRoute =
+    permit.vehicleId === route.vehicleId &&
+    permit.region === route.region &&
+    route.networksUsed.every(network => permit.networks.includes(network));
+  if (!coversRoute) {
+    return [{ rule: 'permit_unavailable' }];
+  }
+  return isPermitValid(permit, today) ? [] : [{ rule: 'permit_dates' }];
+}
+
+function checkAgainstFleetData(
+  route: Route,
+  checkedAt: string,
+  view: EditedRecords,
+  today: string,
+) {
+  const vehicle = view.recordsById.vehicles.get(route.vehicleId);
+  const permit = view.recordsById.permits.get(route.permitId);
+  if (!vehicle || vehicle.archived) {
+    return { route, violations: [{ rule: 'vehicle_unavailable' } as const] };
+  }
+  if (!permit) {
+    return { route, violations: [{ rule: 'permit_unavailable' } as const] };
+  }
+  const facts = applyPermitTerms(applyStructureChanges(route, checkedAt, view), permit);
+  return {
+    route: { ...facts, warnings: getWarnings(facts, vehicle, route.region) },
+    violations: [...checkPermit(route, permit, today), ...checkCompliance(facts, vehicle, permit)],
+  };
+}
+
+function mergeViolations(violations: Violation[]): Violation[] {
+  const obstacles = violations.filter(violation => 'startM' in violation);
+  const others = violations.filter(violation => !('startM' in violation));
+  return [
+    ...new Map(others.map(violation => [violation.rule, violation])).values(),
+    ...deduplicateViolations(obstacles.sort((first, second) => first.startM - second.startM)),
+  ];
+}
+
+/** Adds what this device knows to the backend's last check. It never clears a backend violation. */
+export function verifyLocally(
+  plannedRoute: Route,
+  lastCheck: RouteCheckResponse | undefined,
+  view: EditedRecords,
+  today: string,
+): RouteVerification {
+  const checkedAt = lastCheck?.checkedAt ?? plannedRoute.createdAt;
+  const checkedRoute = { ...plannedRoute, ...lastCheck?.routeUpdate };
+  const { route, violations } = checkAgainstFleetData(checkedRoute, checkedAt, view, today);
+  return {
+    route,
+    violations: mergeViolations([...(lastCheck?.violations ?? []), ...violations]),
+    closedStructures: lastCheck?.closedStructures ?? [],
+    checkedAt,
+    isConfirmed: false,
+  };
+}
