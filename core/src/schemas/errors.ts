@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from './primitives.ts';
+import { idSchema, STORABLE_TEXT } from './primitives.ts';
 
 export const errorResponseSchema = z
   .object({
@@ -14,11 +14,13 @@ export const errorResponseSchema = z
   .meta({ id: 'Error' });
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
+const crashTextSchema = z.string().regex(STORABLE_TEXT);
+
 /** Has no error message, because a message can quote the user's data. */
 export const crashReportSchema = z.object({
-  errorName: z.string().max(100),
-  stackFrames: z.array(z.string().max(300)).max(50),
-  appVersion: z.string().max(40),
-  platform: z.string().max(40),
+  errorName: crashTextSchema.max(100),
+  stackFrames: z.array(crashTextSchema.max(300)).max(50),
+  appVersion: crashTextSchema.max(40),
+  platform: crashTextSchema.max(40),
 });
 export type CrashReport = z.infer<typeof crashReportSchema>;

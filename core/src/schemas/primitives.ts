@@ -5,7 +5,7 @@ export const idSchema = z
   .regex(/^[\w-]{1,64}$/, 'Use 1 to 64 letters, digits, hyphens or underscores.');
 
 /** PostgreSQL cannot store NUL or an unpaired surrogate. */
-const STORABLE_TEXT = /^[^\0\uD800-\uDFFF]*$/u;
+export const STORABLE_TEXT = /^[^\0\uD800-\uDFFF]*$/u;
 
 export function createTextSchema(label: string, maxLength: number) {
   return z

@@ -1,0 +1,97 @@
+import { fileURLToPath } from 'node:url';
+import { DrizzleQueryError, sql } from 'drizzle-orm';
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import { OperatorError } from '../errors.ts';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+const CONNECTION_TIMEOUT_MS = 10_000;
+/** SQLSTATE classes: connection exception, rollback, insufficient resources, operator intervention. */
+const TRANSIENT_SQLSTATE = /^(08|40|53|57)/;
+
+/** A connection pool or a transaction. */
+export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+export type Database = Queryable & { $client: pg.Pool };
+
+class ConnectionError extends OperatorError {}
+
+function ignoreError() {}
+
+export function createDatabase(databaseUrl: string, options: pg.PoolConfig = {}): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    ...options,
+  });
+  // A lost connection rejects its query and leaves the pool. It also emits an `error` event, which
+  // would end the process if it had no listener.
+  pool.on('error', ignoreError);
+  pool.on('connect', client => client.on('error', ignoreError));
+  return drizzle({ client: pool, casing: 'snake_case' });
+}
+
+async function withConnection<Result>(
+  database: Database,
+  operation: (connection: Queryable) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect().catch((cause: NodeJS.ErrnoException) => {
+    const reason = cause.message || cause.code;
+    throw new ConnectionError(`Cannot connect to PostgreSQL (${reason}). Check DATABASE_URL.`, {
+      cause,
+    });
+  });
+  try {
+    const result = await operation(drizzle({ client, casing: 'snake_case' }));
+    client.release();
+    return result;
+  } catch (error) {
+    // After a failed query the connection's transaction state is unknown, so it is not reused.
+    client.release(error instanceof DrizzleQueryError);
+    throw error;
+  }
+}
+
+export function runTransaction<Result>(
+  database: Database,
+  operation: (transaction: Queryable) => Promise<Result>,
+  config?: PgTransactionConfig,
+): Promise<Result> {
+  return withConnection(database, connection => connection.transaction(operation, config));
+}
+
+/** Every query of `operation` sees the database as of one instant. */
+export function readSnapshot<Result>(
+  database: Database,
+  operation: (snapshot: Queryable) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(database, operation, {
+    isolationLevel: 'repeatable read',
+    accessMode: 'read only',
+  });
+}
+
+/** Safe to call from several processes at once. */
+export async function applyMigrations(databaseUrl: string): Promise<void> {
+  const database = createDatabase(databaseUrl);
+  try {
+    await withConnection(database, async connection => {
+      // Closing the connection releases the lock.
+      await connection.execute(sql`select pg_advisory_lock(hashtext('spanwise migrations'))`);
+      await migrate(connection, { migrationsFolder: MIGRATIONS_DIRECTORY });
+    });
+  } finally {
+    await database.$client.end();
+  }
+}
+
+/** True when the same request can succeed once the database is available again. */
+export function isTransientDatabaseError(error: unknown): boolean {
+  if (!(error instanceof DrizzleQueryError)) {
+    return error instanceof ConnectionError;
+  }
+  const { cause } = error;
+  return !(cause instanceof pg.DatabaseError) || TRANSIENT_SQLSTATE.test(cause.code ?? '');
+}

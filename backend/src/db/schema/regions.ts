@@ -1,0 +1,23 @@
+import type { Network, Region } from '@spanwise/core';
+import { integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { isoTimestamp } from './columns.ts';
+
+export const roadGraphs = pgTable('road_graphs', {
+  region: text().$type<Region>().primaryKey(),
+  /** Relative to DATA_DIR. */
+  fileName: text().notNull(),
+  importedAt: isoTimestamp().notNull(),
+});
+
+/** A source is immutable: importing it again replaces the row, so `id` is a valid cache key. */
+export const networkSources = pgTable(
+  'network_sources',
+  {
+    id: integer().primaryKey().generatedAlwaysAsIdentity(),
+    region: text().$type<Region>().notNull(),
+    network: text().$type<Network>().notNull(),
+    name: text().notNull(),
+    importedAt: isoTimestamp().notNull(),
+  },
+  table => [unique('network_sources_name').on(table.region, table.network, table.name)],
+);

@@ -1,0 +1,2 @@
+export * from './duplicates.ts';
+export * from './merge.ts';
