@@ -10,7 +10,7 @@ export interface AnnouncementOutput {
   /** Resolves when the speech ends or is stopped. */
   speakAnnouncement(announcement: Announcement): Promise<void>;
   stopSpeaking(): void;
-  reportFailure(): void;
+  reportFailure: (error: unknown) => void;
 }
 
 export interface AnnouncementQueue {
@@ -62,11 +62,11 @@ export function createAnnouncementQueue(output: AnnouncementOutput): Announcemen
 
   async function playAnnouncement(playback: Playback): Promise<void> {
     if (isAlert(playback.announcement) && output.refreshAnnouncement(playback.announcement)) {
-      await output.playTone().catch(() => output.reportFailure());
+      await output.playTone().catch(output.reportFailure);
     }
     const refreshed = output.refreshAnnouncement(playback.announcement);
     if (refreshed && !playback.isCanceled) {
-      await output.speakAnnouncement(refreshed).catch(() => output.reportFailure());
+      await output.speakAnnouncement(refreshed).catch(output.reportFailure);
     }
   }
 
