@@ -37,6 +37,8 @@ export function createSession(services: Services, scopedStores: readonly Account
   const runTransition = pLimit(1);
   const expiryDeferrals = new Set<symbol>();
   let scope: AccountScope | null = null;
+  // A code is single-use, so its token is kept for a retry of an interrupted sign-in.
+  let verifiedCode: { email: string; code: string; accessToken: string } | null = null;
 
   async function closeScope(): Promise<void> {
     const pendingWrites = scope?.close();
@@ -101,9 +103,13 @@ export function createSession(services: Services, scopedStores: readonly Account
   }
 
   async function signIn(email: string, code: string): Promise<void> {
-    const { accessToken } = await api.verifyCode(email, code);
+    if (verifiedCode?.email !== email || verifiedCode.code !== code) {
+      verifiedCode = { email, code, ...(await api.verifyCode(email, code)) };
+    }
+    const { accessToken } = verifiedCode;
     api.setAccessToken(accessToken);
     const account = await api.getAccount();
+    verifiedCode = null;
     // The new token must never be stored next to a previous account.
     await storedAccount.remove();
     await keychain.writeToken(accessToken);
