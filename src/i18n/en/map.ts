@@ -16,7 +16,7 @@ export const map = {
     networkBan: 'Banned on a network',
     dangerousGoods: 'No dangerous goods',
     offNetwork: 'Route off the network',
-    limit: 'Height or mass limit',
+    height: 'Height limit',
     open: 'Structure',
     warned: 'Structure with a warning',
     closed: 'Closed to this vehicle',

@@ -16,6 +16,8 @@ interface MapOverlayProps {
   top?: ReactNode;
   /** Stacked above `sheet`, or above the safe bottom edge. */
   bottom?: ReactNode;
+  /** Round buttons at the right edge of the clear area, above `bottom`. */
+  side?: ReactNode;
   /** A `MapSheet`. */
   sheet?: ReactNode;
   /** Reports the part of the map that nothing covers. See `useMapPadding`. */
@@ -23,7 +25,7 @@ interface MapOverlayProps {
 }
 
 /** Lays out controls over a full-screen map, in the glass look. Render it after the map. */
-export function MapOverlay({ top, bottom, sheet, onClearAreaLayout }: MapOverlayProps) {
+export function MapOverlay({ top, side, bottom, sheet, onClearAreaLayout }: MapOverlayProps) {
   const insets = useSafeAreaInsets();
   const safeAreaStyle = {
     paddingTop: insets.top,
@@ -35,7 +37,9 @@ export function MapOverlay({ top, bottom, sheet, onClearAreaLayout }: MapOverlay
     <GlassThemeProvider>
       <Column $gap="none" style={[StyleSheet.absoluteFill, passThroughStyle, safeAreaStyle]}>
         <Controls style={passThroughStyle}>{top}</Controls>
-        <Column $fill style={passThroughStyle} onLayout={onClearAreaLayout} />
+        <Column $fill style={passThroughStyle} onLayout={onClearAreaLayout}>
+          <SideControls style={[StyleSheet.absoluteFill, passThroughStyle]}>{side}</SideControls>
+        </Column>
         {bottom ? <Controls style={passThroughStyle}>{bottom}</Controls> : null}
         {sheet}
       </Column>
@@ -51,6 +55,13 @@ export function MapSheet({ style, ...rest }: ViewProps) {
 }
 
 const Controls = styled(ContentColumn)`
+  padding: ${spacing.sm}px ${spacing.md}px;
+`;
+
+const SideControls = styled(Column)`
+  align-items: flex-end;
+  justify-content: flex-end;
+  overflow: hidden;
   padding: ${spacing.sm}px ${spacing.md}px;
 `;
 

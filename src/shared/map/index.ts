@@ -1,3 +1,4 @@
+export { AppMap } from './AppMap';
 export { createFitCamera, createRegionCamera } from './cameras';
 export { createEndpointSource } from './endpointSource';
 export { matchProperty, ROUND_LINE_LAYOUT, scaleByZoom } from './expressions';
@@ -13,3 +14,6 @@ export {
   type StructureStatus,
 } from './structureSource';
 export { useMapPadding } from './useMapPadding';
+export { OverlayControls } from './OverlayControls';
+export { useOverlays } from './useOverlays';
+export { useIdleCamera } from './useIdleCamera';

@@ -1,3 +1,4 @@
+export { formatError } from './errors';
 export { formatCondition, formatHazard, formatRouteNotice } from './hazards';
 export * from './labels';
 export { getLimitSign, getStructureSigns } from './limits';
