@@ -10,3 +10,4 @@ export * from './graph/structures.ts';
 export * from './graph/turns.ts';
 export * from './graph/vehicleConditions.ts';
 export * from './graph/roadPath.ts';
+export { readGraphFile } from './graphFile.ts';

@@ -39,7 +39,7 @@ export function getTailNode(graph: RoadTopology, directedEdge: number): number {
 }
 
 /** Every directed edge that leaves `node`, those against a one-way included. */
-export function getOutgoingEdges(graph: RoadTopology, node: number): Uint32Array {
+export function getOutgoingEdges(graph: RoadTopology, node: number): Int32Array {
   return graph.outgoing.subarray(graph.firstOutgoing[node], graph.firstOutgoing[node + 1]);
 }
 

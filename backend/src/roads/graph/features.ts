@@ -19,7 +19,7 @@ export interface EdgeFeature {
 
 export interface FeatureTable {
   /** By edge, plus one: the range of the edge's entries in the other arrays. */
-  firstEntry: Uint32Array;
+  firstEntry: Int32Array;
   kind: Uint8Array;
   offsetM: Float32Array;
   directionMask: Uint8Array;

@@ -23,7 +23,7 @@ export interface GradeSeparation {
 
 export interface GradeSeparationTable {
   /** By lower edge, plus one: the range of the edge's entries in the other arrays. */
-  firstEntry: Uint32Array;
+  firstEntry: Int32Array;
   lowerOffsetM: Float32Array;
   upperEdge: Int32Array;
   upperOffsetM: Float32Array;

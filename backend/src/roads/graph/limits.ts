@@ -10,13 +10,13 @@ export type BanRule =
   'truck_ban' | 'no_access' | 'local_access_only' | 'dangerous_goods' | 'barrier' | 'ford';
 
 export type LimitReading =
-  /** `value` is in meters, tonnes or axles, rounded down to a whole millimeter or kilogram. */
+  /** `value` is in meters, tonnes or axles, rounded to a whole millimeter or kilogram. */
   | { reading: 'figure'; rule: MeasureRule; value: number }
   /** `dangerous_goods` concerns only such loads, and `ford` only low-clearance vehicles. */
   | { reading: 'ban'; rule: BanRule; value: null }
   /** The map has a limit here, but no usable value. */
   | { reading: 'unreadable'; rule: MeasureRule | BanRule; value: null }
-  /** `default`, `none` or `unsigned`: clear up to the ordinary legal height, unknown above it. */
+  /** `default` or `unsigned`: clear up to the ordinary legal height, unknown above it. */
   | { reading: 'legal_height'; rule: 'height'; value: null }
   /** `below_default`: lower than the ordinary legal height, so closed to heavy vehicles. */
   | { reading: 'below_legal_height'; rule: 'height'; value: null };

@@ -8,6 +8,7 @@
  * first point, whatever the direction of travel.
  */
 import type { Region } from '@spanwise/core';
+import type { Hierarchy } from '../hierarchy/hierarchy.ts';
 import type { FeatureTable } from './features.ts';
 import type { GradeSeparationTable } from './gradeSeparations.ts';
 import type { LimitTable } from './limits.ts';
@@ -59,9 +60,9 @@ export interface RoadTopology {
   nodeLatE5: Int32Array;
   nodeLonE5: Int32Array;
   /** By node, plus one: node n has the entries of `outgoing` from [n] up to [n + 1]. */
-  firstOutgoing: Uint32Array;
+  firstOutgoing: Int32Array;
   /** Directed edges grouped by tail node, those against a one-way included. */
-  outgoing: Uint32Array;
+  outgoing: Int32Array;
   /** By directed edge: the node at which it ends. */
   headNode: Uint32Array;
 }
@@ -111,4 +112,5 @@ export interface RoadGraph extends RoadTopology, RoadGeometry, RoadAttributes {
   turns: TurnTable;
   structures: StructureTable;
   gradeSeparations: GradeSeparationTable;
+  hierarchy: Hierarchy;
 }

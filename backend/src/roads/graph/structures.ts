@@ -48,15 +48,15 @@ export interface StructureTable {
   latE5: Int32Array;
   lonE5: Int32Array;
   /** By structure index, plus one. */
-  firstSpan: Uint32Array;
+  firstSpan: Int32Array;
   /** By span. */
   spanStructure: Uint32Array;
   spanEdge: Uint32Array;
   spanStartM: Float32Array;
   spanEndM: Float32Array;
   /** By edge, plus one: the range of the edge's entries in `edgeSpans`. */
-  firstEdgeSpan: Uint32Array;
-  edgeSpans: Uint32Array;
+  firstEdgeSpan: Int32Array;
+  edgeSpans: Int32Array;
 }
 
 export function getRoadStructure(graph: RoadGraph, structureIndex: number): RoadStructure {

@@ -17,7 +17,7 @@ export interface TurnTable {
   /** By state, less `2 * edgeCount`. */
   extraStateDirectedEdge: Uint32Array;
   /** By state, plus one. A turn with no transition leads to the state of its directed edge. */
-  firstTransition: Uint32Array;
+  firstTransition: Int32Array;
   /** By transition. */
   transitionDirectedEdge: Uint32Array;
   transitionState: Uint32Array;

@@ -1,0 +1,88 @@
+/** Bridges, tunnels and fords that the map draws as ways, joined from their pieces. */
+import { getBoundingBox, type LatLon } from '@spanwise/core';
+import { getEdgePoints } from '../../graph/edgeGeometry.ts';
+import { BACKWARD, FORWARD, getEdge, getOutgoingEdges, toDirectedEdge } from '../../graph/edges.ts';
+import { EdgeFlag } from '../../graph/roadGraph.ts';
+import { projectOntoEdge } from '../../graph/spatialIndex.ts';
+import type { RoadStructureType } from '../../graph/structures.ts';
+import { appendToGroup } from '../columns.ts';
+import { DisjointSets } from '../disjointSets.ts';
+import type { CrossedObject, Crossings } from '../findCrossings.ts';
+import { getEdgeLabel, getEdgeProfile, type ImportContext } from '../importContext.ts';
+import type { StructureDraft } from './structureDraft.ts';
+import { nameAfterRoad, nameBridge, nameTunnel } from './structureNames.ts';
+
+/** Two pieces that meet end to end are one structure. Where more meet, only those of one road are. */
+function isSameStructure(context: ImportContext, edge: number, other: number, pieceCount: number) {
+  const name = getEdgeProfile(context, edge).structureName;
+  const otherName = getEdgeProfile(context, other).structureName;
+  if (name !== null && otherName !== null) {
+    return name === otherName;
+  }
+  return pieceCount === 2 || getEdgeLabel(context, edge) === getEdgeLabel(context, other);
+}
+
+function groupPieces(context: ImportContext, flag: number): number[][] {
+  const { network } = context;
+  const isPiece = (edge: number) => (getEdgeProfile(context, edge).flags & flag) !== 0;
+  const sets = new DisjointSets();
+  const pieces: number[] = [];
+  for (let edge = 0; edge < network.edgeCount; edge++) {
+    if (!isPiece(edge)) {
+      continue;
+    }
+    pieces.push(edge);
+    for (const direction of [FORWARD, BACKWARD]) {
+      const node = network.headNode[toDirectedEdge(edge, direction)];
+      const neighbors = getOutgoingEdges(network, node).map(getEdge).filter(isPiece);
+      neighbors
+        .filter(other => isSameStructure(context, edge, other, neighbors.length))
+        .forEach(other => sets.joinSets(edge, other));
+    }
+  }
+  return sets.groupItems(pieces, edge => edge);
+}
+
+/** The point of the structure's roadway that is nearest to its center. */
+function findCenterPoint({ network }: ImportContext, edges: number[]): LatLon {
+  const box = getBoundingBox(edges.flatMap(edge => getEdgePoints(network, edge)));
+  const center = { lat: (box.south + box.north) / 2, lon: (box.west + box.east) / 2 };
+  const projections = edges.map(edge => projectOntoEdge(network, edge, center));
+  return projections.sort((a, b) => a.distanceM - b.distanceM)[0].point;
+}
+
+function findStructuresOfType(
+  context: ImportContext,
+  type: RoadStructureType,
+  flag: number,
+  createName: (roadLabel: string | null, edges: number[]) => string,
+): StructureDraft[] {
+  const { lengthM, osmWayId } = context.network;
+  return groupPieces(context, flag).map(pieces => {
+    const edges = pieces.toSorted((a, b) => lengthM[b] - lengthM[a]);
+    const ownName = edges.map(edge => getEdgeProfile(context, edge).structureName).find(Boolean);
+    const roadLabel = edges.map(edge => getEdgeLabel(context, edge)).find(Boolean) ?? null;
+    return {
+      type,
+      osmIds: [Math.min(...edges.map(edge => osmWayId[edge]))],
+      name: ownName ?? createName(roadLabel, edges),
+      point: findCenterPoint(context, edges),
+      spans: pieces.map(edge => ({ edge, startM: 0, endM: lengthM[edge] })),
+    };
+  });
+}
+
+export function findWayStructures(context: ImportContext, crossings: Crossings): StructureDraft[] {
+  const spannedByEdge = new Map<number, CrossedObject[]>();
+  for (const { bridgeEdge, object } of crossings.spanned) {
+    appendToGroup(spannedByEdge, bridgeEdge, object);
+  }
+  const getSpanned = (edges: number[]) => edges.flatMap(edge => spannedByEdge.get(edge) ?? []);
+  return [
+    ...findStructuresOfType(context, 'bridge', EdgeFlag.Bridge, (label, edges) =>
+      nameBridge(label, getSpanned(edges)),
+    ),
+    ...findStructuresOfType(context, 'tunnel', EdgeFlag.Tunnel, nameTunnel),
+    ...findStructuresOfType(context, 'ford', EdgeFlag.Ford, label => nameAfterRoad(label, 'ford')),
+  ];
+}
