@@ -10,6 +10,7 @@ import { authenticateRequests } from './middleware/authenticate.ts';
 import { limitRequestRate } from './middleware/rateLimit.ts';
 import { logRequests } from './middleware/requestLog.ts';
 import { addRecordRoutes } from './records.ts';
+import { addSearchRoutes } from './search.ts';
 import { addSystemRoutes } from './system.ts';
 
 /** Every route, without the middleware that needs a running server. */
@@ -25,6 +26,7 @@ export function createRoutes(): App {
   addAuthRoutes(routes);
   addFleetRoutes(routes);
   addRecordRoutes(routes);
+  addSearchRoutes(routes);
   return routes;
 }
 

@@ -1,5 +1,5 @@
 import type { Network, Region } from '@spanwise/core';
-import { integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { integer, json, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from './columns.ts';
 
 export const roadGraphs = pgTable('road_graphs', {
@@ -17,6 +17,9 @@ export const networkSources = pgTable(
     region: text().$type<Region>().notNull(),
     network: text().$type<Network>().notNull(),
     name: text().notNull(),
+    /** One value, because a worker reads all of a source's lines at once. */
+    data: json().notNull(),
+    dataFormatVersion: integer().notNull().default(1),
     importedAt: isoTimestamp().notNull(),
   },
   table => [unique('network_sources_name').on(table.region, table.network, table.name)],

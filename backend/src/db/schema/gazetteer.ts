@@ -1,0 +1,43 @@
+import type { Place, Region } from '@spanwise/core';
+import { sql } from 'drizzle-orm';
+import { doublePrecision, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+
+export const places = pgTable(
+  'places',
+  {
+    region: text().$type<Region>().notNull(),
+    name: text().notNull(),
+    kind: text().$type<Place['kind']>().notNull(),
+    locality: text(),
+    lat: doublePrecision().notNull(),
+    lon: doublePrecision().notNull(),
+    /** The search words of `name`, separated by spaces. */
+    searchName: text().notNull(),
+    /** The search words of `name`, and the locality tokens of `locality`. */
+    tokens: text().array().notNull(),
+  },
+  // Addresses outnumber all other places and match only with a house number, so they are apart.
+  table => [
+    index('places_search_name').on(table.searchName),
+    index('places_tokens')
+      .using('gin', table.region, table.tokens)
+      .where(sql`${table.kind} <> 'address'`),
+    index('places_address_tokens')
+      .using('gin', table.region, table.tokens)
+      .where(sql`${table.kind} = 'address'`),
+  ],
+);
+
+/** The vocabulary of `places`. Typos and prefixes are resolved here, where there are far fewer rows. */
+export const placeWords = pgTable(
+  'place_words',
+  {
+    region: text().$type<Region>().notNull(),
+    word: text().notNull(),
+    placeCount: integer().notNull(),
+  },
+  table => [
+    index('place_words_word').on(table.word.op('text_pattern_ops'), table.region, table.placeCount),
+    index('place_words_trigrams').using('gin', table.word.op('gin_trgm_ops')),
+  ],
+);

@@ -1,0 +1,119 @@
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { applyMigrations, createDatabase } from '../../src/db/connection.ts';
+import { replaceGazetteer } from '../../src/search/replaceGazetteer.ts';
+import { searchPlaces } from '../../src/search/searchPlaces.ts';
+import { createTestDatabase } from '../support/database.ts';
+
+const createPlace = (name: string, kind: string, locality: string | null, lat = -38) => ({
+  name,
+  kind,
+  locality,
+  lat,
+  lon: 175,
+});
+
+const PLACES = [
+  createPlace('Ōtāhuhu', 'locality', null),
+  createPlace('Ngāruawāhia', 'locality', null),
+  createPlace('Cambridge', 'locality', null),
+  createPlace('Cambridge Road', 'street', 'Hillcrest'),
+  createPlace('Victoria Street', 'street', 'Whitiora', -37),
+  createPlace('Victoria Street', 'street', 'Cambridge', -39),
+  createPlace('Victoria Street West', 'street', 'Ōtāhuhu'),
+  createPlace('Victoria Road', 'street', 'Hillcrest'),
+  createPlace('12 Victoria Street', 'address', 'Whitiora'),
+  createPlace('120 Victoria Street', 'address', 'Whitiora'),
+  createPlace("Saint Mary's Terrace", 'street', 'Whitiora'),
+  createPlace('Mt Eden Quarry', 'site', null),
+  createPlace('High Street', 'street', null),
+  createPlace('Hill Street', 'street', null),
+  createPlace('Mill Street', 'street', null),
+  createPlace('State Highway 23', 'street', null),
+];
+
+let testDatabase;
+let database;
+beforeAll(async () => {
+  testDatabase = await createTestDatabase();
+  await applyMigrations(testDatabase.url);
+  database = createDatabase(testDatabase.url);
+  await replaceGazetteer(database, 'NZ', PLACES);
+  await replaceGazetteer(database, 'AU', [createPlace('Wagga Wagga', 'locality', null)]);
+});
+afterAll(async () => {
+  await database.$client.end();
+  await testDatabase.drop();
+});
+
+const runSearch = (query: string, near?) => searchPlaces(database, { region: 'NZ', near }, query);
+
+describe('the first result', () => {
+  it.each([
+    ['otahuhu', 'Ōtāhuhu'],
+    ['otahuu', 'Ōtāhuhu'],
+    ['Ngaaruawaahia', 'Ngāruawāhia'],
+    ['naruawahea', 'Ngāruawāhia'],
+    ['cambridge', 'Cambridge'],
+    ['camb', 'Cambridge'],
+    ['cambridge rd', 'Cambridge Road'],
+    ['VICTORIA ST.', 'Victoria Street'],
+    ['victoria stre', 'Victoria Street'],
+    ['vicotria stret', 'Victoria Street'],
+    ['victoria st w', 'Victoria Street West'],
+    ['hgih street', 'High Street'],
+    ['mill st', 'Mill Street'],
+    ['st marys tce', "Saint Mary's Terrace"],
+    ['mount eden', 'Mt Eden Quarry'],
+    ['SH23', 'State Highway 23'],
+    ['12 victoria st', '12 Victoria Street'],
+    ['Unit 3/120 Victoria Street', '120 Victoria Street'],
+    ['12 Victoria Street, Whitiora, Hamilton 3200, New Zealand', '12 Victoria Street'],
+    ['999 Victoria Street', 'Victoria Street'],
+  ])('for %j is %j', async (query, expectedName) => {
+    expect((await runSearch(query))[0]?.name).toBe(expectedName);
+  });
+
+  it('is in the locality that the query names', async () => {
+    const [place] = await runSearch('victoria st cambridge', { lat: -37, lon: 175 });
+    expect(place).toMatchObject({ name: 'Victoria Street', locality: 'Cambridge' });
+  });
+
+  it.each([-37, -39])('is the nearer of two equal names from latitude %i', async lat => {
+    expect((await runSearch('victoria street', { lat, lon: 175 }))[0].lat).toBe(lat);
+  });
+});
+
+describe('coordinates', () => {
+  it.each([
+    '-37.7875, 175.2825',
+    '−37.7875 175.2825',
+    '(175.2825, -37.7875)',
+    '37.7875° S, 175.2825° E',
+    `37°47'15"S 175°16'57"E`,
+    'geo:-37.7875,175.2825?z=15',
+  ])('are read from %j', async query => {
+    expect(await runSearch(query)).toMatchObject([
+      { kind: 'coordinates', name: '-37.78750, 175.28250' },
+    ]);
+  });
+});
+
+describe('the results', () => {
+  it('have no address without a house number', async () => {
+    const kinds = (await runSearch('victoria')).map(place => place.kind);
+    expect(new Set(kinds)).toEqual(new Set(['street']));
+  });
+
+  it.each([
+    '',
+    '%',
+    "'; drop table places; --",
+    '\\',
+    '{"}',
+    'zzyzx street',
+    'wagga',
+    '95.0, 200.0',
+  ])('are empty for %j', async query => {
+    expect(await runSearch(query)).toEqual([]);
+  });
+});
