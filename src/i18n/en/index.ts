@@ -8,3 +8,4 @@ export { routeDetail } from './routeDetail';
 export { signIn } from './signIn';
 export { speech } from './speech';
 export { wording } from './wording';
+export { offline } from './offline';

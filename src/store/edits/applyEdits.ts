@@ -1,6 +1,13 @@
-import type { Collection, Fleet } from '@spanwise/core';
+import {
+  mergePermitStructures,
+  mergeStructures,
+  type Collection,
+  type Fleet,
+  type RecordByCollection,
+} from '@spanwise/core';
 import { createRecordMaps, type RecordMaps } from '../fleetData/snapshot';
 import {
+  getDuplicateId,
   INITIAL_VERSION,
   type Edit,
   type FieldValues,
@@ -57,16 +64,37 @@ function applyEdit<T extends FleetRecord | Fleet>(
   }
 }
 
+type GetEditableRecords = <C extends Collection>(
+  collection: C,
+) => Map<string, RecordByCollection[C]>;
+
+function applyMerge({ recordId, merge }: OperationOfType<'merge'>, getRecords: GetEditableRecords) {
+  const structures = getRecords('structures');
+  const target = structures.get(recordId);
+  const duplicate = 'duplicate' in merge ? merge.duplicate : structures.get(merge.duplicateId);
+  if (!target || !duplicate) {
+    return;
+  }
+  structures.set(recordId, mergeStructures(target, duplicate));
+  const duplicateId = getDuplicateId(merge);
+  if (duplicateId && structures.delete(duplicateId)) {
+    const permits = getRecords('permits');
+    permits.forEach((permit, id) =>
+      permits.set(id, mergePermitStructures(permit, recordId, duplicateId)),
+    );
+  }
+}
+
 /** A collection that no edit touches keeps its identity. */
 export function applyEdits(baseFleet: Fleet, baseRecords: RecordMaps, edits: readonly Edit[]) {
   const editedRecords = new Map<Collection, Map<string, FleetRecord>>();
   let fleet = baseFleet;
 
-  function getEditableRecords(collection: Collection): Map<string, FleetRecord> {
+  function getEditableRecords<C extends Collection>(collection: C) {
     const records =
       editedRecords.get(collection) ?? new Map<string, FleetRecord>(baseRecords[collection]);
     editedRecords.set(collection, records);
-    return records;
+    return records as Map<string, RecordByCollection[C]>;
   }
 
   for (const edit of edits) {
@@ -81,6 +109,9 @@ export function applyEdits(baseFleet: Fleet, baseRecords: RecordMaps, edits: rea
       records.set(recordId, record);
     } else {
       records.delete(recordId);
+    }
+    if (edit.operation.type === 'merge' && edit.status !== 'refused') {
+      applyMerge(edit.operation, getEditableRecords);
     }
   }
   const recordsById = createRecordMaps(

@@ -1,4 +1,10 @@
-import type { Collection, Fleet, RecordByCollection, StructureMerge } from '@spanwise/core';
+import type {
+  Collection,
+  Fleet,
+  RecordByCollection,
+  Structure,
+  StructureMerge,
+} from '@spanwise/core';
 import { ApiError } from '../../shared/services/ApiError';
 
 export type FleetRecord = RecordByCollection[Collection];
@@ -71,4 +77,17 @@ export function toApiError({ kind, code, message, fieldErrors, duplicateOf }: Re
   return code === null
     ? new ApiError(kind)
     : new ApiError(kind, { code, message, fieldErrors, duplicateOf: duplicateOf ?? undefined });
+}
+
+export function pickFields(fields: FieldValues, names: string[]): FieldValues {
+  return Object.fromEntries(names.map(name => [name, fields[name]]));
+}
+
+export function createMergeOperation(target: Structure, merge: StructureMerge): EditOperation {
+  const { id: recordId, name: recordName, version: baseVersion } = target;
+  return { type: 'merge', collection: 'structures', recordId, recordName, baseVersion, merge };
+}
+
+export function getDuplicateId(merge: StructureMerge): string | undefined {
+  return 'duplicateId' in merge ? merge.duplicateId : merge.duplicate.id;
 }

@@ -2,13 +2,34 @@ import type { Collection, Fleet } from '@spanwise/core';
 import isDeepEqual from 'fast-deep-equal';
 import { createId } from '../../shared/createId';
 import { ApiError } from '../../shared/services/ApiError';
-import type { EditActions, FleetView, SaveResult } from '../fleetData/fleetDataState';
-import { getRecordName, type EditOperation, type FieldValues, type FleetRecord } from './edit';
+import {
+  findRecord,
+  type EditActions,
+  type FleetView,
+  type SaveResult,
+} from '../fleetData/fleetDataState';
+import {
+  createMergeOperation,
+  getRecordName,
+  pickFields,
+  type EditOperation,
+  type FieldValues,
+  type FleetRecord,
+} from './edit';
 
 /** Set by the backend, so they are never sent and a change to them is no conflict. */
 const SERVER_FIELDS = new Set([
-  ...['id', 'fleetId', 'version', 'createdAt', 'updatedAt', 'unbound', 'unmatched'],
-  ...['userId', 'status', 'inviteCode', 'inviteExpiresAt'],
+  'id',
+  'fleetId',
+  'version',
+  'createdAt',
+  'updatedAt',
+  'unbound',
+  'unmatched',
+  'userId',
+  'status',
+  'inviteCode',
+  'inviteExpiresAt',
 ]);
 
 function findChangedFieldNames(original: FieldValues, fields: FieldValues): string[] {
@@ -18,10 +39,6 @@ function findChangedFieldNames(original: FieldValues, fields: FieldValues): stri
       fields[name] !== undefined &&
       !isDeepEqual(original[name], fields[name]),
   );
-}
-
-function pickFields(fields: FieldValues, names: string[]): FieldValues {
-  return Object.fromEntries(names.map(name => [name, fields[name]]));
 }
 
 function createNotFoundResult(): Promise<SaveResult> {
@@ -34,8 +51,7 @@ export function createEditActions(
 ): EditActions {
   /** An earlier edit that is sent while a form is open changes the version but not the fields. */
   function getBaseVersion(collection: Collection | 'fleet', original: FleetRecord | Fleet) {
-    const { fleet, recordsById } = getView();
-    const current = collection === 'fleet' ? fleet : recordsById[collection].get(original.id);
+    const current = findRecord(getView(), collection, original.id);
     const isUnchanged = current && findChangedFieldNames(original, current).length === 0;
     return isUnchanged ? current.version : original.version;
   }
@@ -76,17 +92,7 @@ export function createEditActions(
       }),
     mergeStructure(targetId, merge) {
       const target = getView().recordsById.structures.get(targetId);
-      if (!target) {
-        return createNotFoundResult();
-      }
-      return submitOperation({
-        type: 'merge',
-        collection: 'structures',
-        recordId: targetId,
-        recordName: target.name,
-        baseVersion: target.version,
-        merge,
-      });
+      return target ? submitOperation(createMergeOperation(target, merge)) : createNotFoundResult();
     },
     updateFleet(fields) {
       const { fleet } = getView();

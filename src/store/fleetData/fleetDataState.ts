@@ -78,3 +78,7 @@ export interface FleetDataState extends FleetView, SyncStatus, EditActions, Deci
 export type FleetDataStore = StoreApi<FleetDataState>;
 
 export type EditedRecords = Pick<FleetView, 'recordsById' | 'edits'>;
+
+export function findRecord(view: FleetView, collection: Collection | 'fleet', id: string) {
+  return collection === 'fleet' ? view.fleet : view.recordsById[collection].get(id);
+}
