@@ -10,10 +10,7 @@ export const home = {
     button: 'Region: {{region}}',
     hint: 'A manager enables other regions in Settings.',
   },
-  chip: {
-    label: 'Vehicle and permit: {{vehicle}}, {{permit}}',
-    noVehicle: 'No vehicle chosen',
-  },
+  selection: 'Vehicle and permit: {{names}}',
   setup: {
     loading: 'Loading your fleet…',
     loadFailed: 'Your fleet could not be loaded',

@@ -88,6 +88,8 @@ export const plan = {
     network_share: 'No way there stays on the permit’s networks.',
     no_network_data: 'The permit’s networks have no roads loaded for this trip.',
     disconnected: 'No road that this vehicle can drive joins these points. Move one and try again.',
+    tight_turn:
+      'Every way there has a turn that is too tight for this vehicle. Move a point and try again.',
     showOnMap: 'Show on the map',
     addCorridor: 'Add the permit’s route',
     askManager: 'If the permit names its own route, ask your fleet manager to add it.',

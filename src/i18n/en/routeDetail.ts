@@ -15,13 +15,13 @@ export const routeDetail = {
     title: 'Structures on this route ({{count}})',
     none: 'This route passes no known bridge, tunnel or crossing.',
     showWarnings: 'Show warnings only',
-    on: '{{kind}} at {{distance}}',
-    under: '{{kind}} overhead at {{distance}}',
+    position: '{{kind}} at {{distance}}',
+    overhead: '{{kind}} overhead at {{distance}}',
   },
   offNetwork: {
-    title: 'Off the network: {{distance}}',
+    title: 'Off the network',
     description:
-      'Dashed on the map. The first and last {{allowance}} count as local access, and up to {{percent}}% of the rest may be off the network.',
+      '{{total}} in all, dashed on the map. The first and last {{allowance}} count as local access, and up to {{percent}}% of the rest may be off the network.',
     position: 'From {{distance}}',
     atStart: 'From the start',
   },

@@ -38,6 +38,7 @@ export const signIn = {
     title: 'Join with invite code',
     description: 'Use the code that your fleet manager gave you.',
     inviteCode: 'Invite code',
+    placeholder: 'XXXXX-XXXXX',
     submit: 'Join fleet',
   },
 } as const;

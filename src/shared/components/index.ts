@@ -1,5 +1,6 @@
 export { Badge } from './Badge';
 export { BottomSheet } from './BottomSheet';
+export { BrandMark } from './BrandMark';
 export { Button, type ButtonAction } from './Button';
 export { Card, PressableCard, RowCard } from './Card';
 export { Chip, ChipGroup, MultiChipGroup, type ChipOption } from './Chip';

@@ -13,12 +13,13 @@ function useIsScreenVisible(): boolean {
 }
 
 /** Follows the device while the screen is visible. A fix moves the puck of `mapRef` without a render. */
-export function useDevicePosition() {
+export function useDevicePosition({ promptsOnMount = false } = {}) {
   const { location, locationPermission } = useServices();
   const isVisible = useIsScreenVisible();
   const mapRef = useRef<MapViewHandle>(null);
   const latestFixRef = useRef<LocationFix | null>(null);
   const [firstFix, setFirstFix] = useState<LocationFix | null>(null);
+  const [hasFix, setHasFix] = useState(false);
   const [permission, setPermission] = useState<LocationPermissionStatus | null>(null);
 
   // The user can change the permission in the system settings while the screen is hidden.
@@ -34,9 +35,12 @@ export function useDevicePosition() {
     }
     const stopWatching = location.watchPosition(
       fix => {
+        if (!latestFixRef.current) {
+          setFirstFix(fix);
+          setHasFix(true);
+        }
         latestFixRef.current = fix;
         mapRef.current?.movePuck(fix);
-        setFirstFix(previous => previous ?? fix);
       },
       () => setPermission('blocked'),
     );
@@ -44,7 +48,7 @@ export function useDevicePosition() {
       stopWatching();
       // The vehicle can move while nothing watches, so an old fix must not become a route's origin.
       latestFixRef.current = null;
-      setFirstFix(null);
+      setHasFix(false);
     };
   }, [isVisible, permission, location]);
 
@@ -56,9 +60,17 @@ export function useDevicePosition() {
     }
   }, [permission, locationPermission]);
 
+  const isPromptDueRef = useRef(promptsOnMount);
+  useEffect(() => {
+    if (isPromptDueRef.current && permission === 'denied') {
+      isPromptDueRef.current = false;
+      requestAccess();
+    }
+  }, [permission, requestAccess]);
+
   const getLatestFix = useCallback(() => latestFixRef.current, []);
 
-  return { mapRef, permission, firstFix, getLatestFix, requestAccess };
+  return { mapRef, permission, firstFix, hasFix, getLatestFix, requestAccess };
 }
 
 export type DevicePosition = ReturnType<typeof useDevicePosition>;

@@ -1,0 +1,39 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { homeScreens } from './features/home/homeScreens';
+import { planScreens } from './features/plan/planScreens';
+import { fleetSetupScreens, signInScreens } from './features/sign-in/signInScreens';
+import { LoadingState, Screen } from './shared/components';
+import { defaultScreenOptions, navigationTheme } from './shared/navigation/options';
+import { Stack } from './shared/navigation/stack';
+import { useSession } from './store/hooks';
+
+const memberScreens = (
+  <>
+    {homeScreens}
+    {planScreens}
+  </>
+);
+
+const SCREENS_BY_STATUS = {
+  signed_out: signInScreens,
+  no_fleet: fleetSetupScreens,
+  ready: memberScreens,
+};
+
+export function AppNavigator() {
+  const status = useSession(session => session.status);
+  if (status === 'restoring') {
+    return (
+      <Screen>
+        <LoadingState />
+      </Screen>
+    );
+  }
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator screenOptions={defaultScreenOptions}>
+        {SCREENS_BY_STATUS[status]}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,117 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Column,
+  GlassThemeProvider,
+  MapButton,
+  MapOverlay,
+  passThroughStyle,
+  Row,
+} from '../../../shared/components';
+import { useDevicePosition } from '../../../shared/hooks/useDevicePosition';
+import {
+  AppMap,
+  getPressedStructureId,
+  OverlayControls,
+  useMapPadding,
+  useOverlays,
+} from '../../../shared/map';
+import type { ScreenProps } from '../../../shared/navigation/stack';
+import { useRecord } from '../../../store/hooks';
+import { useActiveSelection } from '../../plan/hooks/useActiveSelection';
+import { HomeMenu } from '../components/HomeMenu';
+import { RegionSelector } from '../components/RegionSelector';
+import { SelectionChip } from '../components/SelectionChip';
+import { SetupCard } from '../components/SetupCard';
+import { StructureSheet } from '../components/StructureSheet';
+import { useHomeCamera } from '../hooks/useHomeCamera';
+import { useStructureMarkers } from '../hooks/useStructureMarkers';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+  const { t } = useTranslation('home');
+  const position = useDevicePosition({ promptsOnMount: true });
+  const layout = useMapPadding();
+  const { camera, showPosition, releaseCamera } = useHomeCamera(position, layout.padding);
+  const overlays = useOverlays();
+  const markers = useStructureMarkers();
+  const sources = useMemo(
+    () => [overlays.source, markers.source],
+    [overlays.source, markers.source],
+  );
+  const [structureId, setStructureId] = useState<string | null>(null);
+  const structure = useRecord('structures', structureId);
+  const hasVehicles = useActiveSelection().vehicles.length > 0;
+  const hasLocationAccess = position.permission === 'granted';
+
+  const top = (
+    <>
+      <Row style={passThroughStyle}>
+        <Column $fill style={passThroughStyle}>
+          <SelectionChip />
+        </Column>
+        <RegionSelector />
+      </Row>
+    </>
+  );
+
+  const side = (
+    <>
+      <OverlayControls {...overlays} />
+      <MapButton
+        icon={hasLocationAccess ? 'crosshairs-gps' : 'crosshairs-off'}
+        accessibilityLabel={t(hasLocationAccess ? 'showPosition' : 'allowLocation')}
+        onPress={showPosition}
+      />
+    </>
+  );
+
+  const bottom = (
+    <>
+      <SetupCard />
+      <Row style={passThroughStyle}>
+        <HomeMenu />
+        {hasVehicles && (
+          <Column $fill>
+            <Button
+              label={t('planRoute')}
+              icon="directions"
+              isLarge
+              onPress={() => navigation.navigate('Plan')}
+            />
+          </Column>
+        )}
+      </Row>
+    </>
+  );
+
+  return (
+    <Column $fill onLayout={layout.onMapLayout}>
+      <AppMap
+        ref={position.mapRef}
+        accessibilityLabel={t('map')}
+        sources={sources}
+        camera={camera}
+        attributionBottomInset={layout.coveredBottom}
+        onPress={press => setStructureId(getPressedStructureId(press))}
+        onPan={releaseCamera}
+        onIdle={overlays.onIdle}
+      />
+      <MapOverlay
+        top={top}
+        side={side}
+        bottom={bottom}
+        onClearAreaLayout={layout.onClearAreaLayout}
+      />
+      {structure && (
+        <GlassThemeProvider>
+          <StructureSheet
+            structure={structure}
+            assessment={markers.assessStructure(structure)}
+            onClose={() => setStructureId(null)}
+          />
+        </GlassThemeProvider>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,67 @@
+import { formatDistance, type Route } from '@spanwise/core';
+import { useTranslation } from 'react-i18next';
+import { Badge, Card, Column, Divider, Row, Text } from '../../../shared/components';
+import type { ColorRole } from '../../../shared/constants/theme';
+import { formatDuration, formatNetwork, formatVehicleSize } from '../../../shared/wording';
+import { useRecord, useSettings } from '../../../store/hooks';
+import { countWarnedStructures } from '../utils/response';
+
+function Figure({ label, value, color }: { label: string; value: string; color?: ColorRole }) {
+  return (
+    <Column accessible $gap="none">
+      <Text variant="label" color="secondary">
+        {label}
+      </Text>
+      <Text variant="title" color={color}>
+        {value}
+      </Text>
+    </Column>
+  );
+}
+
+interface RouteSummaryProps {
+  route: Route;
+  destinationName: string;
+  isCompliant: boolean;
+}
+
+export function RouteSummary({ route, destinationName, isCompliant }: RouteSummaryProps) {
+  const { t } = useTranslation('routeDetail');
+  const units = useSettings(settings => settings.units);
+  const vehicle = useRecord('vehicles', route.vehicleId);
+  const permit = useRecord('permits', route.permitId);
+  const warnedCount = countWarnedStructures(route);
+  return (
+    <Card>
+      <Text role="heading" variant="heading">
+        {destinationName}
+      </Text>
+      <Row $wrap $gap="md" $justify="space-between">
+        <Figure label={t('time')} value={formatDuration(route.durationS)} />
+        <Figure label={t('distance')} value={formatDistance(route.distanceM, units)} />
+        <Figure
+          label={t('warnings')}
+          value={String(warnedCount)}
+          color={warnedCount > 0 ? 'caution' : 'text'}
+        />
+      </Row>
+      <Divider />
+      {vehicle && permit && (
+        <Column $gap="none">
+          <Text variant="captionStrong">
+            {vehicle.label} · {permit.reference}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {formatVehicleSize(vehicle, units)}
+          </Text>
+        </Column>
+      )}
+      <Row $wrap>
+        {isCompliant && <Badge label={t('compliant')} tone="good" icon="shield-check" />}
+        {route.networksUsed.map(network => (
+          <Badge key={network} label={formatNetwork(network)} />
+        ))}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,98 @@
+import { decodePolyline, type LatLon, type RouteResponse } from '@spanwise/core';
+import { useMemo, useState } from 'react';
+import {
+  createEndpointSource,
+  createFitCamera,
+  createRouteSource,
+  createTripStructureSource,
+  getWarnedMarkers,
+  useIdleCamera,
+} from '../../../shared/map';
+import type { MapCamera, MapPadding, MapSource } from '../../../shared/services/map';
+import { getClosedMarkers, listViolations } from '../utils/response';
+import type { Stops } from '../utils/stops';
+import type { StopEditor } from './useStops';
+
+const SINGLE_STOP_ZOOM = 13;
+
+interface ResultView {
+  response: RouteResponse | null;
+  selectedIndex: number;
+  /** A blocker that the camera shows instead of the whole trip. */
+  focusPoint: LatLon | null;
+}
+
+/** Resets whenever `response` changes. */
+function useResultView(response: RouteResponse | null) {
+  const initialView: ResultView = { response, selectedIndex: 0, focusPoint: null };
+  const [storedView, setView] = useState(initialView);
+  const view = storedView.response === response ? storedView : initialView;
+  return {
+    ...view,
+    selectRoute: (selectedIndex: number) => setView({ ...view, selectedIndex }),
+    showPoint: (focusPoint: LatLon) => setView({ ...view, focusPoint }),
+  };
+}
+
+function createResultSources(response: RouteResponse, selectedIndex: number): MapSource[] {
+  const { routes } = response;
+  const warnedMarkers = routes.length > 0 ? getWarnedMarkers(routes[selectedIndex]) : [];
+  return [
+    createRouteSource(routes, selectedIndex),
+    createTripStructureSource([...warnedMarkers, ...getClosedMarkers(listViolations(response))]),
+  ];
+}
+
+function getResultPoints(response: RouteResponse): LatLon[] {
+  return response.routes.length > 0
+    ? response.routes.flatMap(route => decodePolyline(route.polyline))
+    : getClosedMarkers(listViolations(response));
+}
+
+interface PlanMapInput {
+  stops: Stops;
+  editor: StopEditor | null;
+  position: LatLon | null;
+  response: RouteResponse | null;
+  overlaySource: MapSource;
+  padding: MapPadding;
+}
+
+export function usePlanMap({
+  stops,
+  editor,
+  position,
+  response,
+  overlaySource,
+  padding,
+}: PlanMapInput) {
+  const { selectedIndex, focusPoint, selectRoute, showPoint } = useResultView(response);
+  const idleCamera = useIdleCamera(position, padding);
+
+  const resultSources = useMemo(
+    () => (response ? createResultSources(response, selectedIndex) : []),
+    [response, selectedIndex],
+  );
+  const sources = useMemo(() => {
+    const drawnStops = editor?.pin ? { ...stops, [editor.stopRole]: editor.pin } : stops;
+    return [overlaySource, ...resultSources, createEndpointSource(drawnStops)];
+  }, [overlaySource, resultSources, stops, editor]);
+
+  const tripCamera = useMemo((): MapCamera | null => {
+    if (focusPoint) {
+      return createFitCamera([focusPoint], padding);
+    }
+    if (!stops.origin && !stops.via && !stops.destination) {
+      return null;
+    }
+    const points = [stops.origin ?? position, stops.via, stops.destination].filter(
+      point => point !== null,
+    );
+    if (points.length === 1 && !response) {
+      return { mode: 'center', center: points[0], zoom: SINGLE_STOP_ZOOM, padding };
+    }
+    return createFitCamera([...points, ...(response ? getResultPoints(response) : [])], padding);
+  }, [focusPoint, stops, position, response, padding]);
+
+  return { sources, camera: tripCamera ?? idleCamera, selectedIndex, selectRoute, showPoint };
+}

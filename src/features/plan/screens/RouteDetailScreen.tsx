@@ -1,0 +1,113 @@
+import type { Hazard, Route, RouteStructure, Violation } from '@spanwise/core';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import {
+  Button,
+  Card,
+  Column,
+  ListScreen,
+  Notice,
+  Section,
+  ViolationRow,
+} from '../../../shared/components';
+import { spacing } from '../../../shared/constants/theme';
+import type { ScreenProps } from '../../../shared/navigation/stack';
+import { useSettings } from '../../../store/hooks';
+import { useLocalVerification } from '../../../store/useRouteVerification';
+import { OffNetworkSection, RoadDataNote } from '../components/RouteFootnotes';
+import { RouteNotices } from '../components/RouteNotices';
+import { RoutePreview } from '../components/RoutePreview';
+import { RouteStructureRow } from '../components/RouteStructureRow';
+import { RouteSummary } from '../components/RouteSummary';
+import { getViolationKey } from '../utils/response';
+
+/** A structure that is passed twice has a warning for each pass. */
+function getHazards({ warnings }: Route, { id, endM }: RouteStructure): Hazard[] {
+  return (
+    warnings.find(warning => warning.structureId === id && warning.endM === endM)?.hazards ?? []
+  );
+}
+
+function FailureCard({ violations }: { violations: readonly Violation[] }) {
+  const { t } = useTranslation('routeDetail');
+  const units = useSettings(settings => settings.units);
+  return (
+    <Card>
+      <Notice tone="danger" title={t('failed.title')} />
+      {violations.map(violation => (
+        <ViolationRow key={getViolationKey(violation)} violation={violation} units={units} />
+      ))}
+    </Card>
+  );
+}
+
+export function RouteDetailScreen({ navigation, route: { params } }: ScreenProps<'RouteDetail'>) {
+  const { t } = useTranslation(['routeDetail', 'plan']);
+  const { destinationName } = params;
+  const { route, violations } = useLocalVerification(params.route);
+  const { structures, offNetworkSpans } = route;
+  const isCompliant = violations.length === 0;
+  const startTrip = () => navigation.navigate('StartTrip', { route, destinationName });
+
+  function planAgain() {
+    navigation.popTo('Plan', {
+      destination: { ...route.destination, name: destinationName },
+      via: route.via ? { ...route.via, name: t('plan:stops.via.label') } : undefined,
+    });
+  }
+
+  const header = (
+    <Column $gap="lg">
+      <Column>
+        {isCompliant ? <RoutePreview route={route} /> : <FailureCard violations={violations} />}
+        <RouteSummary route={route} destinationName={destinationName} isCompliant={isCompliant} />
+        <RouteNotices route={route} />
+      </Column>
+      <Section
+        title={t('structures.title', { count: structures.length })}
+        description={structures.length === 0 ? t('structures.none') : undefined}
+      >
+        {route.warnings.length > 0 && (
+          <Button
+            label={t('structures.showWarnings')}
+            icon="alert-outline"
+            variant="secondary"
+            onPress={() => navigation.navigate('Warnings', { route })}
+          />
+        )}
+      </Section>
+    </Column>
+  );
+
+  const actions = isCompliant ? (
+    <Button label={t('start')} icon="navigation-variant" isLarge onPress={startTrip} />
+  ) : (
+    <Button label={t('failed.action')} icon="routes" isLarge onPress={planAgain} />
+  );
+
+  return (
+    <ListScreen
+      data={structures}
+      keyExtractor={({ id, startM }) => `${id} ${startM}`}
+      renderItem={({ item }) => (
+        <RouteStructureRow
+          structure={item}
+          hazards={getHazards(route, item)}
+          onPress={() => navigation.navigate('RouteStructure', { route, structureId: item.id })}
+        />
+      )}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        <Footnotes $gap="md">
+          {offNetworkSpans.length > 0 && <OffNetworkSection spans={offNetworkSpans} />}
+          <RoadDataNote {...route.roadData} />
+        </Footnotes>
+      }
+      footer={actions}
+    />
+  );
+}
+
+const Footnotes = styled(Column)`
+  padding-top: ${spacing.md}px;
+`;
