@@ -13,34 +13,44 @@ export interface StructureTerms {
   hasCondition: boolean;
 }
 
-export function checkStructure(
-  structure: RouteStructure,
+type StructureRule = 'excluded' | 'restricted' | 'height' | 'mass';
+
+export function getStructureViolationRules(
+  structure: Pick<RouteStructure, 'maxHeightM' | 'maxMassT' | 'restricted' | 'isClearanceOnly'>,
   vehicle: CheckedVehicle,
   terms: StructureTerms,
-): ObstacleViolation[] {
-  const { id: structureId, name, lat, lon, startM, maxHeightM, maxMassT } = structure;
-  const violations: ObstacleViolation[] = [];
-  function addViolation(
-    rule: ObstacleViolation['rule'],
-    limitValue: number | null = null,
-    vehicleValue: number | null = null,
-  ) {
-    violations.push({ rule, name, structureId, lat, lon, startM, limitValue, vehicleValue });
-  }
-
+): StructureRule[] {
+  const rules: StructureRule[] = [];
   if (terms.isExcluded && !structure.isClearanceOnly) {
-    addViolation('excluded');
+    rules.push('excluded');
   }
   if (structure.restricted && !terms.hasCondition) {
-    addViolation('restricted');
+    rules.push('restricted');
   }
-  if (maxHeightM !== null && isLimitViolated('height', maxHeightM, vehicle)) {
-    addViolation('height', maxHeightM, vehicle.heightM);
+  if (structure.maxHeightM !== null && isLimitViolated('height', structure.maxHeightM, vehicle)) {
+    rules.push('height');
   }
-  if (maxMassT !== null && isLimitViolated('mass', maxMassT, vehicle)) {
-    addViolation('mass', maxMassT, vehicle.grossMassT);
+  if (structure.maxMassT !== null && isLimitViolated('mass', structure.maxMassT, vehicle)) {
+    rules.push('mass');
   }
-  return violations;
+  return rules;
+}
+
+function toStructureViolation(
+  structure: RouteStructure,
+  rule: StructureRule,
+  vehicle: CheckedVehicle,
+): ObstacleViolation {
+  const { id: structureId, name, lat, lon, startM } = structure;
+  const violation = { rule, name, structureId, lat, lon, startM };
+  switch (rule) {
+    case 'height':
+      return { ...violation, limitValue: structure.maxHeightM, vehicleValue: vehicle.heightM };
+    case 'mass':
+      return { ...violation, limitValue: structure.maxMassT, vehicleValue: vehicle.grossMassT };
+    default:
+      return { ...violation, limitValue: null, vehicleValue: null };
+  }
 }
 
 function checkStructures(
@@ -53,14 +63,14 @@ function checkStructures(
   const excludedIds = permit.excludedStructureIds.filter(id => passedIds.has(id));
   const conditions = permit.conditions.filter(({ structureId }) => passedIds.has(structureId));
   return structures.flatMap(structure =>
-    checkStructure(structure, vehicle, {
+    getStructureViolationRules(structure, vehicle, {
       isExcluded: excludedIds.includes(structure.id),
       hasCondition: conditions.some(({ structureId }) => structureId === structure.id),
-    }),
+    }).map(rule => toStructureViolation(structure, rule, vehicle)),
   );
 }
 
-export function toLimitViolation(limit: RouteLimit, vehicle: CheckedVehicle): ObstacleViolation {
+function toLimitViolation(limit: RouteLimit, vehicle: CheckedVehicle): ObstacleViolation {
   const { rule, name, structureId, lat, lon, startM, value: limitValue } = limit;
   const vehicleValue = getVehicleValue(rule, vehicle);
   return { rule, name, structureId, lat, lon, startM, limitValue, vehicleValue };

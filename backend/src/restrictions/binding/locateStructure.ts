@@ -1,0 +1,212 @@
+/** Decides which roads are on and under a structure. What binds each is left to the caller. */
+import {
+  EdgeFlag,
+  hasEdgeFlag,
+  type RoadGraph,
+  type RoadStructureType,
+} from '../../roads/index.ts';
+import { mentionsRoad } from '../roadNames.ts';
+import { addOppositeCarriageway } from './carriageways.ts';
+import {
+  EQUAL_DISTANCE_TOLERANCE_M,
+  getDistinctRoads,
+  getEndNodes,
+  getNearestSites,
+  isSelectedByManager,
+  selectSites,
+  type BindableStructure,
+} from './selectSites.ts';
+import {
+  deduplicateSites,
+  findSitesAbove,
+  findStructureSites,
+  getSiteSpans,
+  getVicinity,
+  isSameSite,
+  type Site,
+  type Vicinity,
+} from './sites.ts';
+
+export const BINDING_RADIUS_M = 50;
+export const FALLBACK_RADIUS_M = 150;
+/** A railway or footbridge is the structure only if no road is this much nearer to the point. */
+const NON_ROAD_DECK_TOLERANCE_M = 20;
+
+export const OVERHEAD_TYPES: readonly RoadStructureType[] = ['underpass', 'tunnel'];
+
+export interface Levels {
+  on: Site[];
+  under: Site[];
+}
+
+interface Search {
+  graph: RoadGraph;
+  structure: BindableStructure;
+  vicinity: Vicinity;
+}
+
+function selectByType({ graph, structure, vicinity }: Search, types: readonly RoadStructureType[]) {
+  return selectSites(graph, structure, findStructureSites(graph, vicinity, types));
+}
+
+function selectRoads({ graph, structure, vicinity }: Search): Site[] {
+  return selectSites(graph, structure, getDistinctRoads(graph, vicinity.roads));
+}
+
+function findAllSitesAbove({ graph, vicinity }: Search, sites: readonly Site[]): Site[] {
+  return sites.flatMap(site => findSitesAbove(graph, site, vicinity.radiusM));
+}
+
+function findSitesBeneath(graph: RoadGraph, vicinity: Vicinity, decks: readonly Site[]): Site[] {
+  return findStructureSites(graph, vicinity, OVERHEAD_TYPES).filter(site =>
+    findSitesAbove(graph, site, vicinity.radiusM).some(above =>
+      decks.some(deck => isSameSite(deck, above)),
+    ),
+  );
+}
+
+/** The roads that neither belong to the sites nor join them. */
+function findUnrelatedRoads({ graph, vicinity }: Search, sites: readonly Site[]): Site[] {
+  const spans = sites.flatMap(site => getSiteSpans(graph, site));
+  const nodes = new Set(spans.flatMap(span => getEndNodes(graph, span.edge)));
+  return vicinity.roads.filter(
+    road => !getEndNodes(graph, road.edge).some(node => nodes.has(node)),
+  );
+}
+
+/**
+ * The map structure that was found may be a neighbor of one that the map omits. A road that the
+ * manager selected replaces it, and a road that only the name points to is bound as well.
+ */
+function applyRoadPreference(search: Search, levels: Levels, level: keyof Levels): Levels {
+  const { graph, structure } = search;
+  const sites = [...levels.on, ...levels.under];
+  const isSelected = (site: Site) => isSelectedByManager(structure, site);
+  const isNamed = (site: Site) => mentionsRoad(graph, structure.name, site.edge);
+  if (sites.some(isSelected)) {
+    return levels;
+  }
+  const roads = findUnrelatedRoads(search, sites);
+  if (roads.some(isSelected)) {
+    return { on: [], under: [], [level]: roads.filter(isSelected) };
+  }
+  if (sites.some(isNamed)) {
+    return levels;
+  }
+  return { ...levels, [level]: [...levels[level], ...getNearestSites(roads.filter(isNamed))] };
+}
+
+/** A long deck can pass over its road far from the recorded point. */
+function findRoadsBeneathDecks({ graph, structure, vicinity }: Search, decks: Site[]): Site[] {
+  const nearby = findSitesBeneath(graph, vicinity, decks);
+  const needsRoadBeneath = structure.maxHeightM !== null && structure.appliesTo !== 'on';
+  return nearby.length === 0 && needsRoadBeneath
+    ? findSitesBeneath(graph, getVicinity(graph, structure, FALLBACK_RADIUS_M), decks)
+    : nearby;
+}
+
+/** Underpasses at the point. They reveal a deck that carries no road, or is not drawn as one. */
+function findUnderpassesAtPoint(search: Search, deckDistanceM: number): Site[] {
+  if (search.structure.kind === 'culvert') {
+    return [];
+  }
+  const maxDistanceM = Math.min(
+    deckDistanceM + EQUAL_DISTANCE_TOLERANCE_M,
+    search.structure.maxMassT === null
+      ? Infinity
+      : search.vicinity.roads[0].distanceM + NON_ROAD_DECK_TOLERANCE_M,
+  );
+  return selectByType(search, ['underpass']).filter(site => site.distanceM <= maxDistanceM);
+}
+
+function locateDeck(search: Search): Levels {
+  const { maxHeightM, maxMassT, appliesTo } = search.structure;
+  const decks = selectByType(search, ['bridge']);
+  const deckDistanceM = decks.at(0)?.distanceM ?? Infinity;
+  const underpasses = findUnderpassesAtPoint(search, deckDistanceM);
+  const roadsAbove = findAllSitesAbove(search, underpasses);
+  const isNonRoadDeck =
+    appliesTo !== 'on' &&
+    roadsAbove.length === 0 &&
+    underpasses.some(site => site.distanceM < deckDistanceM - EQUAL_DISTANCE_TOLERANCE_M);
+  const isClearanceRecord = maxHeightM !== null && maxMassT === null;
+  if (isNonRoadDeck && (decks.length === 0 || isClearanceRecord)) {
+    return { on: [], under: underpasses };
+  }
+  if (decks.length === 0) {
+    return { on: roadsAbove.length > 0 ? roadsAbove : selectRoads(search), under: underpasses };
+  }
+  const under = [...underpasses, ...findRoadsBeneathDecks(search, decks)];
+  return applyRoadPreference(search, { on: decks, under }, 'on');
+}
+
+function locateUnderpass(search: Search): Levels {
+  const under = selectByType(search, OVERHEAD_TYPES);
+  if (under.length > 0) {
+    return applyRoadPreference(search, { on: findAllSitesAbove(search, under), under }, 'under');
+  }
+  const roads = selectRoads(search);
+  const groundRoads = roads.filter(site => !hasEdgeFlag(search.graph, site.edge, EdgeFlag.Bridge));
+  if (groundRoads.length === roads.length) {
+    return { on: [], under: roads };
+  }
+  const decks = selectByType(search, ['bridge']);
+  return { on: decks, under: [...groundRoads, ...findRoadsBeneathDecks(search, decks)] };
+}
+
+function locateTunnel(search: Search): Levels {
+  const bores = selectByType(search, ['tunnel']);
+  if (bores.length > 0) {
+    const above = search.structure.appliesTo === 'both' ? findAllSitesAbove(search, bores) : [];
+    return applyRoadPreference(search, { on: [...bores, ...above], under: [] }, 'on');
+  }
+  return { on: selectRoads(search), under: [] };
+}
+
+function locateCrossing(search: Search): Levels {
+  const crossings = selectByType(search, ['level_crossing', 'ford']);
+  return crossings.length > 0
+    ? applyRoadPreference(search, { on: crossings, under: [] }, 'on')
+    : { on: selectRoads(search), under: [] };
+}
+
+function locateByKind(search: Search): Levels {
+  const { kind, appliesTo } = search.structure;
+  if (appliesTo === 'under' || (kind === 'overpass' && appliesTo !== 'on')) {
+    return locateUnderpass(search);
+  }
+  if (kind === 'tunnel') {
+    return locateTunnel(search);
+  }
+  return kind === 'crossing' ? locateCrossing(search) : locateDeck(search);
+}
+
+/** Too far from any road to be sure: takes the nearest deck as well as the match for its kind. */
+function locateByFallback(graph: RoadGraph, structure: BindableStructure): Levels {
+  const search = { graph, structure, vicinity: getVicinity(graph, structure, FALLBACK_RADIUS_M) };
+  if (search.vicinity.roads.length === 0) {
+    return { on: [], under: [] };
+  }
+  const { on, under } = locateByKind(search);
+  return { on: [...selectByType(search, ['bridge']), ...on], under };
+}
+
+export interface StructureLocation extends Levels {
+  /** True when no road is within `BINDING_RADIUS_M`. */
+  unbound: boolean;
+}
+
+export function locateStructure(graph: RoadGraph, structure: BindableStructure): StructureLocation {
+  const vicinity = getVicinity(graph, structure, BINDING_RADIUS_M);
+  const unbound = vicinity.roads.length === 0;
+  const { on, under } = unbound
+    ? locateByFallback(graph, structure)
+    : locateByKind({ graph, structure, vicinity });
+  const addCarriageways = (sites: Site[]) =>
+    deduplicateSites(deduplicateSites(sites).flatMap(site => addOppositeCarriageway(graph, site)));
+  return { on: addCarriageways(on), under: addCarriageways(under), unbound };
+}
+
+export function isStructureUnbound(graph: RoadGraph, point: { lat: number; lon: number }): boolean {
+  return getVicinity(graph, point, BINDING_RADIUS_M).roads.length === 0;
+}

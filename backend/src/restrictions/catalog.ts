@@ -1,0 +1,208 @@
+import type {
+  BoundingBox,
+  CheckedVehicle,
+  Network,
+  OverlayCollection,
+  Permit,
+} from '@spanwise/core';
+import { LRUCache } from 'lru-cache';
+import type { RoadGraph } from '../roads/index.ts';
+import { FleetRestrictions, type FleetUpdate } from './fleetRestrictions.ts';
+import { bindMapStructures } from './mapStructures.ts';
+import { buildCoverage, type CountedLayer, type NetworkCoverage } from './networks/coverage.ts';
+import type { NetworkData } from './networks/networkData.ts';
+import { OperatorSource } from './networks/operatorSource.ts';
+import { selectLayers } from './networks/selectLayers.ts';
+import { buildOverlays } from './overlays/buildOverlays.ts';
+import { TripRules } from './tripRules.ts';
+
+const MEBIBYTE = 2 ** 20;
+const MAX_FLAG_BYTES = 48 * MEBIBYTE;
+const MAX_COVERAGE_BYTES = 32 * MEBIBYTE;
+const MAX_CACHE_ENTRIES = 256;
+/** About 150 MiB. */
+const MAX_FLEET_SPANS = 1_000_000;
+const FLAG_BYTES_PER_EDGE = 2;
+const COVERAGE_BYTES_PER_EDGE = 5;
+
+export interface NetworkSourceInput {
+  /** Changes with each import of the source. */
+  key: string;
+  network: Network;
+  name: string;
+  /** Required unless `hasNetworkSource(key)`. */
+  data?: NetworkData;
+}
+
+export interface TripTerms {
+  fleetId: string;
+  vehicle: CheckedVehicle;
+  permit: Pick<
+    Permit,
+    'id' | 'version' | 'networks' | 'networkSources' | 'excludedStructureIds' | 'conditions'
+  >;
+  /** The networks enabled in the request. */
+  networks: readonly Network[];
+}
+
+export interface OverlayQuery {
+  fleetId: string;
+  /** The networks available to the fleet. */
+  networks: readonly Network[];
+  box: BoundingBox;
+  zoom: number;
+}
+
+interface CachedRules {
+  rules: TripRules;
+  coverage: NetworkCoverage;
+  fleet: FleetRestrictions;
+}
+
+function getCapacity(maxBytes: number, bytesPerEntry: number): number {
+  return Math.min(MAX_CACHE_ENTRIES, Math.max(2, Math.floor(maxBytes / bytesPerEntry)));
+}
+
+/** The operator's networks and each fleet's records, bound to one graph. */
+export class RestrictionCatalog {
+  private sourcesByKey = new Map<string, OperatorSource>();
+  private readonly fleets: LRUCache<string, FleetRestrictions>;
+  private readonly coverages: LRUCache<string, NetworkCoverage>;
+  private readonly tripRules: LRUCache<string, CachedRules>;
+
+  constructor(private readonly graph: RoadGraph) {
+    this.fleets = new LRUCache({
+      maxSize: MAX_FLEET_SPANS,
+      // Clamped, because the cache would refuse a fleet that is larger than its whole capacity.
+      sizeCalculation: fleet => Math.min(MAX_FLEET_SPANS, 1 + fleet.countSpans()),
+      dispose: fleet => this.evictRules(cached => cached.fleet === fleet),
+    });
+    this.coverages = new LRUCache({
+      max: getCapacity(MAX_COVERAGE_BYTES, COVERAGE_BYTES_PER_EDGE * graph.edgeCount),
+      dispose: coverage => this.evictRules(cached => cached.coverage === coverage),
+    });
+    this.tripRules = new LRUCache({
+      max: getCapacity(MAX_FLAG_BYTES, FLAG_BYTES_PER_EDGE * graph.edgeCount),
+    });
+  }
+
+  hasNetworkSource(key: string): boolean {
+    return this.sourcesByKey.has(key);
+  }
+
+  /** `sources` is the complete list for the graph's region. */
+  setNetworkSources(sources: readonly NetworkSourceInput[]): void {
+    const isUnchanged =
+      sources.length === this.sourcesByKey.size &&
+      sources.every(({ key }) => this.hasNetworkSource(key));
+    if (!isUnchanged) {
+      this.sourcesByKey = new Map(sources.map(input => [input.key, this.resolveSource(input)]));
+      this.coverages.clear();
+    }
+  }
+
+  /** Null when the fleet is not held, so that its next update must be a full snapshot. */
+  getFleetRevision(fleetId: string): number | null {
+    return this.fleets.get(fleetId)?.revision ?? null;
+  }
+
+  updateFleet(fleetId: string, update: FleetUpdate): void {
+    if (!update.isFullSnapshot && update.revision === this.getFleetRevision(fleetId)) {
+      return;
+    }
+    const fleet = update.isFullSnapshot
+      ? new FleetRestrictions(this.graph)
+      : this.getFleet(fleetId);
+    // Deleting first drops the fleet's cached rules, and leaves no half-applied update on failure.
+    this.fleets.delete(fleetId);
+    fleet.applyUpdate(update);
+    this.fleets.set(fleetId, fleet);
+  }
+
+  getTripRules(terms: TripTerms): TripRules {
+    const { fleetId, vehicle, permit, networks } = terms;
+    const key = JSON.stringify([fleetId, permit.id, permit.version, networks, vehicle]);
+    let cached = this.tripRules.get(key);
+    if (!cached) {
+      cached = this.buildTripRules(terms);
+      this.tripRules.set(key, cached);
+    }
+    return cached.rules;
+  }
+
+  getOverlays({ fleetId, networks, box, zoom }: OverlayQuery): OverlayCollection {
+    const layers = this.getLayerOwners(this.getFleet(fleetId))
+      .filter(owner => networks.includes(owner.network) || owner.hasLimits)
+      .map(owner => ({ network: owner.network, layer: owner.getLayer() }));
+    return buildOverlays(this.graph, layers, { networks, box, zoom });
+  }
+
+  private resolveSource({ key, network, name, data }: NetworkSourceInput): OperatorSource {
+    const held = this.sourcesByKey.get(key);
+    if (held) {
+      return held;
+    }
+    if (!data) {
+      throw new Error(`data is required for the network source with key ${key}`);
+    }
+    return new OperatorSource(this.graph, network, name, data);
+  }
+
+  private getFleet(fleetId: string): FleetRestrictions {
+    const fleet = this.fleets.get(fleetId);
+    if (!fleet) {
+      throw new Error(`fleet ${fleetId} is not loaded: call updateFleet with a full snapshot`);
+    }
+    return fleet;
+  }
+
+  private getLayerOwners(fleet: FleetRestrictions) {
+    return [...this.sourcesByKey.values(), ...fleet.segmentGroups];
+  }
+
+  private evictRules(isStale: (cached: CachedRules) => boolean): void {
+    for (const [key, cached] of [...this.tripRules.entries()]) {
+      if (isStale(cached)) {
+        this.tripRules.delete(key);
+      }
+    }
+  }
+
+  private getCoverage(layers: readonly CountedLayer[]): NetworkCoverage {
+    const key = layers.map(({ layer, role }) => `${layer.id}:${role}`).join();
+    let coverage = this.coverages.get(key);
+    if (!coverage) {
+      coverage = buildCoverage(this.graph, layers);
+      this.coverages.set(key, coverage);
+    }
+    return coverage;
+  }
+
+  private buildTripRules({ fleetId, vehicle, permit, networks: enabled }: TripTerms): CachedRules {
+    const { graph } = this;
+    const fleet = this.getFleet(fleetId);
+    const networks = [...new Set(enabled)].filter(network => permit.networks.includes(network));
+    const sources = [...this.sourcesByKey.values()];
+    const selection = selectLayers(sources, fleet.segmentGroups, permit, networks);
+    const coverage = this.getCoverage(selection.layers);
+    const limitIndexes = this.getLayerOwners(fleet)
+      .filter(owner => owner.hasLimits)
+      .map(owner => owner.getLayer().limits);
+    const conditionsById = new Map(permit.conditions.map(entry => [entry.structureId, entry]));
+    const unadoptedIds = [...permit.excludedStructureIds, ...conditionsById.keys()].filter(
+      id => !fleet.structures.hasStructure(id),
+    );
+    const structureIndexes = [fleet.structures, bindMapStructures(graph, unadoptedIds)];
+    const context = {
+      graph,
+      vehicle,
+      excludedIds: new Set(permit.excludedStructureIds),
+      conditionsById,
+      structureIndexes: structureIndexes.filter(index => index.edgeCount > 0),
+      limitIndexes: [coverage.bans, ...limitIndexes].filter(index => index.edgeCount > 0),
+      coverage,
+    };
+    const rules = new TripRules(context, networks, selection.networksNeedingSource);
+    return { rules, coverage, fleet };
+  }
+}

@@ -1,0 +1,24 @@
+export { isStructureUnbound } from './binding/locateStructure.ts';
+export { previewBinding } from './binding/previewBinding.ts';
+export * from './catalog.ts';
+export { toBlockingStructures } from './facts/closedStructures.ts';
+export type { PathFacts } from './facts/collectFacts.ts';
+export { NetworkFileError } from './files/networkFileError.ts';
+export {
+  NETWORK_FILE_OPTIONS,
+  NETWORK_FILE_USAGE,
+  type NetworkFileOptions,
+} from './files/options.ts';
+export { readNetworkFiles } from './files/readNetworkFiles.ts';
+export type { FleetUpdate } from './fleetRestrictions.ts';
+export {
+  findMapStructure,
+  findMapStructuresByName,
+  findMapStructuresInBox,
+} from './mapStructures.ts';
+export { isLineUnmatched } from './matching/matchLine.ts';
+export type { NetworkData, NetworkFeature } from './networks/networkData.ts';
+export * from './reports/bindingReport.ts';
+export { formatMatchReport, measureNetworkMatch } from './reports/matchReport.ts';
+export { CLOSED_FLAGS, RuleFlag } from './rules/ruleFlags.ts';
+export type { TripRules } from './tripRules.ts';

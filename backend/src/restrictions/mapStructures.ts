@@ -1,0 +1,76 @@
+/** Read-only structures known from the road data. */
+import {
+  containsPoint,
+  getDistanceM,
+  MAP_STRUCTURE_ID_PREFIX,
+  type BoundingBox,
+  type MapStructure,
+} from '@spanwise/core';
+import {
+  COORDINATE_SCALE,
+  findStructureIndex,
+  getString,
+  toMapStructure,
+  type RoadGraph,
+} from '../roads/index.ts';
+import { bindStructure } from './binding/bindStructure.ts';
+import { StructureIndex } from './binding/structureIndex.ts';
+import { memoizeByObject } from './memoize.ts';
+import { normalizeName } from './roadNames.ts';
+
+const MAX_BOX_RESULTS = 500;
+const MAX_NAME_RESULTS = 30;
+
+export function findMapStructure(graph: RoadGraph, id: string): MapStructure | null {
+  const index = id.startsWith(MAP_STRUCTURE_ID_PREFIX) ? findStructureIndex(graph, id) : null;
+  return index === null ? null : toMapStructure(graph, index);
+}
+
+/** Nearest to the center of the box first. */
+export function findMapStructuresInBox(graph: RoadGraph, box: BoundingBox): MapStructure[] {
+  const { count, latE5, lonE5 } = graph.structures;
+  const center = { lat: (box.south + box.north) / 2, lon: (box.west + box.east) / 2 };
+  const matches: { index: number; distanceM: number }[] = [];
+  for (let index = 0; index < count; index++) {
+    const point = { lat: latE5[index] / COORDINATE_SCALE, lon: lonE5[index] / COORDINATE_SCALE };
+    if (containsPoint(box, point)) {
+      matches.push({ index, distanceM: getDistanceM(center, point) });
+    }
+  }
+  return matches
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .slice(0, MAX_BOX_RESULTS)
+    .map(({ index }) => toMapStructure(graph, index));
+}
+
+/** Each begins with a space, so that `includes` can match the start of any word. */
+const getSearchableNames = memoizeByObject(({ structures, strings }: RoadGraph) =>
+  Array.from(structures.nameStringId, id => ` ${normalizeName(getString(strings, id))}`),
+);
+
+/** Matches names that have a word beginning with each word of `query`, shortest name first. */
+export function findMapStructuresByName(graph: RoadGraph, query: string): MapStructure[] {
+  const normalizedQuery = normalizeName(query);
+  if (normalizedQuery === '') {
+    return [];
+  }
+  const prefixes = normalizedQuery.split(' ').map(word => ` ${word}`);
+  const names = getSearchableNames(graph);
+  return [...names.keys()]
+    .filter(index => prefixes.every(prefix => names[index].includes(prefix)))
+    .sort((first, second) => names[first].length - names[second].length)
+    .slice(0, MAX_NAME_RESULTS)
+    .map(index => toMapStructure(graph, index));
+}
+
+/** Binds map structures as a fleet's are, so that naming one covers both of its carriageways. */
+export function bindMapStructures(graph: RoadGraph, ids: readonly string[]): StructureIndex {
+  const index = new StructureIndex();
+  for (const id of ids) {
+    const structure = findMapStructure(graph, id);
+    if (structure) {
+      index.setStructure(id, bindStructure(graph, { ...structure, source: 'map' }));
+    }
+  }
+  return index;
+}
