@@ -9,6 +9,8 @@ import { logError } from './logError';
 import { createRouting, type Routing } from './routing/createRouting';
 import { createSession, type SessionStore } from './sessionStore';
 import { createSettings, type SettingsStore } from './settingsStore';
+import { createTripStore } from './trip/createTripStore';
+import type { TripStore } from './trip/tripState';
 
 export interface AppContext {
   services: Services;
@@ -18,6 +20,7 @@ export interface AppContext {
   fleetData: FleetDataStore;
   downloads: DownloadsStore;
   routing: Routing;
+  trip: TripStore;
 }
 
 /** Creates the app's state outside React, and starts restoring the stored session. */
@@ -61,7 +64,7 @@ export function createAppContext(services: Services): AppContext {
     }
   });
 
-  return {
+  const context = {
     services,
     connection,
     session: session.store,
@@ -70,4 +73,7 @@ export function createAppContext(services: Services): AppContext {
     downloads: downloads.store,
     routing,
   };
+  const trip = createTripStore(context);
+  scopedStores.push(trip);
+  return { ...context, trip: trip.store };
 }

@@ -3,6 +3,7 @@ export { common } from './common';
 export { crash } from './crash';
 export { home } from './home';
 export { map } from './map';
+export { navigate } from './navigate';
 export { plan } from './plan';
 export { routeDetail } from './routeDetail';
 export { signIn } from './signIn';

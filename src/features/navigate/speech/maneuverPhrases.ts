@@ -43,10 +43,10 @@ export function formatAction(t: TFunction<'speech'>, maneuver: Maneuver): string
   }
 }
 
-function formatActionWithRoad(
+export function formatActionWithRoad(
   t: TFunction<'speech'>,
   maneuver: Maneuver,
-  isImminent: boolean,
+  isImminent = false,
 ): string {
   const { type, direction, toward } = maneuver;
   const action = formatAction(t, maneuver);
