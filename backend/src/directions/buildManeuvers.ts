@@ -1,0 +1,138 @@
+import { REGION_RULES, type Maneuver } from '@spanwise/core';
+import {
+  getEdge,
+  getOptionalString,
+  getRoadName,
+  getRoadNumber,
+  NO_STRING,
+  reverseDirectedEdge,
+  type RoadGraph,
+  type RoadPath,
+} from '../roads/index.ts';
+import { classifyJunction } from './classifyJunction.ts';
+import { combineTurns, extendThroughSlipLane } from './combineTurns.ts';
+import type { Instruction } from './instruction.ts';
+import { buildLanes } from './lanes.ts';
+import { measureLegs, type MeasuredLeg } from './measuredLeg.ts';
+import { isLink, isRoundabout } from './roadComparison.ts';
+import { findRoundaboutInstruction } from './roundabouts.ts';
+
+function findInstruction(leg: MeasuredLeg, junction: number): Instruction | null {
+  const roundabout = findRoundaboutInstruction(leg, junction);
+  if (roundabout || isRoundabout(leg.graph, leg.edges[junction])) {
+    return roundabout;
+  }
+  const classification = classifyJunction(leg, junction);
+  if (!classification) {
+    return null;
+  }
+  const { type, direction } = classification;
+  return extendThroughSlipLane(leg, {
+    type,
+    direction,
+    firstJunction: junction,
+    lastJunction: junction,
+  });
+}
+
+function findInstructions(leg: MeasuredLeg): Instruction[] {
+  const instructions: Instruction[] = [];
+  let junction = 1;
+  while (junction < leg.edges.length) {
+    const instruction = findInstruction(leg, junction);
+    if (instruction) {
+      const previous = instructions.at(-1);
+      const combined = previous && combineTurns(leg, previous, instruction);
+      if (combined) {
+        instructions.pop();
+      }
+      instructions.push(combined ?? instruction);
+    }
+    junction = (instruction?.lastJunction ?? junction) + 1;
+  }
+  return instructions;
+}
+
+/** A link with no name or number goes by the name of the road that it leads to. */
+function findNamingEdge({ graph, edges }: MeasuredLeg, firstIndex: number): number {
+  for (let index = firstIndex; index < edges.length; index++) {
+    const edge = getEdge(edges[index]);
+    const hasLabel =
+      graph.nameStringId[edge] !== NO_STRING || graph.numberStringId[edge] !== NO_STRING;
+    if (hasLabel || !isLink(graph, edges[index])) {
+      return edge;
+    }
+  }
+  return getEdge(edges[firstIndex]);
+}
+
+function createManeuver(
+  graph: RoadGraph,
+  type: Maneuver['type'],
+  offsetM: number,
+  edge: number,
+): Maneuver {
+  return {
+    type,
+    direction: 'straight',
+    distanceFromStartM: Math.round(offsetM),
+    drivingSide: REGION_RULES[graph.region].drivingSide,
+    roadName: getRoadName(graph, edge),
+    roadNumber: getRoadNumber(graph, edge),
+  };
+}
+
+function toManeuver(leg: MeasuredLeg, instruction: Instruction): Maneuver {
+  const { graph, edges, offsetsM } = leg;
+  const { type, direction, exitNumber, firstJunction, lastJunction } = instruction;
+  const maneuver = createManeuver(
+    graph,
+    type,
+    offsetsM[firstJunction],
+    findNamingEdge(leg, lastJunction),
+  );
+  maneuver.direction = direction;
+  if (exitNumber !== undefined) {
+    maneuver.exitNumber = exitNumber;
+  }
+  const signedEdge = edges[type === 'roundabout' ? lastJunction : firstJunction];
+  const toward = getOptionalString(graph.strings, graph.towardStringId[signedEdge]);
+  if (toward !== null) {
+    maneuver.toward = toward;
+  }
+  const turnLanes = getOptionalString(
+    graph.strings,
+    graph.turnLanesStringId[edges[firstJunction - 1]],
+  );
+  const lanes = turnLanes !== null && type !== 'merge' && buildLanes(turnLanes, maneuver);
+  if (lanes) {
+    maneuver.lanes = lanes;
+  }
+  return maneuver;
+}
+
+/** The via point, or the arrival when there is no `nextLeg`. */
+function createStop({ graph, edges, offsetsM }: MeasuredLeg, nextLeg?: MeasuredLeg): Maneuver {
+  const lastEdge = edges[edges.length - 1];
+  const stop = createManeuver(
+    graph,
+    nextLeg ? 'via' : 'arrive',
+    offsetsM[edges.length],
+    getEdge(lastEdge),
+  );
+  if (nextLeg?.edges[0] === reverseDirectedEdge(lastEdge)) {
+    stop.direction = 'u_turn';
+  }
+  return stop;
+}
+
+export function buildManeuvers(graph: RoadGraph, path: RoadPath): Maneuver[] {
+  const legs = measureLegs(graph, path);
+  return [
+    createManeuver(graph, 'depart', 0, findNamingEdge(legs[0], 0)),
+    ...legs.flatMap((leg, index) => [
+      ...findInstructions(leg).map(instruction => toManeuver(leg, instruction)),
+      createStop(leg, legs[index + 1]),
+    ]),
+  ];
+}

@@ -1,0 +1,2 @@
+export { buildManeuvers } from './buildManeuvers.ts';
+export { buildSpeedLimits } from './buildSpeedLimits.ts';
