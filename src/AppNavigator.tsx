@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { homeScreens } from './features/home/homeScreens';
+import { navigateScreens } from './features/navigate/navigateScreens';
 import { planScreens } from './features/plan/planScreens';
 import { fleetSetupScreens, signInScreens } from './features/sign-in/signInScreens';
 import { LoadingState, Screen } from './shared/components';
@@ -11,6 +12,7 @@ const memberScreens = (
   <>
     {homeScreens}
     {planScreens}
+    {navigateScreens}
   </>
 );
 

@@ -21,7 +21,7 @@ export type StackParams = {
   Plan: { destination?: NamedPoint; via?: NamedPoint } | undefined;
   RouteDetail: { route: Route; destinationName: string };
 
-  StartTrip: { route: Route; destinationName: string };
+  StartTrip: { route: Route; destinationName: string; isResuming?: boolean };
   Navigate: undefined;
   Warnings: { route?: Route } | undefined;
   RouteStructure: { route: Route; structureId: string };

@@ -1,5 +1,5 @@
 // Decides when to request a new route. At most one request is current; other answers are stale.
-import { getDistanceM, type LatLon } from '@spanwise/core';
+import { getDistanceM, type LatLon, type Route } from '@spanwise/core';
 import type { LocationFix } from '../../../shared/services/location';
 import type { Announcement } from './announcement';
 import { createReturnAnnouncement } from './returnToRoute';
@@ -73,9 +73,12 @@ function isRateLimited({ recentRequestTimesMs }: RerouteState, timeMs: number): 
   return recentRequestTimesMs.length >= RATE_LIMIT_COUNT && elapsedMs < RATE_LIMIT_PAUSE_MS;
 }
 
+export function getViaAhead({ via, viaOffsetM }: Route, progressM: number): LatLon | null {
+  return viaOffsetM !== null && progressM < viaOffsetM - VIA_REACHED_DISTANCE_M ? via : null;
+}
+
 function createRequestEffect(state: GuidanceState, fix: LocationFix): GuidanceEffect {
-  const { vehicleId, permitId, networks, destination, via, viaOffsetM } = state.prepared.route;
-  const isViaAhead = viaOffsetM !== null && state.progressM < viaOffsetM - VIA_REACHED_DISTANCE_M;
+  const { vehicleId, permitId, networks, destination } = state.prepared.route;
   return {
     type: 'request_route',
     requestId: state.reroute.requestId,
@@ -85,7 +88,7 @@ function createRequestEffect(state: GuidanceState, fix: LocationFix): GuidanceEf
       networks,
       origin: { lat: fix.lat, lon: fix.lon, headingDeg: state.headingDeg },
       destination,
-      via: isViaAhead ? via : null,
+      via: getViaAhead(state.prepared.route, state.progressM),
     },
   };
 }

@@ -1,0 +1,110 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
+import {
+  AppMap,
+  createEndpointSource,
+  createOverlaySource,
+  createRouteSource,
+  createTripStructureSource,
+  getWarnedMarkers,
+} from '../../../shared/map';
+import type {
+  MapCamera,
+  MapPadding,
+  MapSource,
+  MapViewHandle,
+  PuckPosition,
+} from '../../../shared/services/map';
+import { useAppContext, useDownloads, useSettings } from '../../../store/hooks';
+import { getCameraView } from '../cameraView';
+import { getPuckPosition } from '../guidance/selectors';
+import { useGuidance, useTrip } from '../hooks/useTrip';
+
+function useDrivingSources(): MapSource[] {
+  const plannedRoute = useTrip(({ trip }) => trip?.plannedRoute);
+  const checkedRoute = useGuidance(({ prepared }) => prepared.route);
+  const closedStructures = useGuidance(({ closedRoads }) => closedRoads.structures);
+  const overlays = useDownloads(
+    ({ downloads }) => plannedRoute && downloads.get(plannedRoute.id)?.overlays,
+  );
+  const visibleOverlays = useSettings(settings => settings.overlays);
+  const units = useSettings(settings => settings.units);
+
+  const overlaySource = useMemo(
+    () => createOverlaySource(overlays?.features ?? [], visibleOverlays, units),
+    [overlays, visibleOverlays, units],
+  );
+  const routeSources = useMemo(
+    () =>
+      plannedRoute
+        ? [
+            createRouteSource([plannedRoute]),
+            createEndpointSource({ ...plannedRoute, origin: null }),
+          ]
+        : [],
+    [plannedRoute],
+  );
+  const structureSource = useMemo(() => {
+    const warnedMarkers = checkedRoute ? getWarnedMarkers(checkedRoute) : [];
+    const closedMarkers = (closedStructures ?? []).map(structure => ({
+      ...structure,
+      status: 'closed' as const,
+    }));
+    return createTripStructureSource([...warnedMarkers, ...closedMarkers]);
+  }, [checkedRoute, closedStructures]);
+
+  return useMemo(
+    () => [overlaySource, ...routeSources, structureSource],
+    [overlaySource, routeSources, structureSource],
+  );
+}
+
+/** Returns the map's ref, and moves its puck on each fix without a render. */
+function usePuck() {
+  const tripStore = useAppContext().trip;
+  const mapRef = useRef<MapViewHandle>(null);
+  useEffect(() => {
+    let lastPosition: PuckPosition | null = null;
+    function updatePuck() {
+      const { trip } = tripStore.getState();
+      const position = trip && getPuckPosition(trip.guidance);
+      if (position && !shallow(position, lastPosition)) {
+        lastPosition = position;
+        mapRef.current?.movePuck(position);
+      }
+    }
+    updatePuck();
+    return tripStore.subscribe(updatePuck);
+  }, [tripStore]);
+  return mapRef;
+}
+
+interface DrivingMapProps {
+  isFollowing: boolean;
+  padding: MapPadding;
+  attributionInset: number;
+  onPan: () => void;
+}
+
+export function DrivingMap({ isFollowing, padding, attributionInset, onPan }: DrivingMapProps) {
+  const { t } = useTranslation('navigate');
+  const mapRef = usePuck();
+  const sources = useDrivingSources();
+  const view = useGuidance(getCameraView);
+  const camera = useMemo(
+    (): MapCamera =>
+      isFollowing && view ? { mode: 'follow', ...view, padding } : { mode: 'free' },
+    [isFollowing, view, padding],
+  );
+  return (
+    <AppMap
+      ref={mapRef}
+      accessibilityLabel={t('mapLabel')}
+      sources={sources}
+      camera={camera}
+      attributionBottomInset={attributionInset}
+      onPan={onPan}
+    />
+  );
+}

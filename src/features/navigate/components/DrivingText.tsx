@@ -1,0 +1,47 @@
+import type { ComponentProps } from 'react';
+import styled from 'styled-components/native';
+import { Text } from '../../../shared/components';
+import { fonts, type ColorRole } from '../../../shared/constants/theme';
+import type { GuidanceState } from '../guidance/state';
+import { useDistanceText } from '../hooks/useTrip';
+
+/** Driving text is already large, and more scaling would push warnings off the screen. */
+const MAX_FONT_SCALE = 1.2;
+const UNIT_SIZE_RATIO = 0.58;
+
+export function DrivingText(props: ComponentProps<typeof Text>) {
+  return <Text maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
+}
+
+/** A number that is read at a glance. Its digits have equal widths, so that it does not jitter. */
+export const Figure = styled.Text.attrs({ allowFontScaling: false })<{
+  $size: number;
+  $color?: ColorRole;
+}>`
+  color: ${({ theme, $color = 'text' }) => theme.colors[$color]};
+  font-family: ${fonts.extraBold};
+  font-size: ${({ $size }) => $size}px;
+  line-height: ${({ $size }) => Math.round($size * 1.15)}px;
+  font-variant: tabular-nums;
+`;
+
+const Unit = styled.Text<{ $size: number }>`
+  font-size: ${({ $size }) => Math.round($size * UNIT_SIZE_RATIO)}px;
+`;
+
+interface DistanceFigureProps {
+  selectDistanceM: (guidance: GuidanceState) => number;
+  size: number;
+  color?: ColorRole;
+}
+
+/** Subscribes to the distance itself, so that a fix does not render the card around it. */
+export function DistanceFigure({ selectDistanceM, size, color }: DistanceFigureProps) {
+  const [amount, unit] = useDistanceText(selectDistanceM).split(' ');
+  return (
+    <Figure $size={size} $color={color}>
+      {amount}
+      <Unit $size={size}> {unit}</Unit>
+    </Figure>
+  );
+}
