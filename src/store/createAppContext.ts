@@ -1,11 +1,11 @@
 import type { Services } from '../shared/services/Services';
 import type { AccountScoped } from './accountScope';
+import { startAutomaticRefresh } from './automaticRefresh';
 import { createConnectionStore, type ConnectionStore } from './connectionStore';
 import { createDownloads } from './downloads/createDownloads';
 import type { DownloadsStore } from './downloads/downloadsState';
 import { createFleetData } from './fleetData/createFleetData';
 import type { FleetDataStore } from './fleetData/fleetDataState';
-import { logError } from './logError';
 import { createRouting, type Routing } from './routing/createRouting';
 import { createSession, type SessionStore } from './sessionStore';
 import { createSettings, type SettingsStore } from './settingsStore';
@@ -35,35 +35,6 @@ export function createAppContext(services: Services): AppContext {
   const downloads = createDownloads(services, routing, settings.store);
   scopedStores.push(fleetData, settings, routing, downloads);
 
-  function refreshFromBackend(): void {
-    void fleetData.store.getState().synchronize();
-    if (session.store.getState().account && services.connectivity.isOnline()) {
-      session.refreshAccount().catch(logError);
-      downloads.refreshDownloads().catch(logError);
-    }
-  }
-
-  session.store.subscribe(({ account }, previous) => {
-    if (account !== previous.account) {
-      refreshFromBackend();
-    }
-  });
-  connection.subscribe(({ isOnline }) => {
-    if (isOnline) {
-      refreshFromBackend();
-    }
-  });
-  services.appVisibility.subscribe(isVisible => {
-    if (isVisible) {
-      refreshFromBackend();
-    }
-  });
-  fleetData.store.subscribe(({ syncError }, previous) => {
-    if (syncError?.kind === 'forbidden' && syncError !== previous.syncError) {
-      session.refreshAccount().catch(logError);
-    }
-  });
-
   const context = {
     services,
     connection,
@@ -75,5 +46,6 @@ export function createAppContext(services: Services): AppContext {
   };
   const trip = createTripStore(context);
   scopedStores.push(trip);
+  startAutomaticRefresh(context, session.refreshAccount, downloads.refreshDownloads);
   return { ...context, trip: trip.store };
 }

@@ -14,7 +14,7 @@ import { createManualClock } from './manualClock';
 import { createDisk, createStorageStandIns } from './storageStandIns';
 
 /** Starts one run of the app's process on `disk` and `server`, without waiting for it to load. */
-function launchApp({ disk, server, isOnline, views, timeMs }) {
+function launchApp({ disk, server, isOnline, views, timeMs, prepareServices = undefined }) {
   const clock = createManualClock(timeMs);
   server.backend.clock = clock;
   const connectivity = createConnectivity(isOnline);
@@ -28,6 +28,7 @@ function launchApp({ disk, server, isOnline, views, timeMs }) {
     ...createSystemStandIns(),
     ...views,
   };
+  prepareServices?.(services);
   return {
     ...services,
     disk,

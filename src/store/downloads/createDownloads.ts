@@ -15,7 +15,7 @@ import { runDownload } from './runDownload';
 interface Downloads extends AccountScoped {
   store: DownloadsStore;
   /** Verifies each complete download with the backend, and resumes the interrupted ones. */
-  refreshDownloads(): Promise<void>;
+  refreshDownloads: () => Promise<void>;
 }
 
 function createDownload(route: Route, destinationName: string, timeMs: number): RouteDownload {

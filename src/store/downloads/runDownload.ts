@@ -99,6 +99,7 @@ async function downloadParts(job: DownloadJob, download: RouteDownload): Promise
   const sections = splitIntoSections(route);
   const overlays = await downloadOverlays(job, route, sections);
   await storage.writeContent(job.updateDownload({ overlays }));
+  await assertCanContinue(job);
   const audioBytes = await job.writeAudio(verification.route);
   const dataBytes = audioBytes + JSON.stringify([route, overlays, check]).length;
 

@@ -31,7 +31,7 @@ export type EditOperation =
       /** The same fields at `baseVersion`. */
       baseFields: FieldValues;
     })
-  | (VersionedTarget & { type: 'delete'; collection: Collection })
+  | (VersionedTarget & { type: 'delete'; collection: Collection; baseFields: FieldValues })
   | (VersionedTarget & { type: 'merge'; collection: 'structures'; merge: StructureMerge });
 
 export type OperationOfType<T> = Extract<EditOperation, { type: T }>;

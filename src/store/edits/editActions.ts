@@ -89,6 +89,7 @@ export function createEditActions(
         recordId: original.id,
         recordName: getRecordName(collection, original),
         baseVersion: getBaseVersion(collection, original),
+        baseFields: original,
       }),
     mergeStructure(targetId, merge) {
       const target = getView().recordsById.structures.get(targetId);

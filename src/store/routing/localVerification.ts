@@ -10,6 +10,8 @@ import {
   type Violation,
 } from '@spanwise/core';
 import type { EditedRecords } from '../fleetData/fleetDataState';
+import { findCorridorLimits, findDeletedCorridorSpans } from './corridorChanges';
+import { createRouteSearch } from './routeProximity';
 import { applyStructureChanges } from './structureChanges';
 
 export interface RouteVerification {
@@ -23,6 +25,18 @@ export interface RouteVerification {
   checkedAt: string;
   /** Whether the backend responded to this verification. */
   isConfirmed: boolean;
+}
+
+function applyUncheckedChanges(route: Route, checkedAt: string, view: EditedRecords): Route {
+  const findNearRoute = createRouteSearch(route);
+  const structures = applyStructureChanges(route, checkedAt, view, findNearRoute);
+  return {
+    ...route,
+    structures,
+    structureIds: [...new Set(structures.map(structure => structure.id))],
+    limits: [...route.limits, ...findCorridorLimits(route, checkedAt, view, findNearRoute)],
+    offNetworkSpans: [...route.offNetworkSpans, ...findDeletedCorridorSpans(route, view, findNearRoute)],
+  };
 }
 
 function applyPermitTerms(route: Route, permit: Permit): Route {
@@ -60,7 +74,7 @@ function checkAgainstFleetData(
   if (!permit) {
     return { route, violations: [{ rule: 'permit_unavailable' } as const] };
   }
-  const facts = applyPermitTerms(applyStructureChanges(route, checkedAt, view), permit);
+  const facts = applyPermitTerms(applyUncheckedChanges(route, checkedAt, view), permit);
   return {
     route: { ...facts, warnings: getWarnings(facts, vehicle, route.region) },
     violations: [...checkPermit(route, permit, today), ...checkCompliance(facts, vehicle, permit)],

@@ -1,28 +1,103 @@
-import type { Route, RouteStructure, Structure } from '@spanwise/core';
+// The phone has no road graph, so it cannot bind a structure to a road. Until the backend has
+// checked a change, the structure counts as on the route wherever the route passes near it.
+import type { PermitFields, Route, RouteStructure, Structure } from '@spanwise/core';
 import type { EditedRecords } from '../fleetData/fleetDataState';
+import { groupByOffset, type FindNearRoute } from './routeProximity';
 
-function getLowerLimit(first: number | null, second: number | null): number | null {
-  return first === null || second === null ? (first ?? second) : Math.min(first, second);
+/** The distances within which the backend binds a structure to a road. */
+const BINDING_RADIUS_M = 50;
+const UNBOUND_RADIUS_M = 150;
+
+const BINDING_FIELDS = ['lat', 'lon', 'kind', 'appliesTo', 'region'];
+const NO_LIMITS = { maxHeightM: null, maxMassT: null, riskLevel: 'none', restricted: false } as const;
+
+type Limits = Partial<Pick<Structure, keyof typeof NO_LIMITS>>;
+
+/** An excluded overpass also closes its deck, which a route's facts do not list before that. */
+function findNewlyExcludedOverpasses(route: Route, { edits, recordsById }: EditedRecords) {
+  return edits.flatMap(({ operation }) => {
+    if (operation.type !== 'update' || operation.recordId !== route.permitId) {
+      return [];
+    }
+    const [before, after]: Partial<PermitFields>[] = [operation.baseFields, operation.fields];
+    const previousIds = new Set(before.excludedStructureIds);
+    return (after.excludedStructureIds ?? []).filter(id => {
+      const structure = recordsById.structures.get(id);
+      return !previousIds.has(id) && structure?.kind === 'overpass' && structure.appliesTo === null;
+    });
+  });
 }
 
-function tightenLimits(pass: RouteStructure, structure: Structure): RouteStructure {
+/** The limits that the backend's check did not include, by structure id. */
+function findUncheckedLimits(route: Route, checkedAt: string, view: EditedRecords) {
+  const { structures } = view.recordsById;
+  const limitsById = new Map<string, Limits>();
+  findNewlyExcludedOverpasses(route, view).forEach(id => limitsById.set(id, {}));
+
+  for (const { operation } of view.edits) {
+    const structure = structures.get(operation.recordId);
+    if (!structure || operation.type === 'delete') {
+      continue;
+    }
+    const keepsBinding =
+      operation.type === 'update' && !BINDING_FIELDS.some(name => name in operation.fields);
+    const limits: Limits = keepsBinding ? operation.fields : structure;
+    if (Object.keys(NO_LIMITS).some(name => name in limits)) {
+      limitsById.set(structure.id, { ...limitsById.get(structure.id), ...limits });
+    }
+  }
+
+  for (const structure of structures.values()) {
+    if (structure.updatedAt > checkedAt) {
+      limitsById.set(structure.id, structure);
+    }
+  }
+  return limitsById;
+}
+
+function getLowerLimit(current: number | null, changed: number | null = null): number | null {
+  return current === null || changed === null ? (current ?? changed) : Math.min(current, changed);
+}
+
+function tightenLimits(pass: RouteStructure, limits: Limits = {}): RouteStructure {
   return {
     ...pass,
-    name: structure.name,
-    maxHeightM: getLowerLimit(pass.maxHeightM, structure.maxHeightM),
-    maxMassT: getLowerLimit(pass.maxMassT, structure.maxMassT),
-    restricted: pass.restricted || structure.restricted,
-    riskLevel: pass.riskLevel === 'high' ? 'high' : structure.riskLevel,
+    maxHeightM: getLowerLimit(pass.maxHeightM, limits.maxHeightM),
+    maxMassT: getLowerLimit(pass.maxMassT, limits.maxMassT),
+    restricted: pass.restricted || limits.restricted === true,
+    riskLevel: limits.riskLevel === 'high' ? 'high' : pass.riskLevel,
   };
 }
 
-/** Applies the structure changes that the backend's check at `checkedAt` did not include. */
-export function applyStructureChanges(route: Route, checkedAt: string, view: EditedRecords): Route {
-  const editedIds = new Set(view.edits.map(edit => edit.operation.recordId));
-  const structures = route.structures.map(pass => {
-    const structure = view.recordsById.structures.get(pass.id);
-    const isChanged = structure && (editedIds.has(pass.id) || structure.updatedAt > checkedAt);
-    return isChanged ? tightenLimits(pass, structure) : pass;
+function findPasses(structure: Structure, findNearRoute: FindNearRoute): RouteStructure[] {
+  const { id, name, kind, lat, lon, appliesTo, unbound } = structure;
+  const radiusM = unbound ? UNBOUND_RADIUS_M : BINDING_RADIUS_M;
+  const level = kind === 'overpass' || appliesTo === 'under' ? 'under' : 'on';
+  return groupByOffset(findNearRoute(structure, radiusM), 2 * radiusM).map(group => {
+    const span = { startM: group[0].offsetM, endM: group[group.length - 1].offsetM };
+    return { id, name, kind, source: 'fleet', level, lat, lon, ...span, ...NO_LIMITS, condition: null };
   });
-  return { ...route, structures };
+}
+
+/** Returns the route's structures with every change made after `checkedAt` that adds a limit. */
+export function applyStructureChanges(
+  route: Route,
+  checkedAt: string,
+  view: EditedRecords,
+  findNearRoute: FindNearRoute,
+): RouteStructure[] {
+  const limitsById = findUncheckedLimits(route, checkedAt, view);
+  const passes = [...route.structures];
+  for (const id of limitsById.keys()) {
+    const structure = view.recordsById.structures.get(id);
+    const isPassKnown = route.structures.some(
+      pass => pass.id === id && pass.lat === structure?.lat && pass.lon === structure.lon,
+    );
+    if (structure && !isPassKnown) {
+      passes.push(...findPasses(structure, findNearRoute));
+    }
+  }
+  return passes
+    .map(pass => tightenLimits(pass, limitsById.get(pass.id)))
+    .sort((first, second) => first.startM - second.startM);
 }

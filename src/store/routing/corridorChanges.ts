@@ -1,0 +1,93 @@
+import {
+  decodePolyline,
+  getBearingAtOffset,
+  getPointAtOffset,
+  getTurnAngleDeg,
+  measureLine,
+  type NetworkSegmentFields,
+  type RoadSpan,
+  type Route,
+  type RouteLimit,
+} from '@spanwise/core';
+import type { LineProjection } from '../../features/navigate/guidance/segmentIndex';
+import type { EditedRecords } from '../fleetData/fleetDataState';
+import { groupByOffset, type FindNearRoute } from './routeProximity';
+
+const MATCH_RADIUS_M = 25;
+const SAMPLE_INTERVAL_M = 25;
+const MAX_ANGLE_DEG = 30;
+
+function isParallel(firstBearingDeg: number, secondBearingDeg: number): boolean {
+  const angleDeg = Math.abs(getTurnAngleDeg(firstBearingDeg, secondBearingDeg));
+  return angleDeg <= MAX_ANGLE_DEG || angleDeg >= 180 - MAX_ANGLE_DEG;
+}
+
+/** The spans of the route that run along `corridor`, in either direction. */
+function findSharedSpans(corridor: NetworkSegmentFields, findNearRoute: FindNearRoute) {
+  const line = measureLine(decodePolyline(corridor.polyline));
+  const projections: LineProjection[] = [];
+  for (let offsetM = 0; offsetM < line.lengthM + SAMPLE_INTERVAL_M; offsetM += SAMPLE_INTERVAL_M) {
+    const bearingDeg = getBearingAtOffset(line, offsetM);
+    const nearby = findNearRoute(getPointAtOffset(line, offsetM), MATCH_RADIUS_M);
+    projections.push(...nearby.filter(projection => isParallel(projection.bearingDeg, bearingDeg)));
+  }
+  return groupByOffset(projections, 2 * SAMPLE_INTERVAL_M).map(group => ({
+    ...group[0].point,
+    name: corridor.source,
+    startM: group[0].offsetM,
+    endM: group[group.length - 1].offsetM,
+  }));
+}
+
+function countsForRoute({ network, permitId }: NetworkSegmentFields, route: Route): boolean {
+  return route.networks.includes(network) && (permitId === null || permitId === route.permitId);
+}
+
+function listRules(corridor: NetworkSegmentFields, route: Route) {
+  const rules: Pick<RouteLimit, 'rule' | 'value'>[] = [];
+  if (corridor.maxHeightM !== null) {
+    rules.push({ rule: 'height', value: corridor.maxHeightM });
+  }
+  if (corridor.dgProhibited) {
+    rules.push({ rule: 'dangerous_goods', value: null });
+  }
+  if (corridor.prohibited && countsForRoute(corridor, route)) {
+    rules.push({ rule: 'network_ban', value: null });
+  }
+  return rules;
+}
+
+/** The limits on the route from corridors that have an unsent edit or changed after `checkedAt`. */
+export function findCorridorLimits(
+  route: Route,
+  checkedAt: string,
+  { edits, recordsById }: EditedRecords,
+  findNearRoute: FindNearRoute,
+): RouteLimit[] {
+  const editedIds = new Set(edits.map(edit => edit.operation.recordId));
+  const limits: RouteLimit[] = [];
+  for (const corridor of recordsById.networkSegments.values()) {
+    const isUnchecked = editedIds.has(corridor.id) || corridor.updatedAt > checkedAt;
+    for (const rule of isUnchecked ? listRules(corridor, route) : []) {
+      const spans = findSharedSpans(corridor, findNearRoute);
+      limits.push(...spans.map(span => ({ ...rule, ...span, structureId: null })));
+    }
+  }
+  return limits;
+}
+
+/** The spans that count as off the network because the deletion of their corridor is waiting. */
+export function findDeletedCorridorSpans(
+  route: Route,
+  { edits }: EditedRecords,
+  findNearRoute: FindNearRoute,
+): RoadSpan[] {
+  return edits.flatMap(({ status, operation }) => {
+    if (status !== 'waiting' || operation.type !== 'delete' || operation.collection !== 'networkSegments') {
+      return [];
+    }
+    const corridor = operation.baseFields as NetworkSegmentFields;
+    const wasApproved = countsForRoute(corridor, route) && !corridor.prohibited;
+    return wasApproved ? findSharedSpans(corridor, findNearRoute) : [];
+  });
+}
