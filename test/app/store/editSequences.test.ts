@@ -49,7 +49,7 @@ function chooseEdit(state, random, name) {
     submit: () => state.createRecord(collection, fields, name),
   });
   const planUpdate = (collection, record, fields) => ({
-    write: { collection, id: record.id, fields },
+    write: { collection, id: record.id, fields: { ...fields, id: record.id } },
     submit: () => state.updateRecord(collection, record, fields),
   });
   const vehicle = chooseItem(state.records.vehicles);
@@ -118,7 +118,10 @@ test('1,000 sequences apply each edit exactly once and in order', async () => {
     const { app, expectedWrites } = await runSequence(seed);
     const { edits, recordsById } = app.context.fleetData.getState();
     expect(app.backend.writes, `seed ${seed}`).toEqual(expectedWrites);
-    expect({ edits, recordsById }, `seed ${seed}`).toEqual({ edits: [], recordsById: app.backend.records });
+    expect({ edits, recordsById }, `seed ${seed}`).toEqual({
+      edits: [],
+      recordsById: app.backend.records,
+    });
   }
 });
 
@@ -132,7 +135,9 @@ test('with a second device writing, each edit is applied once or kept for a deci
   let keptCount = 0;
   for (let seed = 1; seed <= 200; seed++) {
     const { app, expectedWrites } = await runSequence(seed, lowerClearance);
-    const keptNames = app.context.fleetData.getState().edits.map(edit => edit.operation.fields.name);
+    const keptNames = app.context.fleetData
+      .getState()
+      .edits.map(edit => edit.operation.fields.name);
     const ownWrites = app.backend.writes.filter(write => !write.fields?.maxHeightM);
     const expected = expectedWrites.filter(write => !keptNames.includes(write.fields?.name));
     expect(ownWrites, `seed ${seed}`).toEqual(expected);
