@@ -7,12 +7,15 @@ export type ErrorStatus = 400 | 401 | 403 | 404 | 409 | 413 | 415 | 422 | 429 | 
 
 /** A refusal that is sent to the client. `body.message` is shown to users. */
 export class RequestError extends Error {
+  readonly retryAfterS?: number;
+
   constructor(
     readonly status: ErrorStatus,
     readonly body: ErrorResponse,
-    readonly retryAfterS?: number,
+    options: ErrorOptions & { retryAfterS?: number } = {},
   ) {
-    super(body.code);
+    super(body.code, options);
+    this.retryAfterS = options.retryAfterS;
   }
 }
 
@@ -53,5 +56,5 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
 
 export function createDatabaseUnavailableError(): RequestError {
   const message = 'The server cannot reach its database. Try again shortly.';
-  return new RequestError(503, { code: 'database_unavailable', message }, 5);
+  return new RequestError(503, { code: 'database_unavailable', message }, { retryAfterS: 5 });
 }

@@ -5,11 +5,14 @@ import { getRequestListener } from '@hono/node-server';
 import { HOUR_MS } from './clock.ts';
 import { applyMigrations, createDatabase } from './db/connection.ts';
 import { deleteExpiredRows } from './db/expiry.ts';
+import { selectRegionVersions } from './db/regionVersions.ts';
 import { OperatorError } from './errors.ts';
+import { GraphStore } from './graphStore.ts';
 import { describeError } from './logging.ts';
 import { createApp } from './routes/app.ts';
 import type { ServerDependencies, Services } from './services.ts';
 import type { Settings } from './settings.ts';
+import { WorkerPool } from './workers/workerPool.ts';
 
 const DATABASE_POOL_OPTIONS = {
   max: 16,
@@ -57,14 +60,25 @@ function scheduleExpiry({ database, clock, logger }: Services): NodeJS.Timeout {
   }, HOUR_MS);
 }
 
-/** Applies migrations and starts listening. */
+/** A region that fails to load is reported by /health, and the rest of the API still works. */
+async function preloadRegions({ database, workers, logger }: Services): Promise<void> {
+  for (const version of await selectRegionVersions(database)) {
+    await workers.preloadRegion(version).catch((error: unknown) => {
+      logger.error({ region: version.region, error: describeError(error) }, 'Preloading failed');
+    });
+  }
+}
+
+/** Applies migrations, loads the road graphs and starts listening. */
 export async function startServer(
   settings: Settings,
   dependencies: ServerDependencies,
 ): Promise<RunningServer> {
   await applyMigrations(settings.databaseUrl);
   const database = createDatabase(settings.databaseUrl, DATABASE_POOL_OPTIONS);
-  const services = { ...dependencies, settings, database };
+  const graphs = new GraphStore(settings.dataDirectory, dependencies.logger);
+  const workers = new WorkerPool(settings, graphs);
+  const services = { ...dependencies, settings, database, graphs, workers };
   const handleRequest = getRequestListener(createApp(services).fetch);
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
@@ -75,10 +89,11 @@ export async function startServer(
   async function close() {
     clearInterval(expiryTimer);
     await drainConnections(server);
-    await database.$client.end();
+    await Promise.all([workers.close(), database.$client.end()]);
   }
 
   try {
+    await preloadRegions(services);
     return { url: await listen(server, settings), close };
   } catch (error) {
     await close();

@@ -1,8 +1,10 @@
 import type { Logger } from 'pino';
 import type { Clock } from './clock.ts';
 import type { Database } from './db/connection.ts';
+import type { GraphStore } from './graphStore.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { Settings } from './settings.ts';
+import type { WorkerPool } from './workers/workerPool.ts';
 
 /** What the entry point passes in. */
 export interface ServerDependencies {
@@ -14,4 +16,6 @@ export interface ServerDependencies {
 export interface Services extends ServerDependencies {
   settings: Settings;
   database: Database;
+  graphs: GraphStore;
+  workers: WorkerPool;
 }

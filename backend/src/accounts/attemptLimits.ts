@@ -24,7 +24,7 @@ function createLimitError(remainingMs: number): RequestError {
   return new RequestError(
     429,
     { code: 'too_many_attempts', message: `Too many tries. Try again ${delay}.` },
-    Math.ceil(remainingMs / 1000),
+    { retryAfterS: Math.ceil(remainingMs / 1000) },
   );
 }
 

@@ -1,14 +1,24 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { OperatorError } from '../errors.ts';
 
-/** Prints an operator's mistake as a message, and lets any other error surface with its stack. */
-export async function runCommand(command: () => Promise<void>): Promise<void> {
+type ErrorClass = new (...parameters: never[]) => Error;
+
+/** Prints an `OperatorError` or one of `inputErrors` as a message. Other errors keep their stack. */
+export async function runCommand(
+  command: () => Promise<void>,
+  inputErrors: ErrorClass[] = [],
+): Promise<void> {
   try {
     await command();
   } catch (error) {
-    if (!(error instanceof OperatorError)) {
+    process.exitCode = 1;
+    if (error instanceof DrizzleQueryError) {
+      // Its own message quotes the parameters, which can be megabytes long.
+      console.error(`PostgreSQL error: ${error.cause?.message}`);
+    } else if ([OperatorError, ...inputErrors].some(errorClass => error instanceof errorClass)) {
+      console.error((error as Error).message);
+    } else {
       throw error;
     }
-    console.error(error.message);
-    process.exitCode = 1;
   }
 }

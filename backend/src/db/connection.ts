@@ -73,18 +73,28 @@ export function readSnapshot<Result>(
   });
 }
 
-/** Safe to call from several processes at once. */
-export async function applyMigrations(databaseUrl: string): Promise<void> {
+/** Runs `operation` on a connection of its own, once no other process holds the lock `lockName`. */
+export async function runExclusively<Result>(
+  databaseUrl: string,
+  lockName: string,
+  operation: (connection: Queryable) => Promise<Result>,
+): Promise<Result> {
   const database = createDatabase(databaseUrl);
   try {
-    await withConnection(database, async connection => {
-      // Closing the connection releases the lock.
-      await connection.execute(sql`select pg_advisory_lock(hashtext('spanwise migrations'))`);
-      await migrate(connection, { migrationsFolder: MIGRATIONS_DIRECTORY });
+    return await withConnection(database, async connection => {
+      await connection.execute(sql`select pg_advisory_lock(hashtext(${lockName}))`);
+      return operation(connection);
     });
   } finally {
+    // Closing the connection releases the lock.
     await database.$client.end();
   }
+}
+
+export function applyMigrations(databaseUrl: string): Promise<void> {
+  return runExclusively(databaseUrl, 'migrations', connection =>
+    migrate(connection, { migrationsFolder: MIGRATIONS_DIRECTORY }),
+  );
 }
 
 /** True when the same request can succeed once the database is available again. */

@@ -15,13 +15,6 @@ export async function selectFleet(queryable: Queryable, fleetId: string) {
   return { fleet, revision };
 }
 
-function selectTombstones(snapshot: Queryable, fleetId: string, sinceRevision: number) {
-  return snapshot
-    .select({ collection: tombstones.collection, id: tombstones.id })
-    .from(tombstones)
-    .where(and(eq(tombstones.fleetId, fleetId), gt(tombstones.revision, sinceRevision)));
-}
-
 function selectNetworkSources(snapshot: Queryable) {
   const { region, network, name, importedAt } = networkSources;
   return snapshot
@@ -30,29 +23,53 @@ function selectNetworkSources(snapshot: Queryable) {
     .orderBy(region, network, name);
 }
 
-/** `snapshot` must come from `readSnapshot`, so that the records match the returned revision. */
+/**
+ * Reads what was written after `sinceRevision`. `snapshot` must come from `readSnapshot`, and
+ * `revision` must be the fleet's revision in that snapshot.
+ */
+export function createChangeReader(
+  snapshot: Queryable,
+  fleetId: string,
+  { sinceRevision, revision }: { sinceRevision: number; revision: number },
+) {
+  // A reader is ahead of the database after a restore from backup.
+  const isFullSnapshot = sinceRevision === 0 || sinceRevision > revision;
+  const isCurrent = sinceRevision === revision;
+  return {
+    isFullSnapshot,
+    async selectChanged<C extends Collection>(collection: C) {
+      const isChanged = gt(RECORD_TABLES[collection].revision, isFullSnapshot ? 0 : sinceRevision);
+      return isCurrent ? [] : selectRecords(snapshot, collection, fleetId, isChanged);
+    },
+    async selectDeleted(): Promise<FleetChanges['deleted']> {
+      if (isFullSnapshot || isCurrent) {
+        return [];
+      }
+      return snapshot
+        .select({ collection: tombstones.collection, id: tombstones.id })
+        .from(tombstones)
+        .where(and(eq(tombstones.fleetId, fleetId), gt(tombstones.revision, sinceRevision)));
+    },
+  };
+}
+
 export async function selectFleetChanges(
   snapshot: Queryable,
   fleetId: string,
   sinceRevision: number,
 ): Promise<FleetChanges> {
   const { fleet, revision } = await selectFleet(snapshot, fleetId);
-  // A reader is ahead of the database after a restore from backup.
-  const isFullSnapshot = sinceRevision === 0 || sinceRevision > revision;
-  const selectChanged = <C extends Collection>(collection: C) => {
-    const isChanged = gt(RECORD_TABLES[collection].revision, isFullSnapshot ? 0 : sinceRevision);
-    return selectRecords(snapshot, collection, fleetId, isChanged);
-  };
+  const reader = createChangeReader(snapshot, fleetId, { sinceRevision, revision });
   return {
     revision,
-    isFullSnapshot,
+    isFullSnapshot: reader.isFullSnapshot,
     fleet,
     networkSources: await selectNetworkSources(snapshot),
-    vehicles: await selectChanged('vehicles'),
-    permits: await selectChanged('permits'),
-    structures: await selectChanged('structures'),
-    networkSegments: await selectChanged('networkSegments'),
-    members: await selectChanged('members'),
-    deleted: isFullSnapshot ? [] : await selectTombstones(snapshot, fleetId, sinceRevision),
+    vehicles: await reader.selectChanged('vehicles'),
+    permits: await reader.selectChanged('permits'),
+    structures: await reader.selectChanged('structures'),
+    networkSegments: await reader.selectChanged('networkSegments'),
+    members: await reader.selectChanged('members'),
+    deleted: await reader.selectDeleted(),
   };
 }

@@ -1,5 +1,6 @@
 import type { Region } from '@spanwise/core';
 import { sql } from 'drizzle-orm';
+import { createFieldError } from '../errors.ts';
 import type { Queryable } from './connection.ts';
 
 /** Identifies the operator's data for a region. Every cache of that data is keyed on it. */
@@ -28,4 +29,17 @@ export async function selectRegionVersions(queryable: Queryable): Promise<Region
     sql`select ${regionVersionsSql} as versions`,
   );
   return rows[0].versions;
+}
+
+export function findRegionVersion(versions: RegionVersion[], region: Region) {
+  return versions.find(version => version.region === region);
+}
+
+export function requireRegionVersion(versions: RegionVersion[], region: Region): RegionVersion {
+  const version = findRegionVersion(versions, region);
+  if (!version) {
+    const message = `No roads are loaded for ${region}. Ask whoever runs the server to import them.`;
+    throw createFieldError('region', 'no_road_data', message);
+  }
+  return version;
 }

@@ -2,10 +2,25 @@ import {
   networkSegmentInputSchema,
   networkSegmentPatchSchema,
   networkSegmentSchema,
+  type NetworkSegmentFields,
 } from '@spanwise/core';
 import { deleteRecord } from '../db/recordStore.ts';
-import type { CollectionRules } from './collection.ts';
+import { findRegionVersion, selectRegionVersions } from '../db/regionVersions.ts';
+import type { CollectionRules, RecordWrite } from './collection.ts';
 import { assertNetworksAvailable, assertRecordsExist } from './references.ts';
+
+/** Matching a long line would block the HTTP thread, so a worker does it. */
+async function isUnmatched(
+  { transaction, services }: RecordWrite,
+  { region, polyline }: NetworkSegmentFields,
+): Promise<boolean> {
+  const version = findRegionVersion(await selectRegionVersions(transaction), region);
+  if (!version) {
+    return true;
+  }
+  const json = await services.workers.runTask('isSegmentUnmatched', { version, polyline });
+  return JSON.parse(json) as boolean;
+}
 
 export const networkSegmentRules: CollectionRules<'networkSegments'> = {
   collection: 'networkSegments',
@@ -26,7 +41,11 @@ export const networkSegmentRules: CollectionRules<'networkSegments'> = {
       const { regionFlags } = write.services.settings;
       assertNetworksAvailable(write.fleet, regionFlags, { region, networks: [network] }, 'network');
     }
-    return { ...fields, unmatched: stored?.unmatched ?? false };
+    const isSameLine = region === stored?.region && fields.polyline === stored.polyline;
+    return {
+      ...fields,
+      unmatched: isSameLine ? stored.unmatched : await isUnmatched(write, fields),
+    };
   },
 
   async removeRecord(write, segment) {

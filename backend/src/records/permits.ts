@@ -1,23 +1,26 @@
-import {
-  permitInputSchema,
-  permitPatchSchema,
-  permitSchema,
-  type PermitFields,
-} from '@spanwise/core';
+import { permitInputSchema, permitPatchSchema, permitSchema, type Region } from '@spanwise/core';
 import { eq } from 'drizzle-orm';
-import { deleteRecord, selectRecords } from '../db/recordStore.ts';
+import { deleteRecord, findMissingIds, insertRecords, selectRecords } from '../db/recordStore.ts';
 import { networkSegments } from '../db/schema/fleets.ts';
+import { findMapStructure } from '../restrictions/index.ts';
 import type { CollectionRules, RecordWrite } from './collection.ts';
-import { assertNetworksAvailable, assertRecordsExist } from './references.ts';
+import { assertNetworksAvailable, assertRecordsExist, createReferenceError } from './references.ts';
 
-async function resolveStructures(write: RecordWrite, permit: PermitFields): Promise<void> {
-  const idsByField = {
-    excludedStructureIds: permit.excludedStructureIds,
-    conditions: permit.conditions.map(condition => condition.structureId),
-  };
-  for (const [field, ids] of Object.entries(idsByField)) {
-    await assertRecordsExist(write, 'structures', ids, { field, recordName: 'structure' });
+/** Stores each structure of the road data that `ids` names, and throws for any other unknown id. */
+async function adoptStructures(write: RecordWrite, region: Region, ids: string[], field: string) {
+  const missingIds = await findMissingIds(write, 'structures', ids);
+  if (missingIds.length === 0) {
+    return;
   }
+  const graph = await write.services.graphs.findCurrentGraph(write.transaction, region);
+  const adopted = missingIds.map(id => {
+    const structure = graph && findMapStructure(graph, id);
+    if (!structure) {
+      throw createReferenceError(field, 'structure');
+    }
+    return { ...structure, unbound: false };
+  });
+  await insertRecords(write, 'structures', adopted);
 }
 
 export const permitRules: CollectionRules<'permits'> = {
@@ -39,7 +42,14 @@ export const permitRules: CollectionRules<'permits'> = {
     if (addsNetwork) {
       assertNetworksAvailable(write.fleet, write.services.settings.regionFlags, fields);
     }
-    await resolveStructures(write, fields);
+    const conditionIds = fields.conditions.map(condition => condition.structureId);
+    await adoptStructures(
+      write,
+      fields.region,
+      fields.excludedStructureIds,
+      'excludedStructureIds',
+    );
+    await adoptStructures(write, fields.region, conditionIds, 'conditions');
     return fields;
   },
 

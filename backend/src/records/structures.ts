@@ -13,6 +13,7 @@ import { and, between, or, sql } from 'drizzle-orm';
 import { deleteRecord, selectRecords, type FleetWrite } from '../db/recordStore.ts';
 import { permits, structures } from '../db/schema/fleets.ts';
 import { RequestError } from '../errors.ts';
+import { isStructureUnbound } from '../restrictions/index.ts';
 import type { CollectionRules } from './collection.ts';
 import { formatPermitList } from './references.ts';
 
@@ -54,7 +55,8 @@ export const structureRules: CollectionRules<'structures'> = {
     if (fields.kind !== stored?.kind || fields.lat !== stored.lat || fields.lon !== stored.lon) {
       await assertNoDuplicate(write, fields, stored?.id);
     }
-    return { ...fields, unbound: stored?.unbound ?? false };
+    const graph = await write.services.graphs.findCurrentGraph(write.transaction, fields.region);
+    return { ...fields, unbound: graph === null || isStructureUnbound(graph, fields) };
   },
 
   async removeRecord(write, structure) {

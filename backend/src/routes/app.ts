@@ -6,6 +6,7 @@ import { addAuthRoutes } from './auth.ts';
 import type { App, AppEnvironment } from './context.ts';
 import { handleError, handleUnknownPath } from './errorHandler.ts';
 import { addFleetRoutes } from './fleets.ts';
+import { addMapDataRoutes } from './mapData.ts';
 import { authenticateRequests } from './middleware/authenticate.ts';
 import { limitRequestRate } from './middleware/rateLimit.ts';
 import { logRequests } from './middleware/requestLog.ts';
@@ -27,6 +28,7 @@ export function createRoutes(): App {
   addFleetRoutes(routes);
   addRecordRoutes(routes);
   addSearchRoutes(routes);
+  addMapDataRoutes(routes);
   return routes;
 }
 
@@ -42,6 +44,7 @@ export function createApp(services: Services): App {
   app.use(authenticateRequests(services));
   app.use(limitRequestRate(services.settings));
   app.use('/changes', compress());
+  app.use('/overlays', compress());
   app.route('/', createRoutes());
   app.notFound(handleUnknownPath);
   app.onError(handleError);

@@ -32,7 +32,9 @@ const crashRoute = createRoute({
 
 export function addSystemRoutes(app: App): void {
   app.openapi(healthRoute, async context => {
-    await selectRegionVersions(context.get('services').database);
+    const { database, graphs } = context.get('services');
+    const versions = await selectRegionVersions(database);
+    await Promise.all(versions.map(version => graphs.getGraph(version)));
     return context.body(null, 204);
   });
 

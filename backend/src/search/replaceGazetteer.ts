@@ -1,7 +1,7 @@
 import type { Place, Region } from '@spanwise/core';
 import { eq, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import type { Database, Queryable } from '../db/connection.ts';
+import type { Queryable } from '../db/connection.ts';
 import { places, placeWords } from '../db/schema/gazetteer.ts';
 import { toLocalityToken, toSearchWords } from './searchWords.ts';
 
@@ -56,6 +56,6 @@ export async function replaceGazetteer(
 }
 
 /** Merges the GIN pending lists and updates statistics. Until then, searches are slower. */
-export async function vacuumGazetteer(database: Database): Promise<void> {
-  await database.execute(sql`vacuum analyze ${places}, ${placeWords}`);
+export async function vacuumGazetteer(connection: Queryable): Promise<void> {
+  await connection.execute(sql`vacuum analyze ${places}, ${placeWords}`);
 }

@@ -162,11 +162,30 @@ CREATE TABLE "vehicles" (
 	CONSTRAINT "vehicles_fleet_id_id_pk" PRIMARY KEY("fleet_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "place_words" (
+	"region" text NOT NULL,
+	"word" text NOT NULL,
+	"place_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "places" (
+	"region" text NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"locality" text,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"search_name" text NOT NULL,
+	"tokens" text[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "network_sources" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "network_sources_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"region" text NOT NULL,
 	"network" text NOT NULL,
 	"name" text NOT NULL,
+	"data" json NOT NULL,
+	"data_format_version" integer DEFAULT 1 NOT NULL,
 	"imported_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "network_sources_name" UNIQUE("region","network","name")
 );
@@ -174,6 +193,7 @@ CREATE TABLE "network_sources" (
 CREATE TABLE "road_graphs" (
 	"region" text PRIMARY KEY NOT NULL,
 	"file_name" text NOT NULL,
+	"previous_file_name" text,
 	"imported_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -196,4 +216,9 @@ CREATE INDEX "permits_revision" ON "permits" USING btree ("fleet_id","revision")
 CREATE INDEX "structures_revision" ON "structures" USING btree ("fleet_id","revision");--> statement-breakpoint
 CREATE INDEX "structures_position" ON "structures" USING btree ("fleet_id","lat","lon");--> statement-breakpoint
 CREATE INDEX "tombstones_revision" ON "tombstones" USING btree ("fleet_id","revision");--> statement-breakpoint
-CREATE INDEX "vehicles_revision" ON "vehicles" USING btree ("fleet_id","revision");
+CREATE INDEX "vehicles_revision" ON "vehicles" USING btree ("fleet_id","revision");--> statement-breakpoint
+CREATE INDEX "place_words_word" ON "place_words" USING btree ("word" text_pattern_ops,"region","place_count");--> statement-breakpoint
+CREATE INDEX "place_words_trigrams" ON "place_words" USING gin ("word" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "places_search_name" ON "places" USING btree ("search_name");--> statement-breakpoint
+CREATE INDEX "places_tokens" ON "places" USING gin ("region","tokens") WHERE "places"."kind" <> 'address';--> statement-breakpoint
+CREATE INDEX "places_address_tokens" ON "places" USING gin ("region","tokens") WHERE "places"."kind" = 'address';

@@ -1,0 +1,58 @@
+import type { BoundingBox, MapStructure, Network, OverlayCollection, Region } from '@spanwise/core';
+import type { RegionVersion } from '../db/regionVersions.ts';
+import {
+  findMapStructuresByName,
+  findMapStructuresInBox,
+  isLineUnmatched,
+} from '../restrictions/index.ts';
+import type { CacheKeys } from './protocol.ts';
+import type { WorkerCache } from './workerCache.ts';
+
+interface OverlayInput {
+  keys: CacheKeys;
+  region: Region;
+  networks: Network[];
+  box: BoundingBox;
+  zoom: number;
+}
+
+interface MapStructureInput {
+  version: RegionVersion;
+  filter: { query: string } | { box: BoundingBox };
+}
+
+async function getOverlays(
+  cache: WorkerCache,
+  { keys, region, ...view }: OverlayInput,
+): Promise<OverlayCollection> {
+  const { catalog } = await cache.loadFleet(keys, region);
+  return catalog.getOverlays({ fleetId: keys.fleetId, ...view });
+}
+
+function findMapStructures(
+  cache: WorkerCache,
+  { version, filter }: MapStructureInput,
+): MapStructure[] {
+  const { graph } = cache.getRegionCache(version);
+  return 'box' in filter
+    ? findMapStructuresInBox(graph, filter.box)
+    : findMapStructuresByName(graph, filter.query);
+}
+
+function isSegmentUnmatched(
+  cache: WorkerCache,
+  { version, polyline }: { version: RegionVersion; polyline: string },
+): boolean {
+  return isLineUnmatched(cache.getRegionCache(version).graph, polyline);
+}
+
+function preloadRegion(cache: WorkerCache, region: Region): Promise<void> {
+  return cache.loadRegion(region);
+}
+
+export const TASKS = {
+  getOverlays,
+  findMapStructures,
+  isSegmentUnmatched,
+  preloadRegion,
+};

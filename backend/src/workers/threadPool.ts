@@ -1,0 +1,57 @@
+import { Piscina } from 'piscina';
+import { RequestError } from '../errors.ts';
+
+export interface ThreadPoolOptions {
+  entryUrl: URL;
+  workerData: unknown;
+  workerCount: number;
+  /** Tasks that may wait for a worker. */
+  queueLimit: number;
+  /** Includes the wait. A worker that is still running the task is terminated and replaced. */
+  taskTimeoutMs: number;
+}
+
+/** A fixed number of threads. A full queue and a lost worker both become a 503. */
+export class ThreadPool<Message, Outcome> {
+  private readonly piscina: Piscina<Message, Outcome>;
+  private pendingTaskCount = 0;
+
+  constructor(private readonly options: ThreadPoolOptions) {
+    this.piscina = new Piscina({
+      filename: options.entryUrl.href,
+      workerData: options.workerData,
+      minThreads: options.workerCount,
+      maxThreads: options.workerCount,
+      execArgv: ['--import', 'tsx'],
+      // The default blocks an idle worker's event loop, which its database connection needs.
+      atomics: 'disabled',
+      recordTiming: false,
+    });
+    // Emitted when an idle worker dies. Piscina replaces it.
+    this.piscina.on('error', () => {});
+  }
+
+  async runTask(message: Message): Promise<Outcome> {
+    const { workerCount, queueLimit, taskTimeoutMs } = this.options;
+    if (this.pendingTaskCount >= workerCount + queueLimit) {
+      const body = { code: 'server_busy', message: 'The server is busy. Try again in a moment.' };
+      throw new RequestError(503, body, { retryAfterS: 1 });
+    }
+    const controller = new AbortController();
+    const timeout = setTimeout(() => controller.abort(), taskTimeoutMs);
+    this.pendingTaskCount++;
+    try {
+      return await this.piscina.run(message, { signal: controller.signal });
+    } catch (cause) {
+      const body = { code: 'worker_lost', message: 'The calculation was interrupted. Try again.' };
+      throw new RequestError(503, body, { retryAfterS: 1, cause });
+    } finally {
+      this.pendingTaskCount--;
+      clearTimeout(timeout);
+    }
+  }
+
+  close(): Promise<void> {
+    return this.piscina.destroy();
+  }
+}

@@ -1,0 +1,66 @@
+import type { RegionVersion } from '../db/regionVersions.ts';
+import { RequestError } from '../errors.ts';
+import type { GraphStore } from '../graphStore.ts';
+import type { Settings } from '../settings.ts';
+import type { TaskInput, TaskMessage, TaskName, TaskOutcome, WorkerSettings } from './protocol.ts';
+import { ThreadPool } from './threadPool.ts';
+
+const TASK_TIMEOUT_MS = 120_000;
+/** For each region, divided among the workers. */
+const METRIC_CACHE_BYTES = 768 * 2 ** 20;
+
+/** Runs the CPU-bound tasks of `tasks.ts` off the HTTP thread. */
+export class WorkerPool {
+  private readonly threads: ThreadPool<TaskMessage, TaskOutcome>;
+
+  constructor(
+    private readonly settings: Settings,
+    private readonly graphs: GraphStore,
+  ) {
+    const workerData: WorkerSettings = {
+      databaseUrl: settings.databaseUrl,
+      metricCacheBytes: Math.floor(METRIC_CACHE_BYTES / settings.workerCount),
+    };
+    this.threads = new ThreadPool({
+      entryUrl: new URL('./worker.ts', import.meta.url),
+      workerData,
+      workerCount: settings.workerCount,
+      queueLimit: settings.workerQueueLimit,
+      taskTimeoutMs: TASK_TIMEOUT_MS,
+    });
+  }
+
+  /** Returns the task's result as JSON. */
+  runTask<Name extends TaskName>(name: Name, input: TaskInput<Name>): Promise<string> {
+    return this.sendMessage({ name, input });
+  }
+
+  /** Sends one task for each worker. While all are idle, each of them receives one. */
+  async preloadRegion(version: RegionVersion): Promise<void> {
+    const attachment = { version, graph: await this.graphs.getGraph(version) };
+    const message = { name: 'preloadRegion', input: version.region, attachment } as const;
+    await Promise.all(
+      Array.from({ length: this.settings.workerCount }, () => this.sendMessage(message)),
+    );
+  }
+
+  close(): Promise<void> {
+    return this.threads.close();
+  }
+
+  private async sendMessage(message: TaskMessage): Promise<string> {
+    const outcome = await this.threads.runTask(message);
+    switch (outcome.type) {
+      case 'completed':
+        return outcome.json;
+      case 'needs_graph': {
+        const graph = await this.graphs.getGraph(outcome.version);
+        return this.sendMessage({ ...message, attachment: { version: outcome.version, graph } });
+      }
+      case 'refused':
+        throw new RequestError(outcome.status, outcome.body, { retryAfterS: outcome.retryAfterS });
+      case 'failed':
+        throw new Error(`Task ${message.name} failed`, { cause: outcome.error });
+    }
+  }
+}

@@ -1,0 +1,11 @@
+import { threadId } from 'node:worker_threads';
+
+export default function runTask(message: { exitCode?: number; gate?: Int32Array }): number {
+  if (message.exitCode !== undefined) {
+    process.exit(message.exitCode);
+  }
+  if (message.gate) {
+    Atomics.wait(message.gate, 0, 0);
+  }
+  return threadId;
+}
