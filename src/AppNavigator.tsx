@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { homeScreens } from './features/home/homeScreens';
 import { navigateScreens } from './features/navigate/navigateScreens';
+import { offlineScreens } from './features/offline/offlineScreens';
 import { planScreens } from './features/plan/planScreens';
 import { fleetSetupScreens, signInScreens } from './features/sign-in/signInScreens';
 import { LoadingState, Screen } from './shared/components';
@@ -13,6 +14,7 @@ const memberScreens = (
     {homeScreens}
     {planScreens}
     {navigateScreens}
+    {offlineScreens}
   </>
 );
 

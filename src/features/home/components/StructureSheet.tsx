@@ -15,24 +15,26 @@ import { useAppNavigation } from '../../../shared/navigation/stack';
 import { formatHazard, formatStructureKind, getStructureSigns } from '../../../shared/wording';
 import { useIsManager, useSettings } from '../../../store/hooks';
 import { useActiveSelection } from '../../plan/hooks/useActiveSelection';
-import type { StructureAssessment } from '../utils/assessStructure';
+import type { StructureAssessor } from '../utils/assessStructure';
 
 const STATUS_TONES = { open: 'good', warned: 'caution', closed: 'danger' } as const;
 
 interface StructureSheetProps {
   structure: Structure;
-  assessment: StructureAssessment;
+  assessor: StructureAssessor;
   onClose: () => void;
 }
 
-export function StructureSheet({ structure, assessment, onClose }: StructureSheetProps) {
+export function StructureSheet({ structure, assessor, onClose }: StructureSheetProps) {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
   const isManager = useIsManager();
   const units = useSettings(settings => settings.units);
   const { vehicle } = useActiveSelection();
   const { id, name, kind, externalId, maxHeightM, maxMassT, restricted, riskLevel } = structure;
-  const { status, violations, hazards } = assessment;
+  const status = assessor.getStatus(structure);
+  const violations = assessor.getViolations(structure);
+  const hazards = status === 'warned' ? assessor.getHazards(structure) : [];
 
   // A violated limit is already shown, with its sign, by its ViolationRow.
   const violatedRules = violations.map(violation => violation.rule);

@@ -9,20 +9,17 @@ export function useStructureMarkers() {
   const structures = useRecords('structures');
   const region = useSettings(settings => settings.region);
   const { vehicle, permit } = useActiveSelection();
-  const assessStructure = useMemo(
-    () => createStructureAssessor(vehicle, permit),
-    [vehicle, permit],
-  );
+  const assessor = useMemo(() => createStructureAssessor(vehicle, permit), [vehicle, permit]);
 
   const source = useMemo(() => {
     const markers = structures
       .filter(structure => structure.region === region)
       .map(structure => {
         const { id, name, lat, lon } = structure;
-        return { id, name, lat, lon, status: assessStructure(structure).status };
+        return { id, name, lat, lon, status: assessor.getStatus(structure) };
       });
     return createClusteredStructureSource(markers);
-  }, [structures, region, assessStructure]);
+  }, [structures, region, assessor]);
 
-  return { source, assessStructure };
+  return { source, assessor };
 }

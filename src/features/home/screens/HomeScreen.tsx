@@ -19,6 +19,9 @@ import {
 } from '../../../shared/map';
 import type { ScreenProps } from '../../../shared/navigation/stack';
 import { useRecord } from '../../../store/hooks';
+import { ResumeTripCard } from '../../navigate/components/ResumeTripCard';
+import { DownloadedRoutes } from '../../offline/components/DownloadedRoutes';
+import { OfflineNotice } from '../../offline/components/OfflineNotice';
 import { useActiveSelection } from '../../plan/hooks/useActiveSelection';
 import { HomeMenu } from '../components/HomeMenu';
 import { RegionSelector } from '../components/RegionSelector';
@@ -52,6 +55,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         </Column>
         <RegionSelector />
       </Row>
+      <OfflineNotice />
     </>
   );
 
@@ -69,6 +73,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const bottom = (
     <>
       <SetupCard />
+      <DownloadedRoutes />
+      <ResumeTripCard />
       <Row style={passThroughStyle}>
         <HomeMenu />
         {hasVehicles && (
@@ -107,7 +113,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         <GlassThemeProvider>
           <StructureSheet
             structure={structure}
-            assessment={markers.assessStructure(structure)}
+            assessor={markers.assessor}
             onClose={() => setStructureId(null)}
           />
         </GlassThemeProvider>

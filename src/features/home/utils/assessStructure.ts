@@ -1,62 +1,79 @@
+// Off a route it is unknown whether the vehicle would pass on or under a structure, so all of its
+// limits count.
 import {
-  checkStructure,
+  checkCompliance,
+  getStructureViolationRules,
   getWarnings,
   type CheckedPermit,
   type CheckedVehicle,
   type Hazard,
-  type RouteStructure,
+  type RouteFacts,
   type Structure,
   type Violation,
 } from '@spanwise/core';
 import type { StructureStatus } from '../../../shared/map';
 
-export interface StructureAssessment {
-  status: StructureStatus;
-  violations: Violation[];
-  hazards: Hazard[];
+const NO_PERMIT: CheckedPermit = { excludedStructureIds: [], conditions: [] };
+const EMPTY_FACTS = {
+  distanceM: 0,
+  viaOffsetM: null,
+  limits: [],
+  offNetworkSpans: [],
+  ferrySpans: [],
+};
+
+export interface StructureAssessor {
+  getStatus(structure: Structure): StructureStatus;
+  getViolations(structure: Structure): Violation[];
+  getHazards(structure: Structure): Hazard[];
 }
 
-function assessWithoutVehicle({ restricted, riskLevel }: Structure): StructureAssessment {
-  const status = restricted || riskLevel === 'high' ? 'warned' : 'open';
-  return { status, violations: [], hazards: [] };
-}
+const ASSESSOR_WITHOUT_VEHICLE: StructureAssessor = {
+  getStatus: ({ restricted, riskLevel }) =>
+    restricted || riskLevel === 'high' ? 'warned' : 'open',
+  getViolations: () => [],
+  getHazards: () => [],
+};
 
-/**
- * Returns a function that applies the compliance rules to one structure. Off a route it is unknown
- * whether the vehicle would pass on or under it, so all of its limits count.
- */
+/** Applies the compliance rules to single structures. */
 export function createStructureAssessor(
   vehicle: CheckedVehicle | null,
-  permit: CheckedPermit | null,
-): (structure: Structure) => StructureAssessment {
+  activePermit: CheckedPermit | null,
+): StructureAssessor {
   if (!vehicle) {
-    return assessWithoutVehicle;
+    return ASSESSOR_WITHOUT_VEHICLE;
   }
-  const excludedIds = new Set(permit?.excludedStructureIds);
+  const permit = activePermit ?? NO_PERMIT;
+  const excludedIds = new Set(permit.excludedStructureIds);
   const conditionsById = new Map(
-    permit?.conditions.map(condition => [condition.structureId, condition]),
+    permit.conditions.map(condition => [condition.structureId, condition]),
   );
 
-  return structure => {
+  function createFacts(structure: Structure): RouteFacts {
     const condition = conditionsById.get(structure.id) ?? null;
-    const pass: RouteStructure = {
-      ...structure,
-      source: 'fleet',
-      level: 'on',
-      startM: 0,
-      endM: 0,
-      condition,
+    return {
+      ...EMPTY_FACTS,
+      structures: [{ ...structure, source: 'fleet', level: 'on', startM: 0, endM: 0, condition }],
     };
-    const violations = checkStructure(pass, vehicle, {
-      isExcluded: excludedIds.has(structure.id),
-      hasCondition: condition !== null,
-    });
-    if (violations.length > 0) {
-      return { status: 'closed', violations, hazards: [] };
-    }
-    const hazards = getWarnings({ structures: [pass] }, vehicle, structure.region).flatMap(
+  }
+
+  const getHazards = (structure: Structure) =>
+    getWarnings(createFacts(structure), vehicle, structure.region).flatMap(
       warning => warning.hazards,
     );
-    return { status: hazards.length > 0 ? 'warned' : 'open', violations, hazards };
+
+  return {
+    getHazards,
+    getViolations: structure => checkCompliance(createFacts(structure), vehicle, permit),
+    getStatus(structure) {
+      const terms = {
+        isExcluded: excludedIds.has(structure.id),
+        hasCondition: conditionsById.has(structure.id),
+      };
+      if (getStructureViolationRules(structure, vehicle, terms).length > 0) {
+        return 'closed';
+      }
+      return getHazards(structure).length > 0 ? 'warned' : 'open';
+    },
   };
 }

@@ -15,14 +15,20 @@ export interface StopEditor {
   pin: NamedPoint | null;
 }
 
+function createStops(params: StackParams['Plan']): Stops {
+  return { origin: null, via: params?.via ?? null, destination: params?.destination ?? null };
+}
+
 /** The trip's stops, and the search or map pick that is changing one of them. */
-export function useStops(initialStops: StackParams['Plan']) {
+export function useStops(params: StackParams['Plan']) {
   const { t } = useTranslation('plan');
-  const [stops, setStops] = useState<Stops>({
-    origin: null,
-    via: initialStops?.via ?? null,
-    destination: initialStops?.destination ?? null,
-  });
+  const [stops, setStops] = useState(() => createStops(params));
+  const [appliedParams, setAppliedParams] = useState(params);
+  // Another screen can return to a mounted Plan with new stops.
+  if (params && params !== appliedParams) {
+    setAppliedParams(params);
+    setStops(createStops(params));
+  }
   const [editor, setEditor] = useState<StopEditor | null>(null);
   const closeEditor = () => setEditor(null);
 

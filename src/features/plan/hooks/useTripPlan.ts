@@ -8,9 +8,9 @@ import { useRouteCalculation } from './useRouteCalculation';
 import { useStops } from './useStops';
 
 /** Every input of Plan, and the calculation that was made from them. */
-export function useTripPlan(initialStops: StackParams['Plan']) {
+export function useTripPlan(params: StackParams['Plan']) {
   const position = useDevicePosition();
-  const stopsState = useStops(initialStops);
+  const stopsState = useStops(params);
   const { stops, openEditor } = stopsState;
   const { permit } = useActiveSelection();
   const networks = useNetworkSelection(permit);

@@ -13,7 +13,9 @@ import {
 import { spacing } from '../../../shared/constants/theme';
 import type { ScreenProps } from '../../../shared/navigation/stack';
 import { useSettings } from '../../../store/hooks';
-import { useLocalVerification } from '../../../store/useRouteVerification';
+import { useRouteVerification } from '../../../store/useRouteVerification';
+import { DownloadControl } from '../../offline/components/DownloadControl';
+import { LastCheckNotice } from '../../offline/components/LastCheckNotice';
 import { OffNetworkSection, RoadDataNote } from '../components/RouteFootnotes';
 import { RouteNotices } from '../components/RouteNotices';
 import { RoutePreview } from '../components/RoutePreview';
@@ -44,10 +46,11 @@ function FailureCard({ violations }: { violations: readonly Violation[] }) {
 export function RouteDetailScreen({ navigation, route: { params } }: ScreenProps<'RouteDetail'>) {
   const { t } = useTranslation(['routeDetail', 'plan']);
   const { destinationName } = params;
-  const { route, violations } = useLocalVerification(params.route);
+  const verification = useRouteVerification(params.route);
+  const { route, violations } = verification;
   const { structures, offNetworkSpans } = route;
   const isCompliant = violations.length === 0;
-  const startTrip = () => navigation.navigate('StartTrip', { route, destinationName });
+  const startTrip = () => navigation.navigate('StartTrip', params);
 
   function planAgain() {
     navigation.popTo('Plan', {
@@ -61,6 +64,7 @@ export function RouteDetailScreen({ navigation, route: { params } }: ScreenProps
       <Column>
         {isCompliant ? <RoutePreview route={route} /> : <FailureCard violations={violations} />}
         <RouteSummary route={route} destinationName={destinationName} isCompliant={isCompliant} />
+        <LastCheckNotice verification={verification} />
         <RouteNotices route={route} />
       </Column>
       <Section
@@ -80,7 +84,10 @@ export function RouteDetailScreen({ navigation, route: { params } }: ScreenProps
   );
 
   const actions = isCompliant ? (
-    <Button label={t('start')} icon="navigation-variant" isLarge onPress={startTrip} />
+    <>
+      <DownloadControl route={params.route} destinationName={destinationName} onStart={startTrip} />
+      <Button label={t('start')} icon="navigation-variant" isLarge onPress={startTrip} />
+    </>
   ) : (
     <Button label={t('failed.action')} icon="routes" isLarge onPress={planAgain} />
   );
