@@ -1,0 +1,49 @@
+import type { LatLon, RouteCheckResponse, RouteResponse, TraceResponse } from '@spanwise/core';
+import type { RestrictionCatalog } from '../restrictions/index.ts';
+import { getTurnBanMask, type RoadGraph } from '../roads/index.ts';
+import { createDrivingProfile, Router, type RouterOptions } from '../routing/index.ts';
+import { calculateRoutes } from './calculateRoutes.ts';
+import { checkRoute, type EarlierRoute } from './checkRoute.ts';
+import type { PlanningContext, TripTerms } from './planningContext.ts';
+import type { TripPoints } from './snapTrip.ts';
+import { traceCorridor } from './traceCorridor.ts';
+
+/**
+ * Answers the routing requests for one graph. The caller keeps `catalog` current and has already
+ * checked the permit's dates. `calculate` and `trace` throw NoRoadNearbyError.
+ */
+export class RoutePlanner {
+  private readonly graph: RoadGraph;
+  private readonly catalog: RestrictionCatalog;
+  private readonly router: Router;
+
+  constructor(graph: RoadGraph, catalog: RestrictionCatalog, options: RouterOptions = {}) {
+    this.graph = graph;
+    this.catalog = catalog;
+    this.router = new Router(graph, options);
+  }
+
+  calculate(terms: TripTerms, points: TripPoints): RouteResponse {
+    return calculateRoutes(this.createContext(terms), points);
+  }
+
+  check(terms: TripTerms, route: EarlierRoute): RouteCheckResponse {
+    return checkRoute(this.createContext(terms), route);
+  }
+
+  trace(terms: TripTerms, points: readonly LatLon[]): TraceResponse {
+    return traceCorridor(this.createContext(terms), points);
+  }
+
+  private createContext(terms: TripTerms): PlanningContext {
+    const { graph, router } = this;
+    const { vehicle, permit, networks } = terms;
+    const rules = this.catalog.getTripRules({ fleetId: permit.fleetId, vehicle, permit, networks });
+    const searchTerms = {
+      profile: createDrivingProfile(vehicle, permit),
+      turnBanMask: getTurnBanMask(graph, vehicle),
+      rules,
+    };
+    return { ...terms, graph, router, rules, searchTerms };
+  }
+}

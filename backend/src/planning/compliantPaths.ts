@@ -1,0 +1,94 @@
+/** Meets the network share by searching with ever dearer off-network road, and never by padding. */
+import {
+  FEW_OFF_NETWORK_METERS,
+  FEWEST_OFF_NETWORK_METERS,
+  findAlternatives,
+  PREFER_NETWORK,
+  STRONGLY_PREFER_NETWORK,
+  type FoundRoute,
+  type Objective,
+  type TripSearch,
+  type TripStops,
+} from '../routing/index.ts';
+import {
+  checkPath,
+  isCompliant,
+  type CheckedPath,
+  type PlanningContext,
+} from './planningContext.ts';
+
+/** Once a compliant route is known to exist, the least extreme objective that finds one is used. */
+const FALLBACK_OBJECTIVES = [
+  STRONGLY_PREFER_NETWORK,
+  FEW_OFF_NETWORK_METERS,
+  FEWEST_OFF_NETWORK_METERS,
+];
+
+interface Attempt {
+  search: TripSearch;
+  route: FoundRoute;
+  checked: CheckedPath;
+}
+
+export interface CompliantPaths {
+  /** Best first. */
+  paths: CheckedPath[];
+  /** When there are none: the open way with the least off-network road, if there is an open way. */
+  closest: CheckedPath | null;
+}
+
+function runAttempt(
+  context: PlanningContext,
+  stops: TripStops,
+  objective: Objective,
+): Attempt | null {
+  const search = context.router.createSearch(stops, context.searchTerms, objective);
+  const route = search.findBestRoute();
+  return route && { search, route, checked: checkPath(context, route.legs) };
+}
+
+/** Null when no way is open. Not compliant when no way meets the network share. */
+function findBestAttempt(context: PlanningContext, stops: TripStops): Attempt | null {
+  const preferred = runAttempt(context, stops, PREFER_NETWORK);
+  if (!preferred || isCompliant(preferred.checked)) {
+    return preferred;
+  }
+  const fewest = runAttempt(context, stops, FEWEST_OFF_NETWORK_METERS);
+  if (!fewest || !isCompliant(fewest.checked)) {
+    return fewest;
+  }
+  for (const objective of FALLBACK_OBJECTIVES) {
+    const attempt = runAttempt(context, stops, objective);
+    if (attempt && isCompliant(attempt.checked)) {
+      return attempt;
+    }
+  }
+  return null;
+}
+
+function addAlternatives(context: PlanningContext, best: Attempt): CheckedPath[] {
+  const accepted = [{ cost: best.route.cost, checked: best.checked }];
+  findAlternatives(best.search, best.route, route => {
+    const checked = checkPath(context, route.legs);
+    if (isCompliant(checked)) {
+      accepted.push({ cost: route.cost, checked });
+    }
+    return isCompliant(checked);
+  });
+  return accepted.sort((first, second) => first.cost - second.cost).map(({ checked }) => checked);
+}
+
+export function findCompliantPaths(
+  context: PlanningContext,
+  variants: readonly TripStops[],
+): CompliantPaths {
+  let closest: CheckedPath | null = null;
+  for (const stops of variants) {
+    const attempt = findBestAttempt(context, stops);
+    if (attempt && isCompliant(attempt.checked)) {
+      return { paths: addAlternatives(context, attempt), closest: null };
+    }
+    closest = attempt?.checked ?? closest;
+  }
+  return { paths: [], closest };
+}

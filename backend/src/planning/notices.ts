@@ -1,0 +1,47 @@
+import { getCalendarDay, getDistanceM, type RouteNotice } from '@spanwise/core';
+import {
+  getEdge,
+  getPointOnEdge,
+  toEdgeOffsetM,
+  type RoadGraph,
+  type RoadPath,
+} from '../roads/index.ts';
+import type { CheckedPath, PlanningContext } from './planningContext.ts';
+import type { SnappedTrip, TripPoints } from './snapTrip.ts';
+
+const MAX_UNANNOUNCED_SHORTFALL_M = 50;
+
+interface PlannedTrip {
+  points: TripPoints;
+  trip: SnappedTrip;
+  checked: CheckedPath;
+  durationS: number;
+}
+
+function getEndPoint(graph: RoadGraph, path: RoadPath) {
+  const { edges, endM } = path[path.length - 1];
+  const directedEdge = edges[edges.length - 1];
+  return getPointOnEdge(graph, getEdge(directedEdge), toEdgeOffsetM(graph, directedEdge, endM));
+}
+
+export function listNotices(
+  context: PlanningContext,
+  { points, trip, checked, durationS }: PlannedTrip,
+): RouteNotice[] {
+  const { path, departureEdge } = checked;
+  const notices: RouteNotice[] = [];
+  if (trip.originTurnBacks.some(position => position.directedEdge === departureEdge)) {
+    notices.push({ type: 'turn_back', at: 'origin' });
+  }
+  if (path.length > 1 && path[0].edges.at(-1) !== path[1].edges[0]) {
+    notices.push({ type: 'turn_back', at: 'via' });
+  }
+  const shortfallM = getDistanceM(getEndPoint(context.graph, path), points.destination);
+  if (shortfallM > MAX_UNANNOUNCED_SHORTFALL_M) {
+    notices.push({ type: 'ends_short', distanceM: Math.round(shortfallM) });
+  }
+  if (getCalendarDay(context.nowMs + 1000 * durationS, context.timeZone) > context.permit.validTo) {
+    notices.push({ type: 'permit_ends_before_arrival' });
+  }
+  return notices;
+}

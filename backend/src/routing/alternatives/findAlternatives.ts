@@ -1,0 +1,79 @@
+import { getPathDurationS } from '../costs/pathDuration.ts';
+import type { FoundRoute } from '../search/foundRoute.ts';
+import type { TripSearch } from '../search/TripSearch.ts';
+import { findCandidateWaypoints, MAX_OVERLAP } from './candidates.ts';
+import { KnownRoutes } from './KnownRoutes.ts';
+import { hasLoop, hasPointlessDetour } from './routeShape.ts';
+
+const MAX_ROUTE_COUNT = 3;
+const MAX_EXTRA_COST_SHARE = 0.25;
+/** Confirming candidates may create this many labels for each alternative, plus some for each edge. */
+const LABEL_BUDGET = 3000;
+const LABEL_BUDGET_PER_EDGE = 12;
+
+type RouteFilter = (route: FoundRoute) => boolean;
+
+function getMaxCost({ costModel }: TripSearch, best: FoundRoute): number {
+  // A charge by the meter dwarfs the cost of driving, so a share of it would admit any detour.
+  const comparedCost =
+    costModel.objective.offNetworkCostPerM > 0
+      ? getPathDurationS(costModel.graph, costModel.terms.profile, best.legs)
+      : best.cost - best.snapCost;
+  return best.cost + MAX_EXTRA_COST_SHARE * comparedCost;
+}
+
+function findNextRoute(
+  search: TripSearch,
+  known: KnownRoutes,
+  acceptRoute: RouteFilter,
+): FoundRoute | null {
+  const [best] = known.routes;
+  const { labels } = search.buffers;
+  const maxCost = getMaxCost(search, best);
+  const edgeCount = best.legs.reduce((count, leg) => count + leg.edges.length, 0);
+  const endLabelCount =
+    labels.count +
+    LABEL_BUDGET +
+    LABEL_BUDGET_PER_EDGE * edgeCount +
+    2 * search.departureLabels.length;
+  for (const waypoints of findCandidateWaypoints(search, known, maxCost)) {
+    const route = search.findRouteThrough(waypoints, maxCost, endLabelCount - labels.count);
+    if (
+      route &&
+      route.cost <= maxCost &&
+      known.getLargestOverlap(route) <= MAX_OVERLAP &&
+      !hasLoop(search.metric, route, best) &&
+      !waypoints.some(waypoint => hasPointlessDetour(search, route, waypoint)) &&
+      acceptRoute(route)
+    ) {
+      return route;
+    }
+    if (labels.count >= endLabelCount) {
+      break;
+    }
+  }
+  return null;
+}
+
+/**
+ * Up to two more routes, each at most 25% dearer than `best`, sharing at most 75% with every other
+ * and free of loops. `acceptRoute` is asked last, so each route that it accepts is returned.
+ */
+export function findAlternatives(
+  search: TripSearch,
+  best: FoundRoute,
+  acceptRoute: RouteFilter = () => true,
+): FoundRoute[] {
+  const known = new KnownRoutes(search.buffers.routeMasks);
+  try {
+    let route: FoundRoute | null = best;
+    while (route) {
+      known.add(route);
+      route =
+        known.routes.length < MAX_ROUTE_COUNT ? findNextRoute(search, known, acceptRoute) : null;
+    }
+    return known.routes.slice(1);
+  } finally {
+    known.release();
+  }
+}

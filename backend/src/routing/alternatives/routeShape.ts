@@ -1,0 +1,52 @@
+import type { Metric } from '../metrics/metric.ts';
+import type { FoundLeg, FoundRoute } from '../search/foundRoute.ts';
+import type { TripSearch, Waypoint } from '../search/TripSearch.ts';
+
+/** The part of a route's cost, on each side of a waypoint, that must be close to direct. */
+const WINDOW_SHARE = 0.05;
+const MAX_WINDOW_STRETCH = 1.25;
+
+function findRepeatedNodes({ headNode }: Metric, { edges }: FoundLeg): Uint32Array {
+  const nodes = new Uint32Array(edges.slice(0, -1))
+    .map(directedEdge => headNode[directedEdge])
+    .sort();
+  return nodes.filter((node, index) => index > 0 && node === nodes[index - 1]);
+}
+
+/** A loop that the best route makes too, such as round a block to face the other way, is allowed. */
+export function hasLoop(metric: Metric, route: FoundRoute, best: FoundRoute): boolean {
+  return route.legs.some((leg, legIndex) => {
+    const repeatedNodes = findRepeatedNodes(metric, leg);
+    if (repeatedNodes.length === 0) {
+      return false;
+    }
+    const allowedNodes = findRepeatedNodes(metric, best.legs[legIndex]);
+    return repeatedNodes.some(node => !allowedNodes.includes(node));
+  });
+}
+
+/** Whether the route goes out of its way only to touch the waypoint. */
+export function hasPointlessDetour(
+  search: TripSearch,
+  route: FoundRoute,
+  waypoint: Waypoint,
+): boolean {
+  const { metric, buffers } = search;
+  const steps = route.legs[waypoint.legIndex].steps.slice(0, -1);
+  const center = steps.find(step => metric.headNode[step.directedEdge] === waypoint.node);
+  if (!center) {
+    return false;
+  }
+  const window = steps.filter(
+    step => Math.abs(step.totalCost - center.totalCost) <= WINDOW_SHARE * route.cost,
+  );
+  let windowCost = 0;
+  for (let index = 1; index < window.length; index++) {
+    const { directedEdge, totalCost } = window[index];
+    windowCost += Math.min(totalCost - window[index - 1].totalCost, metric.edgeCosts[directedEdge]);
+  }
+  const startNode = metric.headNode[window[0].directedEdge];
+  const endNode = metric.headNode[window[window.length - 1].directedEdge];
+  buffers.forkPotential.setSeeds(metric, { nodes: [startNode], costs: [0] }, 'from_seeds');
+  return windowCost > MAX_WINDOW_STRETCH * buffers.forkPotential.getCost(endNode);
+}

@@ -1,0 +1,131 @@
+import { LOCAL_ACCESS_ALLOWANCE_M } from '@spanwise/core';
+import { CLOSED_FLAGS, RuleFlag } from '../../restrictions/index.ts';
+import { getEdge, type RoadGraph } from '../../roads/index.ts';
+import type { DrivingProfile } from './drivingProfile.ts';
+import { containsHairpin, getHairpinOffsets, type HairpinOffsets } from './hairpins.ts';
+import { countsNetwork, type Objective } from './objectives.ts';
+import type { RoadRules } from './roadRules.ts';
+import { getTurnCost } from './turnCosts.ts';
+
+/** A detour of up to ten minutes is a fair way round one unknown clearance, limit or rating. */
+const UNKNOWN_PENALTY = 600;
+/** Far below the cost of any driving, so that it only ranks ways that are otherwise free. */
+const SHORTEST_ACCESS_COST_PER_M = 1e-4;
+
+/** The vehicle and permit as a search sees them. */
+export interface SearchTerms {
+  profile: DrivingProfile;
+  turnBanMask: number;
+  rules: RoadRules;
+}
+
+/** The cost of each move for one vehicle, permit and objective. Infinity forbids the move. */
+export class CostModel {
+  readonly graph: RoadGraph;
+  readonly terms: SearchTerms;
+  readonly objective: Objective;
+  /** The length at each end of a trip in which off-network road costs nothing extra. */
+  readonly allowanceM: number;
+  /** Closed directed edges that stay impassable when the objective has a finite `closureCost`. */
+  readonly impassableEdges = new Set<number>();
+  private readonly baseCosts: Float32Array;
+  private readonly flags: Uint8Array;
+  private readonly offNetworkM: Float32Array;
+  private readonly hairpins: HairpinOffsets | null;
+
+  constructor(graph: RoadGraph, terms: SearchTerms, objective: Objective, baseCosts: Float32Array) {
+    this.graph = graph;
+    this.terms = terms;
+    this.objective = objective;
+    this.allowanceM = countsNetwork(objective) ? LOCAL_ACCESS_ALLOWANCE_M : 0;
+    this.baseCosts = baseCosts;
+    this.flags = terms.rules.flags;
+    this.offNetworkM = terms.rules.offNetworkM;
+    this.hairpins = terms.profile.isLong ? getHairpinOffsets(graph) : null;
+  }
+
+  /** The `RuleFlag` bits between two offsets along a directed edge. */
+  getSpanFlags(directedEdge: number, fromM: number, toM: number): number {
+    return toM - fromM < this.graph.lengthM[getEdge(directedEdge)]
+      ? this.terms.rules.getSpanFlags(directedEdge, fromM, toM)
+      : this.flags[directedEdge];
+  }
+
+  /** `drivenM` is the trip's length before the span, and `remainingM` its length after it. */
+  getSpanCost(
+    directedEdge: number,
+    fromM: number,
+    toM: number,
+    drivenM: number,
+    remainingM: number,
+  ): number {
+    const flags = this.getSpanFlags(directedEdge, fromM, toM);
+    const closureCost = flags & CLOSED_FLAGS ? this.getClosureCost(directedEdge, flags) : 0;
+    const baseCost = this.baseCosts[directedEdge];
+    if (
+      baseCost + closureCost === Infinity ||
+      (this.hairpins !== null &&
+        containsHairpin(this.graph, this.hairpins, directedEdge, fromM, toM))
+    ) {
+      return Infinity;
+    }
+    const lengthM = this.graph.lengthM[getEdge(directedEdge)];
+    const drivingCost = toM - fromM < lengthM ? (baseCost * (toM - fromM)) / lengthM : baseCost;
+    const cost = closureCost + drivingCost + (flags & RuleFlag.Unknown ? UNKNOWN_PENALTY : 0);
+    if (this.allowanceM === 0) {
+      return cost;
+    }
+    const countedFromM = fromM + Math.max(0, this.allowanceM - drivenM);
+    const countedToM = toM - Math.max(0, this.allowanceM - remainingM);
+    if (countedFromM < countedToM) {
+      return cost + this.getOffNetworkCost(directedEdge, countedFromM, countedToM);
+    }
+    return this.objective.hasShortestAccess
+      ? closureCost + SHORTEST_ACCESS_COST_PER_M * (toM - fromM)
+      : cost;
+  }
+
+  /** `endDistanceM` is the distance along the trip from the turn to its nearer end. */
+  getTurnCost(from: number, to: number, recentTurnDeg: number, endDistanceM: number): number {
+    const cost = getTurnCost(this.graph, this.terms.profile, from, to, recentTurnDeg);
+    const isFree = this.objective.hasShortestAccess && endDistanceM < this.allowanceM;
+    return isFree && cost < Infinity ? 0 : cost;
+  }
+
+  /** By directed edge: its cost in the middle of a trip, where local-access roads are closed. */
+  computeThroughCosts(): Float32Array {
+    const { graph, flags } = this;
+    const costs = new Float32Array(flags.length);
+    for (let directedEdge = 0; directedEdge < costs.length; directedEdge++) {
+      const lengthM = graph.lengthM[getEdge(directedEdge)];
+      costs[directedEdge] =
+        flags[directedEdge] & RuleFlag.LocalAccess
+          ? Infinity
+          : this.getSpanCost(directedEdge, 0, lengthM, Infinity, Infinity);
+    }
+    return costs;
+  }
+
+  private getOffNetworkCost(directedEdge: number, fromM: number, toM: number): number {
+    const lengthM = this.graph.lengthM[getEdge(directedEdge)];
+    const edgeOffNetworkM = this.offNetworkM[getEdge(directedEdge)];
+    if (edgeOffNetworkM === 0) {
+      return 0;
+    }
+    const isPartOfMixedEdge = edgeOffNetworkM < lengthM && toM - fromM < lengthM;
+    const offNetworkM = isPartOfMixedEdge
+      ? this.terms.rules.getOffNetworkM(directedEdge, fromM, toM)
+      : Math.min(edgeOffNetworkM, toM - fromM);
+    const { offNetworkFactor, offNetworkCostPerM } = this.objective;
+    const baseCostPerM = this.baseCosts[directedEdge] / lengthM;
+    return offNetworkM * ((offNetworkFactor - 1) * baseCostPerM + offNetworkCostPerM);
+  }
+
+  /** A structure counts for less than a ban or barrier, because a permit can often open it. */
+  private getClosureCost(directedEdge: number, flags: number): number {
+    if (this.impassableEdges.has(directedEdge)) {
+      return Infinity;
+    }
+    return this.objective.closureCost * (flags & RuleFlag.ClosedByStructure ? 1 : 1.5);
+  }
+}

@@ -1,0 +1,34 @@
+import type { RoadGraph } from '../../roads/index.ts';
+import { HierarchyPotential, type Potential } from '../metrics/HierarchyPotential.ts';
+import { LabelStore } from './LabelStore.ts';
+
+/** Everything of the graph's size that a search writes to. It is allocated once, not for each trip. */
+export class SearchBuffers {
+  readonly labels: LabelStore;
+  /** Costs from and to the routes found so far, for finding alternatives. */
+  readonly forkPotential: HierarchyPotential;
+  readonly rejoinPotential: HierarchyPotential;
+  /** By directed edge: a bit for each of those routes that uses it. */
+  readonly routeMasks: Uint8Array;
+  private readonly graph: RoadGraph;
+  private readonly createPotential: () => Potential;
+  private readonly goalPotentials: Potential[] = [];
+  private readonly zoneBuffers: Int32Array[] = [];
+
+  constructor(graph: RoadGraph, createPotential: () => Potential) {
+    this.graph = graph;
+    this.createPotential = createPotential;
+    this.labels = new LabelStore(graph.turns.stateCount);
+    this.routeMasks = new Uint8Array(2 * graph.edgeCount);
+    this.forkPotential = new HierarchyPotential(graph.hierarchy);
+    this.rejoinPotential = new HierarchyPotential(graph.hierarchy);
+  }
+
+  getGoalPotential(index: number): Potential {
+    return (this.goalPotentials[index] ??= this.createPotential());
+  }
+
+  getZoneBuffer(legIndex: number): Int32Array {
+    return (this.zoneBuffers[legIndex] ??= new Int32Array(2 * this.graph.edgeCount));
+  }
+}

@@ -1,0 +1,89 @@
+import { getTurnAngleDeg } from '@spanwise/core';
+import {
+  BACKWARD,
+  EdgeFlag,
+  FORWARD,
+  hasEdgeFlag,
+  RoadClass,
+  toDirectedEdge,
+  toEdgeOffsetM,
+  type RoadGraph,
+} from '../../roads/index.ts';
+import type { StopPosition } from '../search/stops.ts';
+import type { SnapCandidate } from './snapCandidates.ts';
+
+/**
+ * `distanceWeight` is the cost for each square meter of `extraM`: a point that shapes a route binds
+ * more loosely than its ends. `noStoppingCost` keeps a stop off motorways, bridges and tunnels.
+ */
+const ROLE_TERMS = {
+  end: { distanceWeight: 2, noStoppingCost: 2000 },
+  via: { distanceWeight: 0.25, noStoppingCost: 2000 },
+  corridor: { distanceWeight: 0.25, noStoppingCost: 0 },
+} as const;
+const LAST_RESORT_COST = 20_000;
+const MAX_HEADING_ERROR_DEG = 60;
+
+type StopRole = keyof typeof ROLE_TERMS;
+
+function getSnapCost({ extraM, isLastResort }: SnapCandidate, role: StopRole): number {
+  return ROLE_TERMS[role].distanceWeight * extraM ** 2 + (isLastResort ? LAST_RESORT_COST : 0);
+}
+
+function allowsStopping(graph: RoadGraph, edge: number): boolean {
+  return (
+    graph.roadClass[edge] !== RoadClass.Motorway &&
+    !hasEdgeFlag(graph, edge, EdgeFlag.Bridge | EdgeFlag.Tunnel)
+  );
+}
+
+function createPositions(
+  graph: RoadGraph,
+  { projection }: SnapCandidate,
+  directions: number[],
+  snapCost: number,
+): StopPosition[] {
+  const offsetM = Math.min(projection.offsetM, graph.lengthM[projection.edge]);
+  return directions
+    .map(direction => toDirectedEdge(projection.edge, direction))
+    .filter(directedEdge => graph.isDirectionOpen[directedEdge])
+    .map(directedEdge => ({
+      directedEdge,
+      offsetM: toEdgeOffsetM(graph, directedEdge, offsetM),
+      snapCost,
+    }));
+}
+
+/** Positions for a vehicle that may face either way. */
+export function getStopPositions(
+  graph: RoadGraph,
+  candidates: readonly SnapCandidate[],
+  role: StopRole,
+): StopPosition[] {
+  return candidates.flatMap(candidate => {
+    const stoppingCost = allowsStopping(graph, candidate.projection.edge)
+      ? 0
+      : ROLE_TERMS[role].noStoppingCost;
+    return createPositions(
+      graph,
+      candidate,
+      [FORWARD, BACKWARD],
+      getSnapCost(candidate, role) + stoppingCost,
+    );
+  });
+}
+
+/** Positions for a moving vehicle. Empty when no candidate runs in its direction. */
+export function getHeadingPositions(
+  graph: RoadGraph,
+  candidates: readonly SnapCandidate[],
+  headingDeg: number,
+): StopPosition[] {
+  return candidates.flatMap(candidate => {
+    const directions = [FORWARD, BACKWARD].filter(direction => {
+      const bearingDeg = (candidate.projection.bearingDeg + 180 * direction) % 360;
+      return Math.abs(getTurnAngleDeg(headingDeg, bearingDeg)) <= MAX_HEADING_ERROR_DEG;
+    });
+    return createPositions(graph, candidate, directions, getSnapCost(candidate, 'end'));
+  });
+}
