@@ -6,7 +6,7 @@ type PermitStructures = Pick<PermitFields, 'excludedStructureIds' | 'conditions'
 const CENTRE_RULE_NOTE = 'Keep to the centre.';
 
 /** Null means no limit. */
-function getLowerLimit(first: number | null, second: number | null): number | null {
+export function getLowerLimit(first: number | null, second: number | null): number | null {
   return first === null || second === null ? (first ?? second) : Math.min(first, second);
 }
 

@@ -74,16 +74,40 @@ export function createRouting(
     }
   }
 
-  async function requestCheck(route: Route): Promise<void> {
-    const scope = currentScope;
+  async function requestCheck(route: Route): Promise<RouteCheckResponse> {
     const { vehicleId, permitId, networks, polyline, viaOffsetM } = route;
     const timeZone = clock.getTimeZone();
+    try {
+      return await api.checkRoute({
+        vehicleId,
+        permitId,
+        networks,
+        polyline,
+        viaOffsetM,
+        timeZone,
+      });
+    } catch (error) {
+      if (!isApiError(error, 'invalid', 'not_found')) {
+        throw error;
+      }
+      // The backend refuses the route's terms, such as a region that the fleet has disabled.
+      return {
+        routeUpdate: null,
+        closedStructures: [],
+        checkedAt: route.createdAt,
+        ...lastChecks.getState()[route.id],
+        violations: [{ rule: 'permit_unavailable' }],
+      };
+    }
+  }
+
+  async function updateLastCheck(route: Route): Promise<void> {
+    const scope = currentScope;
     await sendEditsFirst();
-    const [check] = await Promise.all([
-      api.checkRoute({ vehicleId, permitId, networks, polyline, viaOffsetM, timeZone }),
-      fleetData.getState().synchronize(),
-    ]);
-    if (scope?.isOpen()) {
+    const [check] = await Promise.all([requestCheck(route), fleetData.getState().synchronize()]);
+    // Responses to overlapping checks can arrive out of order.
+    const isNewest = check.checkedAt >= (lastChecks.getState()[route.id]?.checkedAt ?? '');
+    if (scope?.isOpen() && isNewest) {
       lastChecks.setState({ [route.id]: check });
     }
   }
@@ -106,7 +130,7 @@ export function createRouting(
     },
     async verifyRoute(route) {
       try {
-        await requestCheck(route);
+        await updateLastCheck(route);
       } catch (error) {
         logError(error);
         return verifyRouteLocally(route);

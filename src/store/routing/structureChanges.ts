@@ -1,6 +1,12 @@
 // The phone has no road graph, so it cannot bind a structure to a road. Until the backend has
 // checked a change, the structure counts as on the route wherever the route passes near it.
-import type { PermitFields, Route, RouteStructure, Structure } from '@spanwise/core';
+import {
+  getLowerLimit,
+  type PermitFields,
+  type Route,
+  type RouteStructure,
+  type Structure,
+} from '@spanwise/core';
 import type { EditedRecords } from '../fleetData/fleetDataState';
 import { groupByOffset, type FindNearRoute } from './routeProximity';
 
@@ -9,7 +15,12 @@ const BINDING_RADIUS_M = 50;
 const UNBOUND_RADIUS_M = 150;
 
 const BINDING_FIELDS = ['lat', 'lon', 'kind', 'appliesTo', 'region'];
-const NO_LIMITS = { maxHeightM: null, maxMassT: null, riskLevel: 'none', restricted: false } as const;
+const NO_LIMITS = {
+  maxHeightM: null,
+  maxMassT: null,
+  riskLevel: 'none',
+  restricted: false,
+} as const;
 
 type Limits = Partial<Pick<Structure, keyof typeof NO_LIMITS>>;
 
@@ -55,15 +66,11 @@ function findUncheckedLimits(route: Route, checkedAt: string, view: EditedRecord
   return limitsById;
 }
 
-function getLowerLimit(current: number | null, changed: number | null = null): number | null {
-  return current === null || changed === null ? (current ?? changed) : Math.min(current, changed);
-}
-
 function tightenLimits(pass: RouteStructure, limits: Limits = {}): RouteStructure {
   return {
     ...pass,
-    maxHeightM: getLowerLimit(pass.maxHeightM, limits.maxHeightM),
-    maxMassT: getLowerLimit(pass.maxMassT, limits.maxMassT),
+    maxHeightM: getLowerLimit(pass.maxHeightM, limits.maxHeightM ?? null),
+    maxMassT: getLowerLimit(pass.maxMassT, limits.maxMassT ?? null),
     restricted: pass.restricted || limits.restricted === true,
     riskLevel: limits.riskLevel === 'high' ? 'high' : pass.riskLevel,
   };
@@ -75,7 +82,18 @@ function findPasses(structure: Structure, findNearRoute: FindNearRoute): RouteSt
   const level = kind === 'overpass' || appliesTo === 'under' ? 'under' : 'on';
   return groupByOffset(findNearRoute(structure, radiusM), 2 * radiusM).map(group => {
     const span = { startM: group[0].offsetM, endM: group[group.length - 1].offsetM };
-    return { id, name, kind, source: 'fleet', level, lat, lon, ...span, ...NO_LIMITS, condition: null };
+    return {
+      id,
+      name,
+      kind,
+      source: 'fleet',
+      level,
+      lat,
+      lon,
+      ...span,
+      ...NO_LIMITS,
+      condition: null,
+    };
   });
 }
 

@@ -85,7 +85,9 @@ describe('calculateRoutes', () => {
 
   test('rejects offline without a request', async () => {
     const app = await createOfflineApp();
-    await expect(app.context.routing.calculateRoutes(request)).rejects.toMatchObject({ kind: 'unreachable' });
+    await expect(app.context.routing.calculateRoutes(request)).rejects.toMatchObject({
+      kind: 'unreachable',
+    });
     expect(app.api.getCalls('calculateRoutes')).toEqual([]);
   });
 
@@ -118,9 +120,30 @@ describe('verifyRoute', () => {
   test('keeps a backend violation after the connection is lost', async () => {
     const app = await createTestApp();
     const violations = [createViolation(riverBridge)];
-    app.api.setHandler('checkRoute', () => ({ violations, closedStructures: [], checkedAt: START_TIME }));
+    app.api.setHandler('checkRoute', () => ({
+      violations,
+      closedStructures: [],
+      checkedAt: START_TIME,
+    }));
     await app.context.routing.verifyRoute(route);
     app.connectivity.setOnline(false);
+    expect(await getViolatedRules(app)).toEqual(['excluded']);
+  });
+
+  test('fails a route whose terms the backend refuses', async () => {
+    const app = await createTestApp();
+    app.api.failNext('checkRoute', 'invalid');
+    expect(await getViolatedRules(app)).toEqual(['permit_unavailable']);
+  });
+
+  test('does not replace a check with an older one', async () => {
+    const app = await createTestApp();
+    const responses = [
+      { violations: [createViolation(riverBridge)], checkedAt: '2027-03-02T21:00:05.000Z' },
+      { violations: [], checkedAt: START_TIME },
+    ];
+    app.api.setHandler('checkRoute', () => responses.shift());
+    await app.context.routing.verifyRoute(route);
     expect(await getViolatedRules(app)).toEqual(['excluded']);
   });
 
@@ -136,7 +159,9 @@ describe('verifyRoute', () => {
 
 describe('offline verification', () => {
   test('fails from local midnight after the last day of the permit', async () => {
-    const app = await createOfflineApp({ records: { permits: [{ ...cranePermit, validTo: '2027-03-03' }] } });
+    const app = await createOfflineApp({
+      records: { permits: [{ ...cranePermit, validTo: '2027-03-03' }] },
+    });
     app.clock.advanceTime(Date.parse('2027-03-03T23:59:00+13:00') - app.clock.getTimeMs());
     expect(await getViolatedRules(app)).toEqual([]);
     app.clock.advanceTime(60_000);
@@ -177,7 +202,12 @@ describe('offline verification', () => {
   });
 
   describe('with a weak overpass that the backend bound to a road beside the route', () => {
-    const sideOverpass = { ...railOverpass, id: 'side', ...offsetPoint(ORIGIN, 1000, 30), maxMassT: 10 };
+    const sideOverpass = {
+      ...railOverpass,
+      id: 'side',
+      ...offsetPoint(ORIGIN, 1000, 30),
+      maxMassT: 10,
+    };
     const records = { structures: [riverBridge, railOverpass, sideOverpass] };
 
     test('a rename leaves the route compliant', async () => {
@@ -188,14 +218,20 @@ describe('offline verification', () => {
 
     test('a move onto the route is a violation at that offset', async () => {
       const app = await createOfflineApp({ records });
-      await getFleetData(app).updateRecord('structures', sideOverpass, offsetPoint(ORIGIN, 1200, 0));
+      await getFleetData(app).updateRecord(
+        'structures',
+        sideOverpass,
+        offsetPoint(ORIGIN, 1200, 0),
+      );
       const { violations } = app.context.routing.verifyRouteLocally(route);
       expect(violations).toMatchObject([{ rule: 'mass', startM: expect.closeTo(1200, -1) }]);
     });
 
     test('a waiting exclusion of it closes the route, which may be its deck', async () => {
       const app = await createOfflineApp({ records });
-      await getFleetData(app).updateRecord('permits', cranePermit, { excludedStructureIds: ['side'] });
+      await getFleetData(app).updateRecord('permits', cranePermit, {
+        excludedStructureIds: ['side'],
+      });
       expect(await getViolatedRules(app)).toEqual(['excluded']);
     });
   });
@@ -205,7 +241,10 @@ describe('offline verification', () => {
     ['across', [700, -200], [700, 200], []],
   ])('a waiting low corridor %s the route', async (_, start, end, expectedRules) => {
     const app = await createOfflineApp();
-    await getFleetData(app).createRecord('networkSegments', createCorridorFields(start, end, { maxHeightM: 4 }));
+    await getFleetData(app).createRecord(
+      'networkSegments',
+      createCorridorFields(start, end, { maxHeightM: 4 }),
+    );
     expect(await getViolatedRules(app)).toEqual(expectedRules);
   });
 
