@@ -10,3 +10,4 @@ export { signIn } from './signIn';
 export { speech } from './speech';
 export { wording } from './wording';
 export { offline } from './offline';
+export { device } from './device';

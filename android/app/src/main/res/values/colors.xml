@@ -1,0 +1,4 @@
+<resources>
+    <color name="brand_background">#000814</color>
+    <color name="brand_accent">#00BFFF</color>
+</resources>

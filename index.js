@@ -1,0 +1,23 @@
+import { Suspense, use } from 'react';
+import { AppRegistry } from 'react-native';
+import App from './App';
+import { name as appName } from './app.json';
+import { createNativeServices } from './src/native/createNativeServices';
+import { createAppContext } from './src/store/createAppContext';
+
+// Created once for the process, so that a trip continues when Android destroys the activity.
+const contextPromise = createNativeServices().then(createAppContext);
+
+function LoadedApp() {
+  return <App context={use(contextPromise)} />;
+}
+
+function Root() {
+  return (
+    <Suspense>
+      <LoadedApp />
+    </Suspense>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => Root);

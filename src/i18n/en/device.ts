@@ -1,0 +1,3 @@
+export const device = {
+  mapUnavailable: 'This build has no map. Routes, directions and warnings still work.',
+} as const;

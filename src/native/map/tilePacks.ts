@@ -1,0 +1,143 @@
+import type { offlineManager } from '@rnmapbox/maps';
+import {
+  TilePackError,
+  type TilePackFailure,
+  type TilePackRequest,
+  type TilePacks,
+} from '../../shared/services/map';
+import type { Clock } from '../../shared/services/system';
+import { STYLE_URLS } from './mapboxStyles';
+
+/** Higher zoom levels are drawn from these tiles. */
+const MAX_ZOOM = 14;
+const STALL_TIMEOUT_MS = 60_000;
+
+interface PackStatus {
+  /** A string on both platforms, although the library's type says number. */
+  state: number | string;
+  completedResourceCount: number;
+  completedResourceSize: number;
+  requiredResourceCount: number;
+}
+
+/** The library passes on only the SDK's message, not its error type. */
+function classifyFailure(message: string): TilePackFailure {
+  if (/disk|space|quota/i.test(message)) {
+    return 'disk_full';
+  }
+  return /maximum allowed|tile count|\b750\b/i.test(message) ? 'pack_limit' : 'failed';
+}
+
+export function createTilePacks(manager: typeof offlineManager, clock: Clock): TilePacks {
+  /** Resolves when the SDK reports the pack complete. */
+  function loadPack(
+    { name, box, signal, onProgress }: TilePackRequest,
+    styleURL: string,
+  ): Promise<PackStatus> {
+    let cancelStallTimeout = () => {};
+    let handleAbort = () => {};
+
+    const completion = new Promise<PackStatus>((resolve, reject) => {
+      let completedCount = 0;
+      const rejectWith = (reason: TilePackFailure, detail: string) =>
+        reject(new TilePackError(reason, `Tile pack ${name}: ${detail}`));
+
+      function restartStallTimeout() {
+        cancelStallTimeout();
+        cancelStallTimeout = clock.startTimer(
+          () => rejectWith('stalled', `no progress for ${STALL_TIMEOUT_MS} ms`),
+          STALL_TIMEOUT_MS,
+        );
+      }
+
+      function handleProgress(_pack: unknown, status: PackStatus) {
+        if (status.completedResourceCount > completedCount) {
+          completedCount = status.completedResourceCount;
+          restartStallTimeout();
+          onProgress({
+            fraction: completedCount / status.requiredResourceCount,
+            sizeBytes: status.completedResourceSize,
+          });
+        }
+        if (status.state === 'complete' && status.requiredResourceCount > 0) {
+          resolve(status);
+        }
+      }
+
+      function handleError(_pack: unknown, { message }: { message: string }) {
+        rejectWith(classifyFailure(message), message);
+      }
+
+      async function startLoading() {
+        const existingPack = await manager.getPack(name);
+        if (signal.aborted) {
+          handleAbort();
+        } else if (existingPack) {
+          await manager.subscribe(name, handleProgress, handleError);
+          await existingPack.resume();
+        } else {
+          const bounds: [number[], number[]] = [
+            [box.east, box.north],
+            [box.west, box.south],
+          ];
+          await manager.createPack(
+            { name, styleURL, bounds, minZoom: 0, maxZoom: MAX_ZOOM },
+            handleProgress,
+            handleError,
+          );
+        }
+      }
+
+      handleAbort = () => rejectWith('canceled', 'canceled');
+      signal.addEventListener('abort', handleAbort);
+      restartStallTimeout();
+      startLoading().catch((error: Error) => handleError(null, error));
+    });
+
+    return completion.finally(() => {
+      cancelStallTimeout();
+      signal.removeEventListener('abort', handleAbort);
+      manager.unsubscribe(name);
+    });
+  }
+
+  async function pausePack(name: string) {
+    const pack = await manager.getPack(name);
+    // `pause` rejects for a pack that has already stopped.
+    await pack?.pause().catch(() => undefined);
+  }
+
+  return {
+    async downloadPack(request) {
+      const styles = Object.entries(STYLE_URLS);
+      let sizeBytes = 0;
+      for (const [index, [appearance, styleUrl]] of styles.entries()) {
+        const name = `${request.name}-${appearance}`;
+        const onProgress: TilePackRequest['onProgress'] = progress => {
+          // The styles share their tiles, which are stored once.
+          sizeBytes = Math.max(sizeBytes, progress.sizeBytes);
+          request.onProgress({ fraction: (index + progress.fraction) / styles.length, sizeBytes });
+        };
+        try {
+          await loadPack({ ...request, name, onProgress }, styleUrl);
+        } catch (error) {
+          await pausePack(name);
+          throw error;
+        }
+      }
+      return sizeBytes;
+    },
+    async deletePacks(namePrefix) {
+      const names = (await manager.getPacks()).map(pack => String(pack.name));
+      for (const name of names.filter(candidate => candidate.startsWith(namePrefix))) {
+        await manager.deletePack(name);
+      }
+    },
+  };
+}
+
+export const unavailableTilePacks: TilePacks = {
+  downloadPack: () =>
+    Promise.reject(new TilePackError('unavailable', 'MAPBOX_ACCESS_TOKEN is not set.')),
+  deletePacks: () => Promise.resolve(),
+};

@@ -1,0 +1,40 @@
+import { expect, test, vi } from 'vitest';
+import { createAndroidForegroundService } from '../../src/native/foregroundService';
+
+const NOTIFICATION = { channelName: 'Navigation', title: 'Navigating', body: 'Turn left' };
+
+function createFixture() {
+  const calls = [];
+  const notifee = {
+    registerForegroundService: vi.fn(),
+    onBackgroundEvent: vi.fn(),
+    requestPermission: vi.fn(),
+    createChannel: vi.fn(),
+    displayNotification: async ({ body }) => calls.push(body),
+    stopForegroundService: async () => calls.push('stop'),
+  };
+  return {
+    calls,
+    service: createAndroidForegroundService({
+      default: notifee,
+      AndroidForegroundServiceType: {},
+      AndroidImportance: {},
+    }),
+  };
+}
+
+test('no update follows a stop', async () => {
+  const { service, calls } = createFixture();
+  await Promise.all([
+    service.startService(NOTIFICATION),
+    service.stopService(),
+    service.updateNotification(NOTIFICATION),
+  ]);
+  expect(calls).toEqual(['Turn left', 'stop']);
+});
+
+test('a name is not rendered as HTML', async () => {
+  const { service, calls } = createFixture();
+  await service.startService({ ...NOTIFICATION, body: 'Bridge <b>A&B' });
+  expect(calls).toEqual(['Bridge &lt;b&gt;A&amp;B']);
+});
