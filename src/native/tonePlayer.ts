@@ -45,8 +45,7 @@ export function createTonePlayer(
       const downloadedSound = filePath
         ? await loadSound(`${filesDirectory}/${filePath}`, '')
         : null;
-      const sound =
-        downloadedSound ?? (await loadSound(BUNDLED_TONE_FILE, Sound.MAIN_BUNDLE as string));
+      const sound = downloadedSound ?? (await loadSound(BUNDLED_TONE_FILE, Sound.MAIN_BUNDLE));
       if (!sound) {
         throw new Error(`Cannot load the bundled sound ${BUNDLED_TONE_FILE}.`);
       }
