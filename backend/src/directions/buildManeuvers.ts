@@ -53,13 +53,13 @@ function findInstructions(leg: MeasuredLeg): Instruction[] {
   return instructions;
 }
 
-/** A link with no name or number goes by the name of the road that it leads to. */
+/** An unnamed link or roundabout goes by the name of the road that it leads to. */
 function findNamingEdge({ graph, edges }: MeasuredLeg, firstIndex: number): number {
   for (let index = firstIndex; index < edges.length; index++) {
     const edge = getEdge(edges[index]);
     const hasLabel =
       graph.nameStringId[edge] !== NO_STRING || graph.numberStringId[edge] !== NO_STRING;
-    if (hasLabel || !isLink(graph, edges[index])) {
+    if (hasLabel || !(isLink(graph, edges[index]) || isRoundabout(graph, edges[index]))) {
       return edge;
     }
   }

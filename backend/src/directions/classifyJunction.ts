@@ -2,6 +2,8 @@
 import { getTurnAngleDeg, type Maneuver, type TurnDirection } from '@spanwise/core';
 import {
   getEdge,
+  getEndBearingDeg,
+  getOutgoingEdges,
   getSpeedLimitKmh,
   isOneWay,
   reverseDirectedEdge,
@@ -9,7 +11,14 @@ import {
   type RoadGraph,
 } from '../roads/index.ts';
 import { getEntryBearingDeg, getExitBearingDeg, type MeasuredLeg } from './measuredLeg.ts';
-import { getRoadClass, isFerry, isLink, isNegligibleBeside, isSameRoad } from './roadComparison.ts';
+import {
+  getRoadClass,
+  isFerry,
+  isLink,
+  isNegligibleBeside,
+  isSameRoad,
+  isSameRoadway,
+} from './roadComparison.ts';
 import { getTurnDirection, MAX_SLIGHT_DEG } from './turnDirection.ts';
 
 type Classification = Pick<Maneuver, 'type' | 'direction'>;
@@ -24,6 +33,8 @@ interface Junction {
   taken: Branch;
   /** The straightest other way on that a driver could take for the route. */
   alternative: Branch | null;
+  /** True when other branches lead ahead on both sides of the route. */
+  isMiddleBranch: boolean;
 }
 
 /** One branch reads as straighter than another when it deviates this much less. */
@@ -32,26 +43,39 @@ const CLEAR_MARGIN_DEG = 20;
 const MAX_BEND_DEG = 65;
 const MIN_EXPRESSWAY_SPEED_KMH = 80;
 
+function leadsAhead({ angleDeg }: Branch): boolean {
+  return Math.abs(angleDeg) <= MAX_SLIGHT_DEG;
+}
+
 function describeJunction(leg: MeasuredLeg, junction: number): Junction {
   const { graph, edges } = leg;
   const from = edges[junction - 1];
   const to = edges[junction];
   const node = graph.headNode[from];
   const entryBearingDeg = getEntryBearingDeg(leg, junction);
+  const takenAngleDeg = getTurnAngleDeg(entryBearingDeg, getExitBearingDeg(leg, junction));
   let alternative: Branch | null = null;
+  let hasLeftBranch = false;
+  let hasRightBranch = false;
   for (let entry = graph.firstOutgoing[node]; entry < graph.firstOutgoing[node + 1]; entry++) {
     const other = graph.outgoing[entry];
     const isChoice =
-      other !== to && other !== reverseDirectedEdge(from) && graph.isDirectionOpen[other];
-    if (isChoice && !isNegligibleBeside(graph, other, to)) {
-      const angleDeg = getTurnAngleDeg(entryBearingDeg, graph.startBearingDeg[other]);
-      if (!alternative || Math.abs(angleDeg) < Math.abs(alternative.angleDeg)) {
-        alternative = { directedEdge: other, angleDeg };
-      }
+      graph.isDirectionOpen[other] &&
+      !isSameRoadway(graph, other, to) &&
+      !isSameRoadway(graph, other, reverseDirectedEdge(from));
+    if (!isChoice || isNegligibleBeside(graph, other, to)) {
+      continue;
+    }
+    const angleDeg = getTurnAngleDeg(entryBearingDeg, graph.startBearingDeg[other]);
+    const branch = { directedEdge: other, angleDeg };
+    hasLeftBranch ||= leadsAhead(branch) && angleDeg < takenAngleDeg;
+    hasRightBranch ||= leadsAhead(branch) && angleDeg > takenAngleDeg;
+    if (!alternative || Math.abs(angleDeg) < Math.abs(alternative.angleDeg)) {
+      alternative = branch;
     }
   }
-  const angleDeg = getTurnAngleDeg(entryBearingDeg, getExitBearingDeg(leg, junction));
-  return { from, taken: { directedEdge: to, angleDeg }, alternative };
+  const taken = { directedEdge: to, angleDeg: takenAngleDeg };
+  return { from, taken, alternative, isMiddleBranch: hasLeftBranch && hasRightBranch };
 }
 
 /** The main line of a motorway, or of a fast divided trunk road. */
@@ -65,10 +89,12 @@ function isExpressway(graph: RoadGraph, directedEdge: number): boolean {
 }
 
 /** Where two branches both lead ahead, the side of the route relative to the other. Else null. */
-function getForkDirection({ taken, alternative }: Junction): TurnDirection | null {
-  const leadsAhead = (branch: Branch) => Math.abs(branch.angleDeg) <= MAX_SLIGHT_DEG;
+function getForkDirection({ taken, alternative, isMiddleBranch }: Junction): TurnDirection | null {
   if (!alternative || !leadsAhead(taken) || !leadsAhead(alternative)) {
     return null;
+  }
+  if (isMiddleBranch) {
+    return 'straight';
   }
   return taken.angleDeg < alternative.angleDeg ? 'slight_left' : 'slight_right';
 }
@@ -77,12 +103,19 @@ function getBranchDirection(junction: Junction): TurnDirection {
   return getForkDirection(junction) ?? getTurnDirection(junction.taken.angleDeg);
 }
 
-/** A ramp that joins from the left merges to the right. */
-function getMergeDirection({ taken }: Junction): TurnDirection {
-  if (taken.angleDeg === 0) {
+/** A ramp that converges on the main line from the left merges to the right. */
+function getMergeDirection(graph: RoadGraph, ramp: number): TurnDirection {
+  const mainLine = getOutgoingEdges(graph, graph.headNode[ramp])
+    .map(reverseDirectedEdge)
+    .find(incoming => incoming !== ramp && graph.isDirectionOpen[incoming]);
+  if (mainLine === undefined) {
     return 'straight';
   }
-  return taken.angleDeg < 0 ? 'slight_right' : 'slight_left';
+  const angleDeg = getTurnAngleDeg(
+    getEndBearingDeg(graph, mainLine),
+    getEndBearingDeg(graph, ramp),
+  );
+  return angleDeg > 0 ? 'slight_right' : 'slight_left';
 }
 
 function classifyRamp(graph: RoadGraph, junction: Junction): Classification | null {
@@ -97,7 +130,7 @@ function classifyRamp(graph: RoadGraph, junction: Junction): Classification | nu
     !alternative &&
     (isShallow || isToMotorway)
   ) {
-    return { type: 'merge', direction: getMergeDirection(junction) };
+    return { type: 'merge', direction: getMergeDirection(graph, from) };
   }
   if (!isLink(graph, to) || !alternative) {
     return null;

@@ -24,6 +24,15 @@ export function isFerry(graph: RoadGraph, directedEdge: number): boolean {
   return getRoadClass(graph, directedEdge) === RoadClass.Ferry;
 }
 
+/** The same directed edge, or its duplicate where the map draws one road twice. */
+export function isSameRoadway(graph: RoadGraph, first: number, second: number): boolean {
+  return (
+    graph.headNode[first] === graph.headNode[second] &&
+    graph.startBearingDeg[first] === graph.startBearingDeg[second] &&
+    graph.lengthM[getEdge(first)] === graph.lengthM[getEdge(second)]
+  );
+}
+
 /** The same name or the same number; where both have neither, the same class. */
 export function isSameRoad(graph: RoadGraph, first: number, second: number): boolean {
   const nameId = graph.nameStringId[getEdge(first)];

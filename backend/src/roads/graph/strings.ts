@@ -7,10 +7,9 @@ export interface StringTable {
   utf8: Uint8Array;
 }
 
-const decoder = new TextDecoder();
-
 export function getString({ firstByte, utf8 }: StringTable, stringId: number): string {
-  return decoder.decode(utf8.subarray(firstByte[stringId], firstByte[stringId + 1]));
+  const byteCount = firstByte[stringId + 1] - firstByte[stringId];
+  return Buffer.from(utf8.buffer, utf8.byteOffset + firstByte[stringId], byteCount).toString();
 }
 
 export function getOptionalString(strings: StringTable, stringId: number): string | null {

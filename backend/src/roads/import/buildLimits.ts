@@ -1,11 +1,35 @@
-import { DirectionMask } from '../graph/edges.ts';
+import {
+  BACKWARD,
+  DirectionMask,
+  FORWARD,
+  getDirection,
+  getOutgoingEdges,
+  toDirectedEdge,
+} from '../graph/edges.ts';
 import type { FeatureTable } from '../graph/features.ts';
 import type { LimitTable } from '../graph/limits.ts';
+import type { RoadTopology } from '../graph/roadGraph.ts';
 import type { DirectedLimit } from '../tags/limits.ts';
 import { groupIndexesByKey } from '../hierarchy/adjacency.ts';
 import { NumberList } from './columns.ts';
+import type { NodeVisit } from './findNodeVisits.ts';
 import { findTerminalEdges } from './findTerminalEdges.ts';
 import { getEdgeProfile, type ImportContext } from './importContext.ts';
+
+/** Where ways meet head on or branch, "forward" has no one meaning, so every approach is limited. */
+function getLimitedDirections(
+  topology: RoadTopology,
+  visit: NodeVisit,
+  taggedMask: number,
+): number {
+  if (visit.directionMask === DirectionMask.Both) {
+    return taggedMask;
+  }
+  const direction = visit.directionMask === DirectionMask.Forward ? FORWARD : BACKWARD;
+  const arms = getOutgoingEdges(topology, topology.headNode[toDirectedEdge(visit.edge, direction)]);
+  const isContinuous = arms.length === 2 && getDirection(arms[0]) !== getDirection(arms[1]);
+  return isContinuous ? taggedMask & visit.directionMask : visit.directionMask;
+}
 
 export function buildLimits(context: ImportContext): LimitTable {
   const { map, network, visits } = context;
@@ -17,7 +41,7 @@ export function buildLimits(context: ImportContext): LimitTable {
   const directionMasks = new NumberList(Uint8Array);
   const addEntry = (edge: number, entry: DirectedLimit, startM: number, endM: number) => {
     const isLifted = entry.limit.rule === 'local_access_only' && terminalEdges.has(edge);
-    if (!isLifted) {
+    if (entry.directionMask !== 0 && !isLifted) {
       stringIds.push(map.strings.addString(JSON.stringify(entry.limit)));
       startsM.push(startM);
       endsM.push(endM);
@@ -33,9 +57,7 @@ export function buildLimits(context: ImportContext): LimitTable {
     while (visitIndex < visits.length && visits[visitIndex].edge === edge) {
       const visit = visits[visitIndex++];
       for (const { limit, directionMask } of visit.profile.limits) {
-        // Where ways meet, "forward" has no single meaning, so the limit binds every approach.
-        const isMidWay = visit.directionMask === DirectionMask.Both;
-        const entry = { limit, directionMask: isMidWay ? directionMask : visit.directionMask };
+        const entry = { limit, directionMask: getLimitedDirections(network, visit, directionMask) };
         addEntry(edge, entry, visit.offsetM, visit.offsetM);
       }
     }

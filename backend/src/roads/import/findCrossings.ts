@@ -2,6 +2,7 @@
 import { BACKWARD, FORWARD, hasEdgeFlag, toDirectedEdge } from '../graph/edges.ts';
 import {
   NO_EDGE,
+  type EdgePosition,
   type GradeSeparation,
   type GradeSeparationTable,
 } from '../graph/gradeSeparations.ts';
@@ -30,12 +31,19 @@ export interface Crossings {
   spanned: { bridgeEdge: number; object: CrossedObject }[];
 }
 
+/** The ends of two edges on one level can touch once their coordinates are rounded. */
+const ROUNDING_TOLERANCE_M = 3;
+
 function sharesJunction({ network }: ImportContext, edge: number, otherEdge: number): boolean {
   const start = network.headNode[toDirectedEdge(edge, BACKWARD)];
   const end = network.headNode[toDirectedEdge(edge, FORWARD)];
   const otherStart = network.headNode[toDirectedEdge(otherEdge, BACKWARD)];
   const otherEnd = network.headNode[toDirectedEdge(otherEdge, FORWARD)];
   return start === otherStart || start === otherEnd || end === otherStart || end === otherEnd;
+}
+
+function isAtEdgeEnd({ network }: ImportContext, { edge, offsetM }: EdgePosition): boolean {
+  return Math.min(offsetM, network.lengthM[edge] - offsetM) <= ROUNDING_TOLERANCE_M;
 }
 
 function addRoadCrossings(context: ImportContext, upperEdge: number, crossings: Crossings): void {
@@ -52,10 +60,16 @@ function addRoadCrossings(context: ImportContext, upperEdge: number, crossings: 
   };
   const line = getEdgeMapNodes(context, upperEdge);
   for (const { edge, offsetM, point } of findIntersections(context, line, mayBeBeneath)) {
+    const lower = { edge, offsetM };
+    const upper = { edge: upperEdge, offsetM: projectOntoEdge(network, upperEdge, point).offsetM };
+    const isSameLevel = getEdgeProfile(context, edge).level === level;
+    if (isSameLevel && isAtEdgeEnd(context, lower) && isAtEdgeEnd(context, upper)) {
+      continue;
+    }
     crossings.overhead.push({
       point,
-      lower: { edge, offsetM },
-      upper: { edge: upperEdge, offsetM: projectOntoEdge(network, upperEdge, point).offsetM },
+      lower,
+      upper,
       upperWayId: network.osmWayId[upperEdge],
       upperObject: { kind: 'road', name: getEdgeLabel(context, upperEdge) },
     });
