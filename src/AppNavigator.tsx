@@ -1,9 +1,14 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { corridorScreens } from './features/corridors/corridorScreens';
 import { homeScreens } from './features/home/homeScreens';
 import { navigateScreens } from './features/navigate/navigateScreens';
 import { offlineScreens } from './features/offline/offlineScreens';
+import { permitScreens } from './features/permits/permitScreens';
 import { planScreens } from './features/plan/planScreens';
+import { settingsScreens } from './features/settings/settingsScreens';
 import { fleetSetupScreens, signInScreens } from './features/sign-in/signInScreens';
+import { userScreens } from './features/users/userScreens';
+import { vehicleScreens } from './features/vehicles/vehicleScreens';
 import { LoadingState, Screen } from './shared/components';
 import { defaultScreenOptions, navigationTheme } from './shared/navigation/options';
 import { Stack } from './shared/navigation/stack';
@@ -13,6 +18,11 @@ const memberScreens = (
   <>
     {homeScreens}
     {planScreens}
+    {vehicleScreens}
+    {permitScreens}
+    {corridorScreens}
+    {userScreens}
+    {settingsScreens}
     {navigateScreens}
     {offlineScreens}
   </>

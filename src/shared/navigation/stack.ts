@@ -4,10 +4,19 @@ import {
   type NativeStackNavigationProp,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { LatLon, Network, Route } from '@spanwise/core';
+import type { LatLon, MapStructure, Network, PermitCondition, Region, Route } from '@spanwise/core';
 
 export interface NamedPoint extends LatLon {
   name: string;
+}
+
+export type PermitListName = 'exclusions' | 'conditions';
+export type ConditionTerms = Omit<PermitCondition, 'structureId'>;
+
+/** The result of the structure picker. Null `terms` exclude the structures. */
+export interface PickedStructures {
+  structures: MapStructure[];
+  terms: ConditionTerms | null;
 }
 
 export type StackParams = {
@@ -30,13 +39,19 @@ export type StackParams = {
   WaitingEdits: undefined;
 
   Vehicles: undefined;
-  VehicleForm: { vehicleId?: string } | undefined;
+  VehicleDetail: { vehicleId: string };
+  VehicleForm: { vehicleId?: string; copyOfId?: string } | undefined;
   Permits: { vehicleId?: string } | undefined;
-  PermitDetail: { permitId: string };
-  PermitForm: { permitId?: string; vehicleId?: string } | undefined;
+  PermitDetail: { permitId: string; uncopiedCorridorCount?: number };
+  PermitForm:
+    | { permitId?: string; vehicleId?: string; renewalOfId?: string; picked?: PickedStructures }
+    | undefined;
+  StructurePicker: { region: Region; listName: PermitListName; listedIds: string[] };
   Corridors: undefined;
+  CorridorDetail: { corridorId: string };
   CorridorEditor: { permitId: string; points?: LatLon[]; networks?: Network[] };
   Users: undefined;
+  UserDetail: { memberId: string };
   Settings: undefined;
   About: undefined;
 

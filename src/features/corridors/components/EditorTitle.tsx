@@ -1,0 +1,44 @@
+import type { Permit } from '@spanwise/core';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { Column, GlassPanel, IconButton, Text } from '../../../shared/components';
+import { spacing } from '../../../shared/constants/theme';
+import { useAppNavigation } from '../../../shared/navigation/stack';
+
+export function EditorTitle({ permit, onUndo }: { permit: Permit; onUndo?: () => void }) {
+  const { t } = useTranslation(['corridors', 'common']);
+  const navigation = useAppNavigation();
+  return (
+    <Panel>
+      <IconButton
+        icon="arrow-left"
+        color="text"
+        accessibilityLabel={t('common:back')}
+        onPress={() => navigation.goBack()}
+      />
+      <Column $fill $gap="none">
+        <Text role="heading" variant="bodyStrong" numberOfLines={1}>
+          {t('editor.title')}
+        </Text>
+        <Text variant="caption" color="secondary" numberOfLines={1}>
+          {permit.reference}
+        </Text>
+      </Column>
+      {onUndo && (
+        <IconButton
+          icon="undo"
+          color="accent"
+          accessibilityLabel={t('editor.undo')}
+          onPress={onUndo}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const Panel = styled(GlassPanel)`
+  flex-direction: row;
+  align-items: center;
+  gap: ${spacing.xs}px;
+  padding: ${spacing.xs}px ${spacing.sm}px ${spacing.xs}px ${spacing.xs}px;
+`;

@@ -1,0 +1,36 @@
+export const forms = {
+  save: 'Save',
+  edit: 'Edit',
+  optional: 'Optional',
+  outOfRange: '{{label}} must be {{range}}.',
+  required: '{{label}} is required.',
+  unreadable: {
+    dimension: 'Enter a figure like 4.3 m or 14′1″.',
+    mass: 'Enter a figure like 44 t or 80,000 lb.',
+    speed: 'Enter a figure like 10 km/h or 5 mph.',
+    count: 'Enter a whole number.',
+  },
+  readAs: 'Read as {{value}}',
+  chooseDate: 'Choose',
+  invalidFields: 'Not saved. Check the marked fields.',
+  queued: 'Saved on this phone. It will be sent when you are connected.',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  list: {
+    loadFailed: 'Your fleet could not be loaded',
+    outdated: 'Showing what is saved on this phone. It may be out of date.',
+    search: 'Search',
+    noMatch: 'Nothing matches',
+    noMatchHint: 'Check the spelling, or try fewer words.',
+    showMore: 'Show more ({{count, number}} left)',
+  },
+  missing: {
+    title: 'This is no longer here',
+    message: 'Someone in your fleet may have deleted it.',
+  },
+  managersOnly: 'For fleet managers',
+} as const;

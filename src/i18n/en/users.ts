@@ -1,0 +1,75 @@
+export const users = {
+  title: 'Users',
+  detailTitle: 'User',
+  search: 'Search users',
+  you: 'You',
+  alone: 'You are the only user. Invite a driver, and they join with a code.',
+  role: 'Role',
+  roles: {
+    driver: { title: 'Driver', subtitle: 'Plans and drives routes. Cannot change fleet data.' },
+    manager: { title: 'Manager', subtitle: 'Also edits vehicles, permits, structures and users.' },
+  },
+  invitedRole: '{{role}} · not joined yet',
+  vehicles: 'Assigned vehicles',
+  noVehicles: 'None. Assign drivers when you edit a vehicle.',
+  lastManager:
+    'A fleet needs a manager. Make someone else a manager before you change this role or leave.',
+  invite: {
+    open: 'Invite user',
+    hint: 'You get a code to send them.',
+    name: 'Name',
+    submit: 'Create invite code',
+    created: 'Invite created',
+    code: 'Invite code',
+    pending: 'Invited',
+    expired: 'Invite expired',
+    validity: 'Works once, until {{date}}.',
+    share: 'Share code',
+    shareFailed: 'The code could not be shared. Press and hold it to copy it.',
+    shareText:
+      'Join {{fleet}} on Spanwise. Sign in with your e-mail address, choose “Join with invite code” and enter {{code}}. The code works once, until {{date}}.',
+    waiting: 'The code will appear here once the invite has been sent to Spanwise.',
+    expiredMessage: 'The code was not used in time and no longer works.',
+    renew: 'Create a new code',
+  },
+  changeRole: {
+    manager: {
+      title: 'Make {{name}} a manager?',
+      message: 'They will be able to change vehicles, permits, structures and users.',
+    },
+    driver: {
+      title: 'Make {{name}} a driver?',
+      message: 'They will no longer be able to change fleet data.',
+    },
+    self: {
+      title: 'Become a driver?',
+      message: 'You will no longer be able to change fleet data. Only a manager can undo this.',
+    },
+    confirm: 'Change role',
+    done: 'Role changed',
+  },
+  remove: {
+    member: {
+      label: 'Remove from fleet',
+      title: 'Remove {{name}}?',
+      message: 'They are signed out at once, and need a new invite to come back.',
+      confirm: 'Remove',
+      done: 'User removed',
+    },
+    invite: {
+      label: 'Withdraw invite',
+      title: 'Withdraw the invite for {{name}}?',
+      message: 'Its code stops working at once.',
+      confirm: 'Withdraw',
+      done: 'Invite withdrawn',
+    },
+    self: {
+      label: 'Leave fleet',
+      title: 'Leave this fleet?',
+      message: 'You are signed out at once, and need a new invite to come back.',
+      confirm: 'Leave',
+      done: 'You have left the fleet',
+    },
+    offline: 'You are offline, so access ends only when this phone reconnects.',
+  },
+} as const;

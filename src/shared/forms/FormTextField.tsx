@@ -1,0 +1,28 @@
+import { useController, type FieldValues } from 'react-hook-form';
+import { TextField, type TextFieldProps } from '../components';
+import type { ControlProps } from './fieldProps';
+
+interface FormTextFieldProps<Values extends FieldValues>
+  extends ControlProps<Values, string | null>, TextFieldProps {
+  /** Stores blank text as null. */
+  isOptional?: boolean;
+}
+
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  isOptional = false,
+  ...rest
+}: FormTextFieldProps<Values>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value ?? ''}
+      onChangeText={text => field.onChange(isOptional && text.trim() === '' ? null : text)}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+export * from './choiceFields';
+export * from './FieldRow';
+export * from './FormDateField';
+export * from './FormMeasureField';
+export * from './FormPage';
+export * from './FormSelectField';
+export * from './FormSheet';
+export * from './FormTextField';
+export { ScrollTarget } from './ScrollTarget';
+export * from './showRequestError';
+export * from './useFormSubmit';
+export * from './useLeaveGuard';
+export * from './useSchemaForm';

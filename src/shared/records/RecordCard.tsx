@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Column, Icon, PressableCard, Row, Text } from '../components';
+
+interface RecordCardProps extends PropsWithChildren {
+  title: string;
+  subtitle: string;
+  leading: ReactNode;
+  onPress: () => void;
+}
+
+/** A record in a list. `children` are its badges. */
+export function RecordCard({ title, subtitle, leading, onPress, children }: RecordCardProps) {
+  return (
+    <PressableCard accessibilityLabel={title} accessibilityHint={subtitle} onPress={onPress}>
+      <Row $gap="md">
+        {leading}
+        <Column $fill $gap="xs">
+          <Column $gap="none">
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {title}
+            </Text>
+            <Text variant="caption" color="secondary" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          </Column>
+          <Row $wrap $gap="xs" $align="flex-start">
+            {children}
+          </Row>
+        </Column>
+        <Icon name="chevron-right" color="secondary" />
+      </Row>
+    </PressableCard>
+  );
+}

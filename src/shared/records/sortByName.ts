@@ -1,0 +1,25 @@
+import { normalizeSearchText } from '@spanwise/core';
+
+const NUMBER_WIDTH = 12;
+
+function getSortKey(name: string): string {
+  return normalizeSearchText(name).replace(/\d+/g, digits => digits.padStart(NUMBER_WIDTH, '0'));
+}
+
+function compareKeys(first: string, second: string): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}
+
+/**
+ * Returns a sorted copy, with "Crane 2" before "Crane 10". `Intl.Collator` is avoided because each
+ * comparison is a native call in Hermes.
+ */
+export function sortByName<Item>(items: readonly Item[], getName: (item: Item) => string): Item[] {
+  return items
+    .map(item => ({ item, key: getSortKey(getName(item)) }))
+    .sort((first, second) => compareKeys(first.key, second.key))
+    .map(entry => entry.item);
+}
