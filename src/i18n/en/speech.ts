@@ -96,9 +96,13 @@ export const speech = {
     remainder: 'And {{remainingCount}} more.',
     outro: 'Stop where it is safe, and review them.',
   },
+  rerouted: {
+    deviation: 'Follow the new route.',
+    closure: '{{name}} is now closed to this vehicle. Follow the new route.',
+    invalid: 'The previous route is no longer compliant. Follow the new route.',
+  },
   status: {
     rerouting: 'Re-routing.',
-    rerouted: 'New compliant route.',
     rejoined: 'Back on the planned route.',
     resumed: 'Guidance resumed.',
     signal_lost: 'GPS signal lost.',

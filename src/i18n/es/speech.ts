@@ -106,9 +106,13 @@ export const speech = {
     remainder: 'Y {{remainingCount}} más.',
     outro: 'Deténgase donde sea seguro y revíselos.',
   },
+  rerouted: {
+    deviation: 'Siga la nueva ruta.',
+    closure: 'Este vehículo ya no puede pasar por {{name}}. Siga la nueva ruta.',
+    invalid: 'La ruta anterior ya no está autorizada. Siga la nueva ruta.',
+  },
   status: {
     rerouting: 'Recalculando la ruta.',
-    rerouted: 'Nueva ruta autorizada.',
     rejoined: 'Ha vuelto a la ruta planificada.',
     resumed: 'Navegación reanudada.',
     signal_lost: 'Se ha perdido la señal GPS.',

@@ -1,5 +1,6 @@
 import { FIX_TIMEOUT_MS } from '../../features/navigate/guidance/deadReckoning';
 import type { GuidanceEvent } from '../../features/navigate/guidance/state';
+import type { LocationFix } from '../../shared/services/location';
 import type { Services } from '../../shared/services/Services';
 import type { Clock, Unsubscribe } from '../../shared/services/system';
 import { logError } from '../logError';
@@ -15,11 +16,15 @@ export function watchLocation(
   store: RunningTripStore,
   dispatchEvent: DispatchEvent,
 ): Unsubscribe {
+  function handleFix(fix: LocationFix): void {
+    if (!store.getState().hasLocationAccess) {
+      store.setState({ hasLocationAccess: true });
+    }
+    dispatchEvent({ type: 'fix', fix });
+  }
+
   function startWatch(): Unsubscribe {
-    return location.watchPosition(
-      fix => dispatchEvent({ type: 'fix', fix }),
-      () => store.setState({ hasLocationAccess: false }),
-    );
+    return location.watchPosition(handleFix, () => store.setState({ hasLocationAccess: false }));
   }
 
   async function restoreAccess(): Promise<void> {

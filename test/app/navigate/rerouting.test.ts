@@ -57,6 +57,23 @@ describe('a deviation', () => {
     expect(drive.getState().tripState).toBe('rerouting');
   });
 
+  it('is not detected on a ferry that leaves its mapped line', () => {
+    const drive = startDrive(
+      createRoute({ ferrySpans: [{ name: null, startM: 1000, endM: 4000 }] }),
+    );
+    drive.drivePath(
+      [
+        [0, 0],
+        [1000, 0],
+        [2500, 600],
+        [4000, 0],
+        [4200, 0],
+      ],
+      10,
+    );
+    expect(drive.listRequests()).toEqual([]);
+  });
+
   it('holds progress', () => {
     const drive = driveWrongTurn();
     drive.drivePath([

@@ -1,17 +1,10 @@
-import type { ClosedStructure, ObstacleViolation, Warning } from '@spanwise/core';
+import type { ClosedStructure, ObstacleViolation, Violation, Warning } from '@spanwise/core';
 import type { Acceptance } from './acceptances';
 import type { Instruction } from './prompts';
 import type { RelativeDirection } from './returnToRoute';
 
 export type TripStatus =
-  | 'rerouting'
-  | 'rerouted'
-  | 'rejoined'
-  | 'resumed'
-  | 'signal_lost'
-  | 'route_invalid'
-  | 'no_detour'
-  | 'arrived';
+  'rerouting' | 'rejoined' | 'resumed' | 'signal_lost' | 'route_invalid' | 'no_detour' | 'arrived';
 
 /** Something to tell the driver, independent of language and units. */
 export type Announcement =
@@ -24,6 +17,10 @@ export type Announcement =
       type: 'return_to_route' | 'go_to_route';
       direction: RelativeDirection | null;
       distanceM: number;
+    }
+  | {
+      type: 'rerouted';
+      /** Why the previous route was no longer compliant. */ closure: Violation | null;
     }
   | { type: 'acceptances'; acceptances: readonly Acceptance[] }
   | { type: 'status'; status: TripStatus };

@@ -17,7 +17,7 @@ import {
   updateReroute,
 } from './reroutePolicy';
 import { updateReturnTarget } from './returnToRoute';
-import { announceClosure } from './routeClosure';
+import { announceClosure, getClosure } from './routeClosure';
 import {
   createInterruptingTransition,
   createTransition,
@@ -154,8 +154,8 @@ function replaceRoute(state: GuidanceState, route: Route): Transition {
     reroute,
   });
   const transition = createInterruptingTransition(nextState, {
-    type: 'status',
-    status: 'rerouted',
+    type: 'rerouted',
+    closure: getClosure(state),
   });
   return runSteps(transition, FIX_STEPS);
 }

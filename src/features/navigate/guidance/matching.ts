@@ -1,15 +1,17 @@
 // Finds the route offset of a fix. What a missing match means is decided in tracking.ts.
-import { getTurnAngleDeg } from '@spanwise/core';
+import { getTurnAngleDeg, type RoadSpan } from '@spanwise/core';
 import type { LocationFix } from '../../../shared/services/location';
 import { MAX_SPEED_MPS } from './fixFilter';
 import {
   findLowestCost,
+  findNearestProjection,
   findProjectionsWithin,
   type LineProjection,
   type SegmentIndex,
 } from './segmentIndex';
 
 const MAX_MATCH_DISTANCE_M = 40;
+const MAX_FERRY_DISTANCE_M = 5000;
 /** Joining is stricter than staying matched, so that a nearby road does not toggle the status. */
 const MAX_JOIN_DISTANCE_M = 25;
 const MAX_JOIN_HEADING_ERROR_DEG = 50;
@@ -100,4 +102,22 @@ export function startMatch(
   const nearestPass = preferred.filter(candidate => getGapM(candidate) <= minGapM + PASS_LENGTH_M);
   const best = findLowestCost(nearestPass, candidate => candidate.distanceM);
   return best && { offsetM: best.offsetM, furthestM: best.offsetM, timestampMs: fix.timestampMs };
+}
+
+/** A ferry does not keep to its mapped line, so the tolerance grows with the distance from shore. */
+export function matchFerry(
+  index: SegmentIndex,
+  ferrySpans: readonly RoadSpan[],
+  fix: LocationFix,
+): RouteMatch | null {
+  const nearest = ferrySpans.length > 0 ? findNearestProjection(index, fix) : null;
+  if (nearest === null) {
+    return null;
+  }
+  const { offsetM, distanceM } = nearest;
+  const isAtSea = ferrySpans.some(
+    ({ startM, endM }) =>
+      distanceM <= Math.min(offsetM - startM, endM - offsetM, MAX_FERRY_DISTANCE_M),
+  );
+  return isAtSea ? { offsetM, furthestM: offsetM, timestampMs: fix.timestampMs } : null;
 }

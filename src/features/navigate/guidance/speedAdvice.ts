@@ -3,7 +3,7 @@ import { createSpanLookup, getValueAtOffset, type Span, type SpanLookup } from '
 import { isOnRoute, type GuidanceState } from './state';
 
 const CONDITION_RANGE_M = 200;
-const KMH_PER_MPS = 3.6;
+export const KMH_PER_MPS = 3.6;
 /** Covers the error of a GPS speed. */
 const OVERSPEED_TOLERANCE_KMH = 2;
 

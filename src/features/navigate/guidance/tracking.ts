@@ -7,7 +7,13 @@ import {
   isDeviationConfirmed,
   type Deviation,
 } from './deviation';
-import { continueMatch, MAX_BACKTRACK_M, startMatch, type RouteMatch } from './matching';
+import {
+  continueMatch,
+  matchFerry,
+  MAX_BACKTRACK_M,
+  startMatch,
+  type RouteMatch,
+} from './matching';
 import { cancelReroute } from './reroutePolicy';
 import {
   createInterruptingTransition,
@@ -63,15 +69,24 @@ function applyApproach(state: GuidanceState, fix: LocationFix): GuidanceState {
   return { ...state, tracking: { ...state.tracking, deviation: null, approachStart } };
 }
 
+function findMatch(
+  { prepared, tracking, progressM }: GuidanceState,
+  fix: LocationFix,
+): RouteMatch | null {
+  const { segmentIndex, route } = prepared;
+  const roadMatch =
+    tracking.status === 'on_route'
+      ? continueMatch(segmentIndex, tracking.match, fix)
+      : startMatch(segmentIndex, progressM, fix);
+  return roadMatch ?? matchFerry(segmentIndex, route.ferrySpans, fix);
+}
+
 export function updateTracking(state: GuidanceState, fix: LocationFix): Transition {
-  const { segmentIndex } = state.prepared;
-  const { status, match: previousMatch } = state.tracking;
+  const { status } = state.tracking;
+  const match = findMatch(state, fix);
   if (status === 'on_route') {
-    const match = continueMatch(segmentIndex, previousMatch, fix);
     return createTransition(match ? applyMatch(state, match) : applyDeviation(state, fix));
   }
-
-  const match = startMatch(segmentIndex, state.progressM, fix);
   if (status === 'not_joined') {
     return createTransition(match ? applyMatch(state, match) : applyApproach(state, fix));
   }

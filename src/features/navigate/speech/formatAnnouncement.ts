@@ -1,9 +1,10 @@
-import type { Hazard, PermitCondition, UnitSystem, Warning } from '@spanwise/core';
+import type { Hazard, PermitCondition, UnitSystem, Violation, Warning } from '@spanwise/core';
 import { i18n } from '../../../i18n';
 import type { VoiceLanguage } from '../../../shared/services/feedback';
 import type { Acceptance } from '../guidance/acceptances';
 import type { Announcement } from '../guidance/announcement';
 import { IMMINENT_DISTANCE_M } from '../guidance/prompts';
+import { isObstacle } from '../guidance/routeClosure';
 import { formatInstruction } from './maneuverPhrases';
 import {
   formatSpokenClearance,
@@ -89,11 +90,23 @@ function formatAcceptances(locale: SpeechLocale, acceptances: readonly Acceptanc
   return [t('acceptances.intro'), ...sentences, t('acceptances.outro')].join(' ');
 }
 
+/** Repeats the cause, because a quick answer cuts the announcement of a closure short. */
+function formatReroute({ t }: SpeechLocale, closure: Violation | null): string {
+  if (closure === null) {
+    return t('rerouted.deviation');
+  }
+  const name = isObstacle(closure) ? closure.name : null;
+  return name ? t('rerouted.closure', { name }) : t('rerouted.invalid');
+}
+
 export function formatAnnouncement(announcement: Announcement, voice: VoiceSettings): string {
   const t = i18n.getFixedT(voice.language, 'speech');
   const locale = { t, units: voice.units };
   if (announcement.type === 'status') {
     return t(`status.${announcement.status}`);
+  }
+  if (announcement.type === 'rerouted') {
+    return formatReroute(locale, announcement.closure);
   }
   if (announcement.type === 'acceptances') {
     return formatAcceptances(locale, announcement.acceptances);
