@@ -1,6 +1,6 @@
 export const signIn = {
-  headline: 'Routes your permit allows',
-  introduction: 'Navigation for cranes, trucks and oversize loads.',
+  headline: 'Only the routes your permit allows',
+  introduction: 'For cranes, trucks and oversize loads.',
   sessionExpired: 'Your session has ended. Sign in again, and any waiting edits will be sent.',
   email: {
     label: 'E-mail address',
@@ -16,13 +16,12 @@ export const signIn = {
     hint: 'The code works once, for ten minutes.',
     submit: 'Sign in',
     resend: 'Send a new code',
-    resendIn: 'Send a new code in {{seconds}} s',
+    resendIn: 'You can ask for a new code in {{seconds}} s.',
     resent: 'A new code is on its way',
   },
   choice: {
     heading: 'Welcome to Spanwise',
-    introduction:
-      'Vehicles, permits and structures belong to a fleet. Start your own, or join the one you drive for.',
+    introduction: 'Start a fleet, or join the one you drive for.',
     signedInAs: 'Signed in as {{email}}',
     signOut: 'Sign out',
   },

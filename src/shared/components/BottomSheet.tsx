@@ -68,7 +68,7 @@ const Sheet = styled(SlideIn)`
 `;
 
 const Header = styled(Row)`
-  padding: ${spacing.md}px ${spacing.sm}px 0px ${spacing.md}px;
+  padding: ${spacing.md}px ${spacing.sm}px ${spacing.xs}px ${spacing.md}px;
 `;
 
 const Content = styled(Column)`

@@ -17,6 +17,8 @@ interface RowContentProps extends PropsWithChildren {
   /** Shown instead of `icon`. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** For a pressable row whose `children` carry meaning. Defaults to `subtitle`. */
+  accessibilityHint?: string;
 }
 
 function RowContent({ title, subtitle, icon, tone, leading, trailing, children }: RowContentProps) {
@@ -51,7 +53,7 @@ export function MenuRow({ onPress, ...content }: RowContentProps & { onPress: ()
   return (
     <PressableRow
       accessibilityLabel={content.title}
-      accessibilityHint={content.subtitle}
+      accessibilityHint={content.accessibilityHint ?? content.subtitle}
       onPress={() => onPress()}
     >
       <RowContent {...content} />
@@ -84,7 +86,7 @@ export function OptionRow({
     <PressableRow
       role={role}
       accessibilityLabel={content.title}
-      accessibilityHint={content.subtitle}
+      accessibilityHint={content.accessibilityHint ?? content.subtitle}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
@@ -113,7 +115,7 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...content }: S
     <PressableRow
       role="switch"
       accessibilityLabel={content.title}
-      accessibilityHint={content.subtitle}
+      accessibilityHint={content.accessibilityHint ?? content.subtitle}
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}

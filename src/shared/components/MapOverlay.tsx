@@ -1,12 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type LayoutChangeEvent, type ViewProps } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, type LayoutChangeEvent, type ViewProps, type ViewStyle } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { glowStyle, radii, spacing, themeColor } from '../constants/theme';
 import { GlassThemeProvider } from './GlassPanel';
 import { Column, ContentColumn } from './layout';
 
-const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
+const LANDSCAPE_COLUMN_WIDTH = 380;
+
+const styles = StyleSheet.create({
+  passThrough: { pointerEvents: 'box-none' },
+  aboveSheet: { minHeight: '26%' },
+});
 
 /** For a row or column over a map: touches between its children reach the map. */
 export const passThroughStyle = styles.passThrough;
@@ -24,23 +29,37 @@ interface MapOverlayProps {
   onClearAreaLayout?: (event: LayoutChangeEvent) => void;
 }
 
-/** Lays out controls over a full-screen map, in the glass look. Render it after the map. */
-export function MapOverlay({ top, side, bottom, sheet, onClearAreaLayout }: MapOverlayProps) {
+/** In landscape the controls keep to a column at the left, and the clear area is beside it. */
+function useOverlayStyles(hasSheet: boolean): { column: ViewStyle; clearArea?: ViewStyle } {
   const insets = useSafeAreaInsets();
-  const safeAreaStyle = {
+  const { width, height } = useSafeAreaFrame();
+  const column = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: sheet ? spacing.none : insets.bottom + spacing.sm,
+    paddingBottom: hasSheet ? spacing.none : insets.bottom + spacing.sm,
   };
+  if (width <= height) {
+    return { column, clearArea: hasSheet ? styles.aboveSheet : undefined };
+  }
+  const columnEnd = insets.left + LANDSCAPE_COLUMN_WIDTH;
+  return {
+    column: { ...column, paddingRight: width - columnEnd },
+    clearArea: { position: 'absolute', ...insets, left: columnEnd },
+  };
+}
+
+/** Lays out controls over a full-screen map, in the glass look. Render it after the map. */
+export function MapOverlay({ top, side, bottom, sheet, onClearAreaLayout }: MapOverlayProps) {
+  const { column, clearArea } = useOverlayStyles(Boolean(sheet));
   return (
     <GlassThemeProvider>
-      <Column $gap="none" style={[StyleSheet.absoluteFill, passThroughStyle, safeAreaStyle]}>
-        <Controls style={passThroughStyle}>{top}</Controls>
-        <Column $fill style={passThroughStyle} onLayout={onClearAreaLayout}>
+      <Column $gap="none" style={[StyleSheet.absoluteFill, passThroughStyle, column]}>
+        <TopControls style={passThroughStyle}>{top}</TopControls>
+        <Column $fill style={[passThroughStyle, clearArea]} onLayout={onClearAreaLayout}>
           <SideControls style={[StyleSheet.absoluteFill, passThroughStyle]}>{side}</SideControls>
         </Column>
-        {bottom ? <Controls style={passThroughStyle}>{bottom}</Controls> : null}
+        {bottom ? <BottomControls style={passThroughStyle}>{bottom}</BottomControls> : null}
         {sheet}
       </Column>
     </GlassThemeProvider>
@@ -54,7 +73,13 @@ export function MapSheet({ style, ...rest }: ViewProps) {
   return <Sheet style={[glowStyle, { paddingBottom }, style]} {...rest} />;
 }
 
-const Controls = styled(ContentColumn)`
+const TopControls = styled(ContentColumn)`
+  margin-bottom: auto;
+  padding: ${spacing.sm}px ${spacing.md}px;
+`;
+
+const BottomControls = styled(ContentColumn)`
+  flex-shrink: 1;
   padding: ${spacing.sm}px ${spacing.md}px;
 `;
 

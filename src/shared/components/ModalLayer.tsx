@@ -17,6 +17,7 @@ export function ModalLayer({ isVisible, position, onDismiss, children }: ModalLa
     <Modal
       visible={isVisible}
       transparent
+      supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onDismiss}

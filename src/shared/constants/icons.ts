@@ -10,7 +10,7 @@ export const STRUCTURE_ICONS: Record<StructureKind, IconName> = {
 };
 
 export const VEHICLE_ICONS: Record<VehicleType, IconName> = {
-  crane: 'crane',
+  crane: 'tow-truck',
   truck: 'truck',
   oversize: 'truck-flatbed',
 };

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
+import { spacing } from '../constants/theme';
 import type { MapPadding } from '../services/map';
 import { DEFAULT_MAP_PADDING } from './cameras';
 
@@ -9,27 +10,24 @@ import { DEFAULT_MAP_PADDING } from './cameras';
  */
 export function useMapPadding() {
   const [mapHeight, setMapHeight] = useState(0);
-  const [clearTop, setClearTop] = useState(0);
-  const [clearHeight, setClearHeight] = useState(0);
-  const coveredBottom = clearHeight === 0 ? 0 : Math.max(0, mapHeight - clearTop - clearHeight);
+  const [{ x, y, height }, setClearArea] = useState({ x: 0, y: 0, height: 0 });
+  const coveredBottom = height === 0 ? 0 : Math.max(0, mapHeight - y - height);
 
-  const padding = useMemo((): MapPadding => {
-    // A map refuses padding that leaves it no room, so the margins shrink with the clear area.
-    const maxMargin = clearHeight / 4;
-    return {
-      ...DEFAULT_MAP_PADDING,
-      top: clearTop + Math.min(DEFAULT_MAP_PADDING.top, maxMargin),
-      bottom: coveredBottom + Math.min(DEFAULT_MAP_PADDING.bottom, maxMargin / 2),
-    };
-  }, [clearTop, clearHeight, coveredBottom]);
+  const padding = useMemo(
+    (): MapPadding => ({
+      // A map refuses padding that leaves it no room, so the margins shrink with the clear area.
+      top: y + Math.min(DEFAULT_MAP_PADDING.top, height / 5),
+      bottom: coveredBottom + Math.min(DEFAULT_MAP_PADDING.bottom, height / 8),
+      left: x + DEFAULT_MAP_PADDING.left,
+      right: DEFAULT_MAP_PADDING.right + spacing.xl,
+    }),
+    [x, y, height, coveredBottom],
+  );
 
   return {
     padding,
     coveredBottom,
     onMapLayout: ({ nativeEvent }: LayoutChangeEvent) => setMapHeight(nativeEvent.layout.height),
-    onClearAreaLayout: ({ nativeEvent }: LayoutChangeEvent) => {
-      setClearTop(nativeEvent.layout.y);
-      setClearHeight(nativeEvent.layout.height);
-    },
+    onClearAreaLayout: ({ nativeEvent }: LayoutChangeEvent) => setClearArea(nativeEvent.layout),
   };
 }

@@ -1,8 +1,8 @@
-import styled from 'styled-components/native';
+import styled, { css } from 'styled-components/native';
 import { Touchable } from '../../../shared/components';
 import { radii, sizes, spacing, themeColor } from '../../../shared/constants/theme';
 
-export const GlassPill = styled(Touchable)`
+const pillCss = css`
   flex-direction: row;
   align-items: center;
   gap: ${spacing.sm}px;
@@ -11,4 +11,12 @@ export const GlassPill = styled(Touchable)`
   border: 1.5px solid ${themeColor('accent')};
   border-radius: ${radii.pill}px;
   background-color: ${themeColor('page')};
+`;
+
+export const GlassPill = styled(Touchable)`
+  ${pillCss}
+`;
+
+export const StaticGlassPill = styled.View`
+  ${pillCss}
 `;

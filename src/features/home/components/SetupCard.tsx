@@ -6,7 +6,7 @@ import { useFleetData, useIsManager, useRecords } from '../../../store/hooks';
 import { useActiveSelection } from '../../plan/hooks/useActiveSelection';
 
 const STEP_ICONS = {
-  noVehicle: 'truck-plus-outline',
+  noVehicle: 'truck-outline',
   noPermit: 'file-document-plus-outline',
 } as const;
 

@@ -19,14 +19,12 @@ import {
 } from '../../../shared/map';
 import type { ScreenProps } from '../../../shared/navigation/stack';
 import { useRecord } from '../../../store/hooks';
-import { ResumeTripCard } from '../../navigate/components/ResumeTripCard';
-import { DownloadedRoutes } from '../../offline/components/DownloadedRoutes';
 import { OfflineNotice } from '../../offline/components/OfflineNotice';
 import { useActiveSelection } from '../../plan/hooks/useActiveSelection';
+import { HomeCards } from '../components/HomeCards';
 import { HomeMenu } from '../components/HomeMenu';
 import { RegionSelector } from '../components/RegionSelector';
 import { SelectionChip } from '../components/SelectionChip';
-import { SetupCard } from '../components/SetupCard';
 import { StructureSheet } from '../components/StructureSheet';
 import { useHomeCamera } from '../hooks/useHomeCamera';
 import { useStructureMarkers } from '../hooks/useStructureMarkers';
@@ -72,9 +70,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
 
   const bottom = (
     <>
-      <SetupCard />
-      <DownloadedRoutes />
-      <ResumeTripCard />
+      <HomeCards />
       <Row style={passThroughStyle}>
         <HomeMenu />
         {hasVehicles && (

@@ -1,7 +1,8 @@
 import { isPermitValid, type Permit } from '@spanwise/core';
-import { Badge, Column, OptionRow } from '../../../shared/components';
+import { Column, OptionRow } from '../../../shared/components';
 import { formatNetworks } from '../../../shared/wording';
 import { useToday } from '../../../shared/hooks/useToday';
+import { ValidityBadge } from '../../permits/components/ValidityBadge';
 import { useActiveSelection } from '../hooks/useActiveSelection';
 
 export function PermitOptions({ onSelect }: { onSelect: (permit: Permit) => void }) {
@@ -19,7 +20,7 @@ export function PermitOptions({ onSelect }: { onSelect: (permit: Permit) => void
           isSelected={permit.id === activePermit?.id}
           isDisabled={!isPermitValid(permit, today)}
           onPress={() => onSelect(permit)}
-          trailing={!isPermitValid(permit, today) && <Badge label="Expired" tone="danger" />}
+          trailing={<ValidityBadge permit={permit} />}
         />
       ))}
     </Column>

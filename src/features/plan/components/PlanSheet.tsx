@@ -8,22 +8,18 @@ interface PlanSheetProps extends PropsWithChildren {
   footer?: ReactNode;
 }
 
-/** Leaves part of the map visible. Only `children` scroll. */
+/** Only `children` scroll. */
 export function PlanSheet({ header, footer, children }: PlanSheetProps) {
   return (
-    <Sheet>
+    <MapSheet>
       {header}
       <FullWidthScroll>
         <Content>{children}</Content>
       </FullWidthScroll>
       {footer}
-    </Sheet>
+    </MapSheet>
   );
 }
-
-const Sheet = styled(MapSheet)`
-  max-height: 56%;
-`;
 
 const FullWidthScroll = styled.ScrollView`
   margin: 0px -${spacing.md}px;

@@ -20,6 +20,7 @@ export function RouteStructureRow({ structure, hazards, onPress }: RouteStructur
     kind: formatStructureKind(kind),
     distance: formatDistance(startM, units),
   });
+  const hazardTexts = hazards.map(hazard => formatHazard(hazard, units, kind));
   const signs = (
     <Column $gap="xs">
       {getStructureSigns(structure, units).map(sign => (
@@ -34,12 +35,13 @@ export function RouteStructureRow({ structure, hazards, onPress }: RouteStructur
         tone={hazards.length > 0 ? 'caution' : 'secondary'}
         title={name}
         subtitle={position}
+        accessibilityHint={[position, ...hazardTexts].join('. ')}
         trailing={signs}
         onPress={onPress}
       >
-        {hazards.map((hazard, index) => (
-          <Text key={index} variant="captionStrong" color="caution">
-            {formatHazard(hazard, units, kind)}
+        {hazardTexts.map(hazardText => (
+          <Text key={hazardText} variant="captionStrong" color="caution">
+            {hazardText}
           </Text>
         ))}
       </MenuRow>

@@ -19,7 +19,7 @@ import type { StopRole, Stops } from '../utils/stops';
 const STOP_ICONS = {
   origin: { name: 'circle-slice-8', color: 'good' },
   via: { name: 'circle-double', color: 'caution' },
-  destination: { name: 'flag-checkered', color: 'accent' },
+  destination: { name: 'flag', color: 'accent' },
 } as const;
 
 interface StopRowProps extends PropsWithChildren {

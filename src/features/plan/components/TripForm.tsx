@@ -86,7 +86,7 @@ export function TripForm({ networks, calculation, onCalculate }: TripFormProps) 
   const calculateButton = (
     <Button
       label={t(BUTTON_LABEL_KEYS[calculation.status])}
-      icon={calculation.status === 'failed' ? 'refresh' : 'routes'}
+      icon={calculation.status === 'failed' ? 'refresh' : 'directions'}
       isLarge
       isLoading={calculation.status === 'calculating'}
       isDisabled={permit !== null && networks.enabled.length === 0}

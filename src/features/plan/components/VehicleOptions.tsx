@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, OptionRow, SearchField, Text } from '../../../shared/components';
 import { VEHICLE_ICONS } from '../../../shared/constants/icons';
+import { useSearch } from '../../../shared/search/useSearch';
 import { formatVehicleSize } from '../../../shared/wording';
 import { useFleetData, useSettings } from '../../../store/hooks';
 import { useActiveSelection } from '../hooks/useActiveSelection';
@@ -11,6 +12,10 @@ import { isAssignedTo } from '../utils/selection';
 const MAX_UNSEARCHED_VEHICLES = 8;
 const MAX_LISTED_VEHICLES = 30;
 
+function getLabel(vehicle: Vehicle): string {
+  return vehicle.label;
+}
+
 export function VehicleOptions({ onSelect }: { onSelect: (vehicle: Vehicle) => void }) {
   const { t } = useTranslation('plan');
   const { vehicles, vehicle: activeVehicle } = useActiveSelection();
@@ -18,8 +23,7 @@ export function VehicleOptions({ onSelect }: { onSelect: (vehicle: Vehicle) => v
   const memberId = useFleetData(fleetData => fleetData.member?.id);
   const [query, setQuery] = useState('');
 
-  const searchText = query.trim().toLowerCase();
-  const matches = vehicles.filter(vehicle => vehicle.label.toLowerCase().includes(searchText));
+  const matches = useSearch(vehicles, getLabel, query);
   const unlistedCount = matches.length - MAX_LISTED_VEHICLES;
 
   return (

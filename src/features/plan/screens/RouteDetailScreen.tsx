@@ -89,7 +89,7 @@ export function RouteDetailScreen({ navigation, route: { params } }: ScreenProps
       <Button label={t('start')} icon="navigation-variant" isLarge onPress={startTrip} />
     </>
   ) : (
-    <Button label={t('failed.action')} icon="routes" isLarge onPress={planAgain} />
+    <Button label={t('failed.action')} icon="directions" isLarge onPress={planAgain} />
   );
 
   return (

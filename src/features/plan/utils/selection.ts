@@ -1,4 +1,5 @@
 import { isPermitValid, type Permit, type Region, type Vehicle } from '@spanwise/core';
+import { sortByName } from '../../../shared/records';
 
 function getSoleItem<Item>(items: readonly Item[]): Item | null {
   return items.length === 1 ? items[0] : null;
@@ -13,7 +14,10 @@ export function listSelectableVehicles(
   vehicles: readonly Vehicle[],
   memberId: string | undefined,
 ): Vehicle[] {
-  const inService = vehicles.filter(vehicle => !vehicle.archived);
+  const inService = sortByName(
+    vehicles.filter(vehicle => !vehicle.archived),
+    vehicle => vehicle.label,
+  );
   return [
     ...inService.filter(vehicle => isAssignedTo(vehicle, memberId)),
     ...inService.filter(vehicle => !isAssignedTo(vehicle, memberId)),

@@ -15,6 +15,15 @@ interface CodeInputProps extends FieldProps {
 export function CodeInput({ value, onChange, ...field }: CodeInputProps) {
   const [pressProps, getCellOnLayoutHandler] = useClearByFocusCell({ value, setValue: onChange });
   const restingBorderColor = field.error ? 'danger' : 'controlBorder';
+
+  /** Digits that are entered after a complete code start a new one. */
+  function changeText(text: string) {
+    const digits = text.replace(/\D/g, '');
+    const startIndex =
+      value.length === CODE_LENGTH && digits.length > CODE_LENGTH ? CODE_LENGTH : 0;
+    onChange(digits.slice(startIndex, startIndex + CODE_LENGTH));
+  }
+
   return (
     <Field {...field}>
       <CodeField
@@ -23,7 +32,7 @@ export function CodeInput({ value, onChange, ...field }: CodeInputProps) {
         value={value}
         // A pasted code can contain spaces, so the length is limited after they are removed.
         maxLength={undefined}
-        onChangeText={text => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={changeText}
         cellCount={CODE_LENGTH}
         rootStyle={rootStyle}
         autoFocus

@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fleetInputSchema, regionSchema, type FleetInput } from '@spanwise/core';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, FormScreen, MultiChipGroup, Notice, Text } from '../../../shared/components';
+import { Button, FormScreen, Notice, Text } from '../../../shared/components';
+import { FormMultiChipGroup, FormTextField, showRequestError } from '../../../shared/forms';
 import { formatRegion } from '../../../shared/wording';
 import { useSession } from '../../../store/hooks';
-import { FormTextField } from '../components/ControlledTextField';
-import { showRequestError } from '../utils/showRequestError';
 
 export function CreateFleetScreen() {
   const { t } = useTranslation('signIn');
@@ -15,7 +14,6 @@ export function CreateFleetScreen() {
     resolver: zodResolver(fleetInputSchema),
     defaultValues: { name: '', displayName: '', regionsEnabled: ['NZ'] },
   });
-  const { field: regions } = useController({ control: form.control, name: 'regionsEnabled' });
   const { errors, isSubmitting } = form.formState;
   const submitForm = form.handleSubmit(input =>
     createFleet(input).catch(error => showRequestError(form, error)),
@@ -47,13 +45,12 @@ export function CreateFleetScreen() {
         autoCapitalize="words"
         autoComplete="name"
       />
-      <MultiChipGroup
+      <FormMultiChipGroup
+        control={form.control}
+        name="regionsEnabled"
         label={t('create.regions')}
         hint={t('create.regionsHint')}
-        error={errors.regionsEnabled?.message}
         options={regionSchema.options.map(value => ({ value, label: formatRegion(value) }))}
-        values={regions.value}
-        onChange={regions.onChange}
       />
     </FormScreen>
   );

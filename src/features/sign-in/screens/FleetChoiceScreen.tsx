@@ -44,7 +44,7 @@ export function FleetChoiceScreen({ navigation }: ScreenProps<'FleetChoice'>) {
       <Column>
         <RowCard>
           <MenuRow
-            icon="truck-plus-outline"
+            icon="truck-outline"
             title={t('create.title')}
             subtitle={t('create.description')}
             onPress={() => navigation.navigate('CreateFleet')}

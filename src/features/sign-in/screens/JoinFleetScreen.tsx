@@ -3,9 +3,8 @@ import { fleetJoinSchema } from '@spanwise/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, FormScreen, Notice, Text } from '../../../shared/components';
+import { FormTextField, showRequestError } from '../../../shared/forms';
 import { useSession } from '../../../store/hooks';
-import { FormTextField } from '../components/ControlledTextField';
-import { showRequestError } from '../utils/showRequestError';
 
 export function JoinFleetScreen() {
   const { t } = useTranslation('signIn');

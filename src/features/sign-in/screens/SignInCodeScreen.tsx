@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, FormScreen, Notice, Text, useToast } from '../../../shared/components';
+import { showRequestError } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation/stack';
 import { useSession } from '../../../store/hooks';
 import { CODE_LENGTH, CodeInput } from '../components/CodeInput';
 import { useCountdown } from '../hooks/useCountdown';
-import { showRequestError } from '../utils/showRequestError';
 
 const RESEND_DELAY_S = 30;
 
@@ -38,11 +38,17 @@ function ResendButton({ email, onSent, onError }: ResendButtonProps) {
     setIsSending(false);
   }
 
+  if (remainingS > 0) {
+    return (
+      <Text variant="caption" color="secondary" align="center">
+        {t('code.resendIn', { seconds: remainingS })}
+      </Text>
+    );
+  }
   return (
     <Button
-      label={remainingS > 0 ? t('code.resendIn', { seconds: remainingS }) : t('code.resend')}
-      variant="plain"
-      isDisabled={remainingS > 0}
+      label={t('code.resend')}
+      variant="secondary"
       isLoading={isSending}
       onPress={() => void resendCode()}
     />

@@ -3,11 +3,10 @@ import { codeRequestSchema } from '@spanwise/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BrandMark, Button, Column, FormScreen, Notice, Text } from '../../../shared/components';
+import { FormTextField, showRequestError } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation/stack';
 import { useSession } from '../../../store/hooks';
 import { BridgeScene } from '../components/BridgeScene';
-import { FormTextField } from '../components/ControlledTextField';
-import { showRequestError } from '../utils/showRequestError';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation('signIn');
