@@ -132,10 +132,10 @@ function classifyRamp(graph: RoadGraph, junction: Junction): Classification | nu
   ) {
     return { type: 'merge', direction: getMergeDirection(graph, from) };
   }
-  if (!isLink(graph, to) || !alternative) {
+  if (!isLink(graph, to)) {
     return null;
   }
-  if (isExpressway(graph, from) && (isShallow || isFromMotorway)) {
+  if (alternative && isExpressway(graph, from) && (isShallow || isFromMotorway)) {
     return { type: 'off_ramp', direction: getBranchDirection(junction) };
   }
   return isToMotorway && !isFromMotorway

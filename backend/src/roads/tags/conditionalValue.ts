@@ -18,6 +18,9 @@ export interface Clause {
   isUncertain: boolean;
 }
 
+export const DANGEROUS_LOAD: VehicleCondition = { property: 'dgClass' };
+export const DESTINATION_TERMS = ['destination', 'delivery', 'local'];
+
 export const MEASURE_RULES: Record<VehicleMeasure, MeasureRule> = {
   heightM: 'height',
   widthM: 'width',
@@ -42,7 +45,6 @@ const NEGATED_OPERATORS = { '<': '>=', '<=': '>', '>=': '<', '>': '<=' } as cons
 
 const COMPARISON = /^(?:max)?([a-z]+)\s*(<=|>=|<|>|=)\s*(.+)$/i;
 const DANGEROUS_GOODS_TERM = /^(hazmat(:\w+)?|placarded)$/;
-const DESTINATION_TERMS = ['destination', 'delivery', 'local'];
 /** A semicolon begins a clause only when a value and an `@` follow it. */
 const CLAUSE_SEPARATOR = /;(?=[^;()@]*@)/;
 /** A semicolon before a day, month or time continues a list of hours, so it is not an "or". */
@@ -69,7 +71,7 @@ function parseConjunction(text: string, key: string, context: TagContext) {
     if (comparison) {
       result.conditions.push(comparison);
     } else if (DANGEROUS_GOODS_TERM.test(word)) {
-      result.conditions.push({ property: 'dgClass' });
+      result.conditions.push(DANGEROUS_LOAD);
     } else if (DESTINATION_TERMS.includes(word)) {
       result.isForDestination = true;
     } else if (OTHER_ROAD_USERS.has(word)) {

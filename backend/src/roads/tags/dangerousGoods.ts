@@ -1,12 +1,11 @@
 import type { RoadLimit } from '../graph/limits.ts';
-import type { VehicleCondition } from '../graph/vehicleConditions.ts';
 import {
   createBan,
   createUnreadableBan,
   parseAccessLevel,
   type AccessLevel,
 } from './accessValue.ts';
-import { parseClauses } from './conditionalValue.ts';
+import { DANGEROUS_LOAD, parseClauses } from './conditionalValue.ts';
 import { findQualifiedTags, type TagContext, type Tags } from './tags.ts';
 
 /** A single letter is a tunnel category, of which only A admits every load. */
@@ -27,7 +26,7 @@ export function parseDangerousGoodsLimits(
   for (const tag of findQualifiedTags(tags, 'hazmat', direction)) {
     for (const clause of tag.qualifiers.includes('signed') ? [] : parseClauses(tag, context)) {
       const level = parseHazmatLevel(clause.value);
-      const conditions: VehicleCondition[] = [{ property: 'dgClass' }, ...clause.conditions];
+      const conditions = [DANGEROUS_LOAD, ...clause.conditions];
       if (level === null) {
         context.reportUnreadable(tag.key);
         limits.push(createUnreadableBan('dangerous_goods', conditions));

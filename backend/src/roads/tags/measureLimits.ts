@@ -1,6 +1,12 @@
 /** Height, width, length, mass and axle limits, which share one key syntax. */
 import type { LimitReading, MeasureRule, RoadLimit } from '../graph/limits.ts';
-import { applyException, parseClauses, type Clause } from './conditionalValue.ts';
+import {
+  applyException,
+  DANGEROUS_LOAD,
+  DESTINATION_TERMS,
+  parseClauses,
+  type Clause,
+} from './conditionalValue.ts';
 import { parseMeasureValue } from './measureValue.ts';
 import {
   findQualifiedTags,
@@ -55,6 +61,17 @@ function parseReading(
   return { reading: 'figure', rule, value };
 }
 
+/** `maxweight:destination` and `maxweight:hazmat` state a condition in the key. */
+function parseQualifiedClauses(tag: QualifiedTag, context: TagContext): Clause[] {
+  const isForDestination = tag.qualifiers.some(qualifier => DESTINATION_TERMS.includes(qualifier));
+  const loadConditions = tag.qualifiers.includes('hazmat') ? [DANGEROUS_LOAD] : [];
+  return parseClauses(tag, context).map(clause => ({
+    ...clause,
+    conditions: [...loadConditions, ...clause.conditions],
+    isForDestination: clause.isForDestination || isForDestination,
+  }));
+}
+
 function parseClauseLimits(
   clause: Clause,
   tag: QualifiedTag,
@@ -81,7 +98,7 @@ function parseKeyLimits(
   context: TagContext,
 ): RoadLimit[] {
   const entries = keyTags.flatMap(tag =>
-    parseClauses(tag, context).map(clause => ({
+    parseQualifiedClauses(tag, context).map(clause => ({
       tag,
       clause,
       limits: parseClauseLimits(clause, tag, rule, context),

@@ -1,5 +1,5 @@
 import type { VehicleCondition } from '../graph/vehicleConditions.ts';
-import { parseClauses } from './conditionalValue.ts';
+import { DANGEROUS_LOAD, parseClauses } from './conditionalValue.ts';
 import { splitValues, type TagContext, type Tags } from './tags.ts';
 
 export interface TurnRule {
@@ -38,7 +38,7 @@ export function parseTurnRules(tags: Tags, context: TagContext): TurnRule[] {
     if (!keyQualifiers || (exceptsTrucks && !isForDangerousGoods && !qualifiers.includes('hgv'))) {
       continue;
     }
-    const loadConditions: VehicleCondition[] = isForDangerousGoods ? [{ property: 'dgClass' }] : [];
+    const loadConditions = isForDangerousGoods ? [DANGEROUS_LOAD] : [];
     for (const clause of parseClauses({ key, value }, context)) {
       const match = RESTRICTION_VALUE.exec(clause.value);
       if (match) {

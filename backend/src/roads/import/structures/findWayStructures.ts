@@ -1,9 +1,16 @@
-/** Bridges, tunnels and fords that the map draws as ways, joined from their pieces. */
-import { getBoundingBox, type LatLon } from '@spanwise/core';
-import { getEdgePoints } from '../../graph/edgeGeometry.ts';
-import { BACKWARD, FORWARD, getEdge, getOutgoingEdges, toDirectedEdge } from '../../graph/edges.ts';
+/** Bridges, tunnels and fords that the map draws as ways, joined from their pieces and twin decks. */
+import { getBoundingBox, getTurnAngleDeg, type LatLon } from '@spanwise/core';
+import { getBearingOnEdge, getEdgePoints, getPointOnEdge } from '../../graph/edgeGeometry.ts';
+import {
+  BACKWARD,
+  FORWARD,
+  getEdge,
+  getOutgoingEdges,
+  isOneWay,
+  toDirectedEdge,
+} from '../../graph/edges.ts';
 import { EdgeFlag } from '../../graph/roadGraph.ts';
-import { projectOntoEdge } from '../../graph/spatialIndex.ts';
+import { findEdgesNear, projectOntoEdge } from '../../graph/spatialIndex.ts';
 import type { RoadStructureType } from '../../graph/structures.ts';
 import { appendToGroup } from '../columns.ts';
 import { DisjointSets } from '../disjointSets.ts';
@@ -11,6 +18,9 @@ import type { CrossedObject, Crossings } from '../findCrossings.ts';
 import { getEdgeLabel, getEdgeProfile, type ImportContext } from '../importContext.ts';
 import type { StructureDraft } from './structureDraft.ts';
 import { nameAfterRoad, nameBridge, nameTunnel } from './structureNames.ts';
+
+const MAX_TWIN_DISTANCE_M = 40;
+const MIN_OPPOSITE_ANGLE_DEG = 150;
 
 /** Two pieces that meet end to end are one structure. Where more meet, only those of one road are. */
 function isSameStructure(context: ImportContext, edge: number, other: number, pieceCount: number) {
@@ -20,6 +30,28 @@ function isSameStructure(context: ImportContext, edge: number, other: number, pi
     return name === otherName;
   }
   return pieceCount === 2 || getEdgeLabel(context, edge) === getEdgeLabel(context, other);
+}
+
+/** The edges beside a one-way edge that carry the same road the other way. */
+function findOppositeCarriageways(context: ImportContext, edge: number): number[] {
+  const { network } = context;
+  const label = getEdgeLabel(context, edge);
+  if (label === null || !isOneWay(network, edge)) {
+    return [];
+  }
+  const getHeadingDeg = (oneWayEdge: number, bearingDeg: number) =>
+    network.isDirectionOpen[toDirectedEdge(oneWayEdge, FORWARD)]
+      ? bearingDeg
+      : (bearingDeg + 180) % 360;
+  const middleM = network.lengthM[edge] / 2;
+  const headingDeg = getHeadingDeg(edge, getBearingOnEdge(network, edge, middleM));
+  return findEdgesNear(network, getPointOnEdge(network, edge, middleM), MAX_TWIN_DISTANCE_M)
+    .filter(other => isOneWay(network, other.edge) && getEdgeLabel(context, other.edge) === label)
+    .filter(other => {
+      const angleDeg = getTurnAngleDeg(headingDeg, getHeadingDeg(other.edge, other.bearingDeg));
+      return Math.abs(angleDeg) >= MIN_OPPOSITE_ANGLE_DEG;
+    })
+    .map(other => other.edge);
 }
 
 function groupPieces(context: ImportContext, flag: number): number[][] {
@@ -32,6 +64,9 @@ function groupPieces(context: ImportContext, flag: number): number[][] {
       continue;
     }
     pieces.push(edge);
+    findOppositeCarriageways(context, edge)
+      .filter(isPiece)
+      .forEach(other => sets.joinSets(edge, other));
     for (const direction of [FORWARD, BACKWARD]) {
       const node = network.headNode[toDirectedEdge(edge, direction)];
       const neighbors = getOutgoingEdges(network, node).map(getEdge).filter(isPiece);
