@@ -14,12 +14,15 @@ import type { NetworkData } from './networks/networkData.ts';
 import { OperatorSource } from './networks/operatorSource.ts';
 import { selectLayers } from './networks/selectLayers.ts';
 import { buildOverlays } from './overlays/buildOverlays.ts';
+import { getEnclosedEdges } from './rules/enclosedRoads.ts';
+import { buildRuleFlags, type KeyedFlags } from './rules/ruleFlags.ts';
+import type { TripContext } from './rules/tripContext.ts';
 import { TripRules } from './tripRules.ts';
 
 const MEBIBYTE = 2 ** 20;
 const MAX_FLAG_BYTES = 48 * MEBIBYTE;
 const MAX_COVERAGE_BYTES = 32 * MEBIBYTE;
-const MAX_CACHE_ENTRIES = 256;
+const MAX_CACHE_ENTRIES = 128;
 /** About 150 MiB. */
 const MAX_FLEET_SPANS = 1_000_000;
 const FLAG_BYTES_PER_EDGE = 2;
@@ -55,6 +58,7 @@ export interface OverlayQuery {
 
 interface CachedRules {
   rules: TripRules;
+  flags: KeyedFlags;
   coverage: NetworkCoverage;
   fleet: FleetRestrictions;
 }
@@ -68,6 +72,7 @@ export class RestrictionCatalog {
   private sourcesByKey = new Map<string, OperatorSource>();
   private readonly fleets: LRUCache<string, FleetRestrictions>;
   private readonly coverages: LRUCache<string, NetworkCoverage>;
+  private readonly flagArrays: LRUCache<string, KeyedFlags>;
   private readonly tripRules: LRUCache<string, CachedRules>;
 
   constructor(private readonly graph: RoadGraph) {
@@ -81,9 +86,11 @@ export class RestrictionCatalog {
       max: getCapacity(MAX_COVERAGE_BYTES, COVERAGE_BYTES_PER_EDGE * graph.edgeCount),
       dispose: coverage => this.evictRules(cached => cached.coverage === coverage),
     });
-    this.tripRules = new LRUCache({
+    this.flagArrays = new LRUCache({
       max: getCapacity(MAX_FLAG_BYTES, FLAG_BYTES_PER_EDGE * graph.edgeCount),
+      dispose: flags => this.evictRules(cached => cached.flags === flags),
     });
+    this.tripRules = new LRUCache({ max: MAX_CACHE_ENTRIES });
   }
 
   hasNetworkSource(key: string): boolean {
@@ -99,6 +106,12 @@ export class RestrictionCatalog {
       this.sourcesByKey = new Map(sources.map(input => [input.key, this.resolveSource(input)]));
       this.coverages.clear();
     }
+  }
+
+  /** Does now the matching that the first trip would otherwise wait for. */
+  matchNetworkSources(): void {
+    this.sourcesByKey.forEach(source => source.getLayer());
+    getEnclosedEdges(this.graph);
   }
 
   /** Null when the fleet is not held, so that its next update must be a full snapshot. */
@@ -178,6 +191,15 @@ export class RestrictionCatalog {
     return coverage;
   }
 
+  /** Vehicles and permits that close the same edges share one array. */
+  private getSharedFlags(context: TripContext): KeyedFlags {
+    const built = buildRuleFlags(context);
+    if (!this.flagArrays.has(built.key)) {
+      this.flagArrays.set(built.key, built);
+    }
+    return this.flagArrays.get(built.key) ?? built;
+  }
+
   private buildTripRules({ fleetId, vehicle, permit, networks: enabled }: TripTerms): CachedRules {
     const { graph } = this;
     const fleet = this.getFleet(fleetId);
@@ -201,8 +223,10 @@ export class RestrictionCatalog {
       structureIndexes: structureIndexes.filter(index => index.edgeCount > 0),
       limitIndexes: [coverage.bans, ...limitIndexes].filter(index => index.edgeCount > 0),
       coverage,
+      enclosedEdges: getEnclosedEdges(graph),
     };
-    const rules = new TripRules(context, networks, selection.networksNeedingSource);
-    return { rules, coverage, fleet };
+    const flags = this.getSharedFlags(context);
+    const rules = new TripRules(context, flags, networks, selection.networksNeedingSource);
+    return { rules, flags, coverage, fleet };
   }
 }

@@ -32,7 +32,10 @@ export class FleetRestrictions {
         this.removeSegment(id);
       }
     }
-    update.structures.forEach(structure => this.upsertStructure(structure));
+    // Neighbors read the same parts of the graph, so this order makes good use of the CPU cache.
+    for (const structure of update.structures.toSorted((a, b) => a.lat - b.lat)) {
+      this.upsertStructure(structure);
+    }
     update.networkSegments.forEach(segment => this.upsertSegment(segment));
     this.segmentGroups = this.segmentGroups.filter(group => !group.isEmpty);
     this.revision = update.revision;

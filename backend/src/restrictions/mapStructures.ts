@@ -13,10 +13,10 @@ import {
   toMapStructure,
   type RoadGraph,
 } from '../roads/index.ts';
+import { getSynonyms, toSearchWords } from '../search/searchWords.ts';
 import { bindStructure } from './binding/bindStructure.ts';
 import { StructureIndex } from './binding/structureIndex.ts';
 import { memoizeByObject } from './memoize.ts';
-import { normalizeName } from './roadNames.ts';
 
 const MAX_BOX_RESULTS = 500;
 const MAX_NAME_RESULTS = 30;
@@ -43,21 +43,25 @@ export function findMapStructuresInBox(graph: RoadGraph, box: BoundingBox): MapS
     .map(({ index }) => toMapStructure(graph, index));
 }
 
-/** Each begins with a space, so that `includes` can match the start of any word. */
+/** Padded with spaces, so that `includes` can match at word boundaries. */
 const getSearchableNames = memoizeByObject(({ structures, strings }: RoadGraph) =>
-  Array.from(structures.nameStringId, id => ` ${normalizeName(getString(strings, id))}`),
+  Array.from(structures.nameStringId, id => ` ${toSearchWords(getString(strings, id)).join(' ')} `),
 );
 
 /** Matches names that have a word beginning with each word of `query`, shortest name first. */
 export function findMapStructuresByName(graph: RoadGraph, query: string): MapStructure[] {
-  const normalizedQuery = normalizeName(query);
-  if (normalizedQuery === '') {
+  const wordPatterns = toSearchWords(query).map(word => [
+    ` ${word}`,
+    ...getSynonyms(word).map(synonym => ` ${synonym} `),
+  ]);
+  if (wordPatterns.length === 0) {
     return [];
   }
-  const prefixes = normalizedQuery.split(' ').map(word => ` ${word}`);
   const names = getSearchableNames(graph);
   return [...names.keys()]
-    .filter(index => prefixes.every(prefix => names[index].includes(prefix)))
+    .filter(index =>
+      wordPatterns.every(patterns => patterns.some(pattern => names[index].includes(pattern))),
+    )
     .sort((first, second) => names[first].length - names[second].length)
     .slice(0, MAX_NAME_RESULTS)
     .map(index => toMapStructure(graph, index));

@@ -1,37 +1,6 @@
-import { LRUCache } from 'lru-cache';
-import { getRoadLabel, getRoadNumber, NO_STRING, type RoadGraph } from '../roads/index.ts';
+import { getRoadLabel, getString, NO_STRING, type RoadGraph } from '../roads/index.ts';
+import { getSynonyms, toSearchWords } from '../search/searchWords.ts';
 import { memoizeByObject } from './memoize.ts';
-
-const EXPANSIONS = new Map([
-  ['av', 'avenue'],
-  ['ave', 'avenue'],
-  ['blvd', 'boulevard'],
-  ['cres', 'crescent'],
-  ['dr', 'drive'],
-  ['expy', 'expressway'],
-  ['fwy', 'freeway'],
-  ['hwy', 'highway'],
-  ['ln', 'lane'],
-  ['mt', 'mount'],
-  ['mwy', 'motorway'],
-  ['pde', 'parade'],
-  ['pkwy', 'parkway'],
-  ['pl', 'place'],
-  ['rd', 'road'],
-  ['sh', 'state highway'],
-  ['st', 'street'],
-  ['tce', 'terrace'],
-]);
-
-/** Lowercase words with no diacritics or abbreviations, separated by single spaces. */
-export function normalizeName(name: string): string {
-  const plainName = name
-    .normalize('NFD')
-    .replace(/[\p{M}'’]/gu, '')
-    .toLowerCase();
-  const words = plainName.match(/\p{L}+|\d+/gu) ?? [];
-  return words.map(word => EXPANSIONS.get(word) ?? word).join(' ');
-}
 
 const getLabelCache = memoizeByObject<RoadGraph, Map<number, string | null>>(() => new Map());
 
@@ -48,19 +17,34 @@ export function getCachedRoadLabel(graph: RoadGraph, edge: number): string | nul
   return label;
 }
 
-/** Padded with spaces, so that `includes` matches whole words only. */
-const paddedNames = new LRUCache<string, string>({
-  max: 20_000,
-  memoMethod: name => ` ${normalizeName(name)} `,
-});
+function abbreviateWord(word: string): string {
+  return [word, ...getSynonyms(word)].sort((a, b) => a.length - b.length || (a < b ? -1 : 1))[0];
+}
 
-/** Whether `text` contains the whole name of the road, or one of its numbers. */
-export function mentionsRoad(graph: RoadGraph, text: string, edge: number): boolean {
-  const labels = [
-    getCachedRoadLabel(graph, edge),
-    ...(getRoadNumber(graph, edge)?.split(/[;/]/) ?? []),
-  ];
-  return labels.some(
-    label => label !== null && paddedNames.memo(text).includes(paddedNames.memo(label)),
-  );
+/** Padded with spaces, so that `includes` matches whole words only. */
+function normalizeName(name: string): string {
+  return ` ${toSearchWords(name).map(abbreviateWord).join(' ')} `;
+}
+
+const getPatternCache = memoizeByObject<RoadGraph, Map<number, string[]>>(() => new Map());
+
+/** A road can have several numbers, as in "SH 1;SH 5". */
+function getRoadPatterns(graph: RoadGraph, stringId: number): string[] {
+  const patternsById = getPatternCache(graph);
+  let patterns = patternsById.get(stringId);
+  if (!patterns) {
+    const labels = stringId === NO_STRING ? [] : getString(graph.strings, stringId).split(/[;/]/);
+    patterns = labels.map(normalizeName);
+    patternsById.set(stringId, patterns);
+  }
+  return patterns;
+}
+
+/** Returns a test of whether `text` contains an edge's whole road name, or one of its numbers. */
+export function createMentionTest(graph: RoadGraph, text: string): (edge: number) => boolean {
+  const normalizedText = normalizeName(text);
+  return edge =>
+    [graph.nameStringId[edge], graph.numberStringId[edge]].some(stringId =>
+      getRoadPatterns(graph, stringId).some(pattern => normalizedText.includes(pattern)),
+    );
 }

@@ -10,9 +10,8 @@ import {
 } from '../roads/index.ts';
 import { findClosedStructures } from './facts/closedStructures.ts';
 import { collectFacts, type PathFacts } from './facts/collectFacts.ts';
-import { hashArray } from './hashArray.ts';
 import { getNetworkGaps } from './networks/coverage.ts';
-import { buildRuleFlags, getDrivenFlags } from './rules/ruleFlags.ts';
+import { getDrivenFlags, type KeyedFlags } from './rules/ruleFlags.ts';
 import type { TripContext } from './rules/tripContext.ts';
 import { toEdgeInterval } from './spans.ts';
 
@@ -34,13 +33,14 @@ export class TripRules {
 
   constructor(
     private readonly context: TripContext,
+    { flags, key }: KeyedFlags,
     /** The networks that count: on the permit and enabled in the request. */
     readonly networks: Network[],
     /** Networks whose operator sources do not count until the permit names one. */
     readonly networksNeedingSource: Network[],
   ) {
-    this.flags = buildRuleFlags(context);
-    this.flagsKey = hashArray(this.flags);
+    this.flags = flags;
+    this.flagsKey = key;
     this.offNetworkM = context.coverage.offNetworkM;
     this.networkKey = context.coverage.key;
     this.hasNetworkData = context.coverage.approvesRoads;

@@ -1,6 +1,7 @@
 import type { RouteStructure } from '@spanwise/core';
 import type { RoadGraph } from '../../roads/index.ts';
 import type { EdgeSpan } from '../spans.ts';
+import { addOppositeCarriageways } from './carriageways.ts';
 import { locateStructure, type StructureLocation } from './locateStructure.ts';
 import type { BindableStructure } from './selectSites.ts';
 import { getSiteSpans, type Site } from './sites.ts';
@@ -88,24 +89,27 @@ function getFactsBeneath(
 }
 
 export function getBoundLevels(
+  graph: RoadGraph,
   structure: BindableStructure,
   location: StructureLocation,
 ): BoundLevel[] {
   const levels: BoundLevel[] = [];
   const deck = bindDeck(structure, location);
   if (deck) {
-    levels.push({ ...deck, sites: location.on });
+    const sites = addOppositeCarriageways(graph, location.on);
+    levels.push({ facts: deck.facts, needsPermitTerms: deck.needsPermitTerms, sites });
   }
   const facts = getFactsBeneath(structure, location);
   if (facts) {
-    levels.push({ facts, needsPermitTerms: false, sites: location.under });
+    const sites = addOppositeCarriageways(graph, location.under);
+    levels.push({ facts, needsPermitTerms: false, sites });
   }
   return levels;
 }
 
 export function bindStructure(graph: RoadGraph, structure: BindableStructure): BoundSpan[] {
   const spans: BoundSpan[] = [];
-  const levels = getBoundLevels(structure, locateStructure(graph, structure));
+  const levels = getBoundLevels(graph, structure, locateStructure(graph, structure));
   for (const { facts, needsPermitTerms, sites } of levels) {
     for (const site of sites) {
       const mapStructureIndex = site.structureIndex;

@@ -8,7 +8,13 @@ import {
   toDirectedEdge,
   type RoadGraph,
 } from '../../roads/index.ts';
-import { findStructureSites, getStructureType, getVicinity, type Site } from './sites.ts';
+import {
+  deduplicateSites,
+  findStructureSites,
+  getStructureType,
+  getVicinity,
+  type Site,
+} from './sites.ts';
 
 /** Between the center lines of the two carriageways of one road. */
 const MAX_CARRIAGEWAY_SEPARATION_M = 60;
@@ -58,15 +64,20 @@ function selectOpposed(graph: RoadGraph, site: Site, candidates: Site[]): Site |
   );
 }
 
-/** Returns the site, and its counterpart on the one-way road that runs the other way beside it. */
-export function addOppositeCarriageway(graph: RoadGraph, site: Site): Site[] {
-  if (!isCarriageway(graph, site.edge)) {
-    return [site];
-  }
-  const vicinity = getVicinity(graph, site.point, MAX_CARRIAGEWAY_SEPARATION_M);
+function findOppositeSite(graph: RoadGraph, site: Site): Site | undefined {
+  const vicinity = getVicinity(graph, site.point, MAX_CARRIAGEWAY_SEPARATION_M, isCarriageway);
   const types = site.structureIndex === null ? [] : [getStructureType(graph, site.structureIndex)];
-  const opposite =
+  return (
     selectOpposed(graph, site, findStructureSites(graph, vicinity, types)) ??
-    selectOpposed(graph, site, vicinity.roads);
-  return opposite ? [site, opposite] : [site];
+    selectOpposed(graph, site, vicinity.roads)
+  );
+}
+
+/** Adds each site's counterpart on the one-way road that runs the other way beside it. */
+export function addOppositeCarriageways(graph: RoadGraph, sites: readonly Site[]): Site[] {
+  const opposites = deduplicateSites(sites)
+    .filter(site => isCarriageway(graph, site.edge))
+    .map(site => findOppositeSite(graph, site))
+    .filter(site => site !== undefined);
+  return deduplicateSites([...sites, ...opposites]);
 }

@@ -1,12 +1,12 @@
 /** Decides which roads are on and under a structure. What binds each is left to the caller. */
+import type { LatLon } from '@spanwise/core';
 import {
   EdgeFlag,
   hasEdgeFlag,
   type RoadGraph,
   type RoadStructureType,
 } from '../../roads/index.ts';
-import { mentionsRoad } from '../roadNames.ts';
-import { addOppositeCarriageway } from './carriageways.ts';
+import { createMentionTest } from '../roadNames.ts';
 import {
   EQUAL_DISTANCE_TOLERANCE_M,
   getDistinctRoads,
@@ -15,9 +15,9 @@ import {
   isSelectedByManager,
   selectSites,
   type BindableStructure,
+  type Search,
 } from './selectSites.ts';
 import {
-  deduplicateSites,
   findSitesAbove,
   findStructureSites,
   getSiteSpans,
@@ -32,25 +32,19 @@ export const FALLBACK_RADIUS_M = 150;
 /** A railway or footbridge is the structure only if no road is this much nearer to the point. */
 const NON_ROAD_DECK_TOLERANCE_M = 20;
 
-export const OVERHEAD_TYPES: readonly RoadStructureType[] = ['underpass', 'tunnel'];
+const OVERHEAD_TYPES: readonly RoadStructureType[] = ['underpass', 'tunnel'];
 
 export interface Levels {
   on: Site[];
   under: Site[];
 }
 
-interface Search {
-  graph: RoadGraph;
-  structure: BindableStructure;
-  vicinity: Vicinity;
+function selectByType(search: Search, types: readonly RoadStructureType[]): Site[] {
+  return selectSites(search, findStructureSites(search.graph, search.vicinity, types));
 }
 
-function selectByType({ graph, structure, vicinity }: Search, types: readonly RoadStructureType[]) {
-  return selectSites(graph, structure, findStructureSites(graph, vicinity, types));
-}
-
-function selectRoads({ graph, structure, vicinity }: Search): Site[] {
-  return selectSites(graph, structure, getDistinctRoads(graph, vicinity.roads));
+function selectRoads(search: Search): Site[] {
+  return selectSites(search, getDistinctRoads(search.graph, search.vicinity.roads));
 }
 
 function findAllSitesAbove({ graph, vicinity }: Search, sites: readonly Site[]): Site[] {
@@ -65,13 +59,11 @@ function findSitesBeneath(graph: RoadGraph, vicinity: Vicinity, decks: readonly 
   );
 }
 
-/** The roads that neither belong to the sites nor join them. */
-function findUnrelatedRoads({ graph, vicinity }: Search, sites: readonly Site[]): Site[] {
-  const spans = sites.flatMap(site => getSiteSpans(graph, site));
-  const nodes = new Set(spans.flatMap(span => getEndNodes(graph, span.edge)));
-  return vicinity.roads.filter(
-    road => !getEndNodes(graph, road.edge).some(node => nodes.has(node)),
-  );
+function isJoinedToAny(graph: RoadGraph, road: Site, sites: readonly Site[]): boolean {
+  const nodes = getEndNodes(graph, road.edge);
+  return sites
+    .flatMap(site => getSiteSpans(graph, site))
+    .some(span => getEndNodes(graph, span.edge).some(node => nodes.includes(node)));
 }
 
 /**
@@ -79,21 +71,22 @@ function findUnrelatedRoads({ graph, vicinity }: Search, sites: readonly Site[])
  * manager selected replaces it, and a road that only the name points to is bound as well.
  */
 function applyRoadPreference(search: Search, levels: Levels, level: keyof Levels): Levels {
-  const { graph, structure } = search;
+  const { graph, structure, vicinity, mentionsRoad } = search;
   const sites = [...levels.on, ...levels.under];
-  const isSelected = (site: Site) => isSelectedByManager(structure, site);
-  const isNamed = (site: Site) => mentionsRoad(graph, structure.name, site.edge);
-  if (sites.some(isSelected)) {
+  if (sites.some(site => isSelectedByManager(structure, site))) {
     return levels;
   }
-  const roads = findUnrelatedRoads(search, sites);
-  if (roads.some(isSelected)) {
-    return { on: [], under: [], [level]: roads.filter(isSelected) };
+  const preferred = vicinity.roads
+    .filter(road => isSelectedByManager(structure, road) || mentionsRoad(road.edge))
+    .filter(road => !isJoinedToAny(graph, road, sites));
+  const selected = preferred.filter(road => isSelectedByManager(structure, road));
+  if (selected.length > 0) {
+    return { on: [], under: [], [level]: selected };
   }
-  if (sites.some(isNamed)) {
+  if (preferred.length === 0 || sites.some(site => mentionsRoad(site.edge))) {
     return levels;
   }
-  return { ...levels, [level]: [...levels[level], ...getNearestSites(roads.filter(isNamed))] };
+  return { ...levels, [level]: [...levels[level], ...getNearestSites(preferred)] };
 }
 
 /** A long deck can pass over its road far from the recorded point. */
@@ -182,8 +175,9 @@ function locateByKind(search: Search): Levels {
 }
 
 /** Too far from any road to be sure: takes the nearest deck as well as the match for its kind. */
-function locateByFallback(graph: RoadGraph, structure: BindableStructure): Levels {
-  const search = { graph, structure, vicinity: getVicinity(graph, structure, FALLBACK_RADIUS_M) };
+function locateByFallback({ graph, structure, mentionsRoad }: Search): Levels {
+  const vicinity = getVicinity(graph, structure, FALLBACK_RADIUS_M);
+  const search = { graph, structure, vicinity, mentionsRoad };
   if (search.vicinity.roads.length === 0) {
     return { on: [], under: [] };
   }
@@ -199,14 +193,16 @@ export interface StructureLocation extends Levels {
 export function locateStructure(graph: RoadGraph, structure: BindableStructure): StructureLocation {
   const vicinity = getVicinity(graph, structure, BINDING_RADIUS_M);
   const unbound = vicinity.roads.length === 0;
-  const { on, under } = unbound
-    ? locateByFallback(graph, structure)
-    : locateByKind({ graph, structure, vicinity });
-  const addCarriageways = (sites: Site[]) =>
-    deduplicateSites(deduplicateSites(sites).flatMap(site => addOppositeCarriageway(graph, site)));
-  return { on: addCarriageways(on), under: addCarriageways(under), unbound };
+  const search = {
+    graph,
+    structure,
+    vicinity,
+    mentionsRoad: createMentionTest(graph, structure.name),
+  };
+  const { on, under } = unbound ? locateByFallback(search) : locateByKind(search);
+  return { on, under, unbound };
 }
 
-export function isStructureUnbound(graph: RoadGraph, point: { lat: number; lon: number }): boolean {
+export function isStructureUnbound(graph: RoadGraph, point: LatLon): boolean {
   return getVicinity(graph, point, BINDING_RADIUS_M).roads.length === 0;
 }

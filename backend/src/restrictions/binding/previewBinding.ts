@@ -55,7 +55,9 @@ function getSiteLevel(graph: RoadGraph, structure: BindableStructure, site: Site
 /** The bound roads first, then the others that a manager could select instead. */
 export function previewBinding(graph: RoadGraph, structure: BindableStructure): BindingPreview {
   const location = locateStructure(graph, structure);
-  const levels = getBoundLevels(structure, location).filter(level => !level.needsPermitTerms);
+  const levels = getBoundLevels(graph, structure, location).filter(
+    level => !level.needsPermitTerms,
+  );
   const boundRoads = levels.flatMap(({ sites, facts }) =>
     sites.map(site => toPreviewRoad(graph, site, { level: facts.level, isBound: true })),
   );

@@ -1,9 +1,16 @@
-import type { RouteStructure, StructureFields } from '@spanwise/core';
+import { MAP_STRUCTURE_ID_PREFIX, type RouteStructure, type StructureFields } from '@spanwise/core';
 import { BACKWARD, FORWARD, getString, toDirectedEdge, type RoadGraph } from '../../roads/index.ts';
-import { mentionsRoad } from '../roadNames.ts';
-import { deduplicateSites, type Site } from './sites.ts';
+import { deduplicateSites, type Site, type Vicinity } from './sites.ts';
 
 export type BindableStructure = StructureFields & Partial<Pick<RouteStructure, 'id' | 'source'>>;
+
+export interface Search {
+  graph: RoadGraph;
+  structure: BindableStructure;
+  vicinity: Vicinity;
+  /** Whether the structure's name mentions the road of an edge. */
+  mentionsRoad: (edge: number) => boolean;
+}
 
 /** Two sites are equally near when their distances differ by no more than this. */
 export const EQUAL_DISTANCE_TOLERANCE_M = 5;
@@ -52,14 +59,14 @@ export function getNearestSites(sites: readonly Site[]): Site[] {
 function isAdoptedSite(graph: RoadGraph, structure: BindableStructure, site: Site): boolean {
   return (
     site.structureIndex !== null &&
+    structure.id?.startsWith(MAP_STRUCTURE_ID_PREFIX) === true &&
     structure.id === getString(graph.strings, graph.structures.idStringId[site.structureIndex])
   );
 }
 
 /** Chooses among `candidates`, which are ordered by distance. */
 export function selectSites(
-  graph: RoadGraph,
-  structure: BindableStructure,
+  { graph, structure, mentionsRoad }: Search,
   candidates: readonly Site[],
 ): Site[] {
   if (candidates.length <= 1) {
@@ -71,7 +78,7 @@ export function selectSites(
   if (adopted) {
     return [adopted];
   }
-  const named = eligible.filter(site => mentionsRoad(graph, structure.name, site.edge));
+  const named = eligible.filter(site => mentionsRoad(site.edge));
   if (named.length === 0) {
     return deduplicateSites(getNearestSites(eligible));
   }

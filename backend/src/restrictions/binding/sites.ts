@@ -22,20 +22,6 @@ export interface Site extends EdgeProjection {
   structureIndex: number | null;
 }
 
-/** The nearest position of each road within `radiusM`, nearest first. */
-export function findRoadSites(graph: RoadGraph, point: LatLon, radiusM: number): Site[] {
-  return findEdgesNear(graph, point, radiusM)
-    .filter(({ edge }) => !hasEdgeFlag(graph, edge, EdgeFlag.Ferry))
-    .map(({ edge, offsetM, distanceM, point: nearestPoint, bearingDeg }) => ({
-      edge,
-      offsetM,
-      distanceM,
-      point: nearestPoint,
-      bearingDeg,
-      structureIndex: null,
-    }));
-}
-
 function createSite(
   graph: RoadGraph,
   { edge, offsetM }: EdgePosition,
@@ -56,11 +42,27 @@ export function getStructureType(graph: RoadGraph, structureIndex: number): Road
 export interface Vicinity {
   point: LatLon;
   radiusM: number;
+  /** The nearest position of each edge, nearest first. */
   roads: Site[];
 }
 
-export function getVicinity(graph: RoadGraph, point: LatLon, radiusM: number): Vicinity {
-  return { point, radiusM, roads: findRoadSites(graph, point, radiusM) };
+function isRoad(graph: RoadGraph, edge: number): boolean {
+  return !hasEdgeFlag(graph, edge, EdgeFlag.Ferry);
+}
+
+export function getVicinity(
+  graph: RoadGraph,
+  { lat, lon }: LatLon,
+  radiusM: number,
+  isIncluded = isRoad,
+): Vicinity {
+  const center = { lat, lon };
+  const roads = findEdgesNear(graph, center, radiusM)
+    .filter(({ edge }) => isIncluded(graph, edge))
+    .map(({ edge, offsetM, distanceM, point, bearingDeg }): Site => {
+      return { edge, offsetM, distanceM, point, bearingDeg, structureIndex: null };
+    });
+  return { point: center, radiusM, roads };
 }
 
 /** The nearest position of each span of a map structure of `types`, nearest first. */

@@ -1,7 +1,8 @@
 import { getEdge, type RoadGraph } from '../../roads/index.ts';
 import { getWholeEdgeSpan, toEdgeInterval, type EdgeSpan } from '../spans.ts';
 import { findConnectingEdges, getMaxRoadDistanceM } from './connections.ts';
-import type { Candidate, Sample } from './sampleLine.ts';
+import type { Candidate } from './roadSegments.ts';
+import type { Sample } from './sampleLine.ts';
 
 /** A line may match nothing for this long, as across a roundabout, without breaking the match. */
 const MAX_BRIDGED_GAP_M = 120;

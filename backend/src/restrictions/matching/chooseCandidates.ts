@@ -1,7 +1,8 @@
 /** A Viterbi search for the one sequence of roads that fits a line. Costs are in square meters. */
 import type { RoadGraph } from '../../roads/index.ts';
 import { getLocalRoadDistanceM, getMaxRoadDistanceM } from './connections.ts';
-import { MAX_MATCH_DISTANCE_M, type Candidate, type Sample } from './sampleLine.ts';
+import { MAX_MATCH_DISTANCE_M, type Candidate } from './roadSegments.ts';
+import type { Sample } from './sampleLine.ts';
 
 /** Slightly worse than the farthest parallel road, so that any such road is preferred to none. */
 const UNMATCHED_ERROR_M = MAX_MATCH_DISTANCE_M + 5;
@@ -51,6 +52,16 @@ function createState(
   return { candidate, cost: lowestCost + errorM * sampleLengthM, previous };
 }
 
+/** Keeps the cheapest state first, so that most other transitions are pruned unevaluated. */
+function insertState(states: State[], state: State): void {
+  if (state.cost < states[0].cost) {
+    states.push(states[0]);
+    states[0] = state;
+  } else {
+    states.push(state);
+  }
+}
+
 /** Returns the chosen candidate of each sample, or null where the line is on no road. */
 export function chooseCandidates(graph: RoadGraph, samples: Sample[]): (Candidate | null)[] {
   let states: State[] = [];
@@ -59,20 +70,14 @@ export function chooseCandidates(graph: RoadGraph, samples: Sample[]): (Candidat
     const maxRoadDistanceM = getMaxRoadDistanceM(offsetM - previousOffsetM);
     const nextStates = [createState(graph, states, null, lengthM, maxRoadDistanceM)];
     for (const candidate of candidates) {
-      nextStates.push(createState(graph, states, candidate, lengthM, maxRoadDistanceM));
+      insertState(nextStates, createState(graph, states, candidate, lengthM, maxRoadDistanceM));
     }
     states = nextStates;
     previousOffsetM = offsetM;
   }
 
-  let state: State | null = null;
-  for (const finalState of states) {
-    if (state === null || finalState.cost < state.cost) {
-      state = finalState;
-    }
-  }
   const chosen: (Candidate | null)[] = [];
-  for (; state; state = state.previous) {
+  for (let state = states.at(0) ?? null; state; state = state.previous) {
     chosen.push(state.candidate);
   }
   return chosen.reverse();

@@ -1,5 +1,5 @@
 import { getEdge, getTailNode, type RoadGraph } from '../../roads/index.ts';
-import type { Candidate } from './sampleLine.ts';
+import type { Candidate } from './roadSegments.ts';
 
 /** A road may be this much longer than the line between two samples, as at a corner. */
 const MAX_DETOUR_RATIO = 1.6;
@@ -49,6 +49,9 @@ export function findConnectingEdges(
   const { firstOutgoing, outgoing, headNode, lengthM } = graph;
   const targetNode = getTailNode(graph, to.directedEdge);
   const endsM = getRemainingM(graph, from) + to.offsetM;
+  if (headNode[from.directedEdge] === targetNode) {
+    return endsM <= maxDistanceM ? [] : null;
+  }
   // The search covers a few junctions, so arrays are faster than a heap and a set.
   const queue: Label[] = [{ node: headNode[from.directedEdge], distanceM: endsM, edges: [] }];
   const settledNodes: number[] = [];

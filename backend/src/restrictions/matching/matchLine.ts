@@ -1,25 +1,32 @@
-import { decodePolyline, type LatLon } from '@spanwise/core';
-import { getEdge, type RoadGraph } from '../../roads/index.ts';
+import { decodePolyline, getDistanceM, type LatLon } from '@spanwise/core';
+import { getEdge, getPointOnEdge, toEdgeOffsetM, type RoadGraph } from '../../roads/index.ts';
 import { couldBeSameRoad, haveSameLabel, isCarriageway } from '../binding/carriageways.ts';
 import type { EdgeSpan } from '../spans.ts';
 import { buildSpans } from './buildSpans.ts';
 import { chooseCandidates } from './chooseCandidates.ts';
-import { sampleLine, type Candidate, type Sample } from './sampleLine.ts';
+import type { Candidate } from './roadSegments.ts';
+import { sampleLine, type Sample } from './sampleLine.ts';
+
+const COINCIDENCE_TOLERANCE_M = 0.01;
+const NO_CANDIDATES: readonly Candidate[] = [];
 
 export interface LineMatch {
   /** The road that fits the line best. */
   spans: EdgeSpan[];
-  /** Its other carriageway, where it is divided. */
-  oppositeSpans: EdgeSpan[];
+  /** The rest of that road: its other carriageway, and ways that the map draws on top of it. */
+  companionSpans: EdgeSpan[];
 }
 
-function findOppositeCandidates(graph: RoadGraph, sample: Sample, chosen: Candidate | null) {
-  if (!chosen || sample.candidates.length === 1) {
-    return [];
-  }
+type CompanionFinder = (
+  graph: RoadGraph,
+  sample: Sample,
+  chosen: Candidate,
+) => readonly Candidate[];
+
+function findOppositeCarriageway(graph: RoadGraph, sample: Sample, chosen: Candidate) {
   const edge = getEdge(chosen.directedEdge);
   if (!isCarriageway(graph, edge)) {
-    return [];
+    return NO_CANDIDATES;
   }
   const opposed = sample.candidates.filter(
     ({ directedEdge }) =>
@@ -31,19 +38,41 @@ function findOppositeCandidates(graph: RoadGraph, sample: Sample, chosen: Candid
   return labeled.length > 0 ? labeled : opposed;
 }
 
-function matchOppositeCarriageway(
+function getCandidatePoint(graph: RoadGraph, { directedEdge, offsetM }: Candidate): LatLon {
+  return getPointOnEdge(graph, getEdge(directedEdge), toEdgeOffsetM(graph, directedEdge, offsetM));
+}
+
+function areCoincident(graph: RoadGraph, first: Candidate, second: Candidate): boolean {
+  return (
+    Math.abs(first.errorM - second.errorM) <= COINCIDENCE_TOLERANCE_M &&
+    getDistanceM(getCandidatePoint(graph, first), getCandidatePoint(graph, second)) <=
+      COINCIDENCE_TOLERANCE_M
+  );
+}
+
+/** A duplicate of a banned way would otherwise stay open. */
+function findDuplicateWays(graph: RoadGraph, sample: Sample, chosen: Candidate) {
+  return sample.candidates.filter(other => other !== chosen && areCoincident(graph, chosen, other));
+}
+
+function matchCompanion(
   graph: RoadGraph,
   samples: readonly Sample[],
   chosen: readonly (Candidate | null)[],
+  findCandidates: CompanionFinder,
 ): EdgeSpan[] {
-  const oppositeSamples = samples.map((sample, index) => ({
-    offsetM: sample.offsetM,
-    lengthM: sample.lengthM,
-    candidates: findOppositeCandidates(graph, sample, chosen[index]),
-  }));
-  return oppositeSamples.some(sample => sample.candidates.length > 0)
-    ? buildSpans(graph, oppositeSamples, chooseCandidates(graph, oppositeSamples))
-    : [];
+  const companionSamples: Sample[] = [];
+  for (let index = 0; index < samples.length; index++) {
+    const sample = samples[index];
+    const candidate = chosen[index];
+    if (candidate && sample.candidates.length > 1) {
+      const candidates = findCandidates(graph, sample, candidate);
+      if (candidates.length > 0) {
+        companionSamples.push({ offsetM: sample.offsetM, lengthM: sample.lengthM, candidates });
+      }
+    }
+  }
+  return buildSpans(graph, companionSamples, chooseCandidates(graph, companionSamples));
 }
 
 export function matchLine(graph: RoadGraph, points: readonly LatLon[]): LineMatch {
@@ -51,7 +80,10 @@ export function matchLine(graph: RoadGraph, points: readonly LatLon[]): LineMatc
   const chosen = chooseCandidates(graph, samples);
   return {
     spans: buildSpans(graph, samples, chosen),
-    oppositeSpans: matchOppositeCarriageway(graph, samples, chosen),
+    companionSpans: [
+      ...matchCompanion(graph, samples, chosen, findOppositeCarriageway),
+      ...matchCompanion(graph, samples, chosen, findDuplicateWays),
+    ],
   };
 }
 

@@ -60,7 +60,7 @@ export function matchFeature(graph: RoadGraph, feature: NetworkFeature): Feature
     return matchPoint(graph, feature, points[0]);
   }
   const match = matchLine(graph, points);
-  const spans = match.spans.concat(match.oppositeSpans);
+  const spans = match.spans.concat(match.companionSpans);
   return {
     approved: feature.access === 'approved' ? spans : [],
     limits: getLimitSpans(feature, spans, spans),

@@ -15,7 +15,6 @@ import {
   type VehicleMeasure,
 } from '../../roads/index.ts';
 import type { Interval } from '../spans.ts';
-import { getEnclosedEdges } from './enclosedRoads.ts';
 import type { TripContext } from './tripContext.ts';
 
 export interface LimitTerms {
@@ -108,7 +107,7 @@ export function getLimitIntervals(context: TripContext, directedEdge: number): L
       intervals.push({ startM, endM, terms });
     }
   }
-  if (getEnclosedEdges(graph).has(edge)) {
+  if (context.enclosedEdges.has(edge)) {
     const terms = createLimitTerms('local_access_only');
     intervals.push({ startM: 0, endM: graph.lengthM[edge], terms });
   }

@@ -1,10 +1,5 @@
 import type { StructureTerms } from '@spanwise/core';
-import {
-  getEdgeStructureSpans,
-  getRoadStructure,
-  type RoadGraph,
-  type RoadStructureType,
-} from '../../roads/index.ts';
+import { getRoadStructure, type RoadGraph, type RoadStructureType } from '../../roads/index.ts';
 import type { StructureFacts } from '../binding/bindStructure.ts';
 import { getStructureType } from '../binding/sites.ts';
 import { memoizeByObject } from '../memoize.ts';
@@ -16,8 +11,6 @@ export interface StructureInterval extends Interval {
   /** The map structure that this is, or that it supersedes. */
   mapStructureIndex: number | null;
 }
-
-const getFactsCache = memoizeByObject<RoadGraph, Map<number, StructureFacts>>(() => new Map());
 
 export function createMapFacts(
   identity: Pick<StructureFacts, 'id' | 'name' | 'kind' | 'level' | 'lat' | 'lon'>,
@@ -38,14 +31,28 @@ export function createMapFacts(
   };
 }
 
-function getMapFacts(graph: RoadGraph, structureIndex: number): StructureFacts {
-  const cache = getFactsCache(graph);
-  let facts = cache.get(structureIndex);
-  if (!facts) {
-    facts = createMapFacts(getRoadStructure(graph, structureIndex));
-    cache.set(structureIndex, facts);
+/** By span index, filled on first use. */
+const getMapIntervals = memoizeByObject(
+  (graph: RoadGraph) => new Array<StructureInterval>(graph.structures.spanEdge.length),
+);
+
+/** All the spans of one structure share one `facts` object. */
+function getMapInterval(graph: RoadGraph, spanIndex: number): StructureInterval {
+  const intervals = getMapIntervals(graph);
+  if (!intervals[spanIndex]) {
+    const { firstSpan, spanStructure, spanStartM, spanEndM } = graph.structures;
+    const mapStructureIndex = spanStructure[spanIndex];
+    const facts = createMapFacts(getRoadStructure(graph, mapStructureIndex));
+    for (let span = firstSpan[mapStructureIndex]; span < firstSpan[mapStructureIndex + 1]; span++) {
+      intervals[span] = {
+        startM: spanStartM[span],
+        endM: spanEndM[span],
+        facts,
+        mapStructureIndex,
+      };
+    }
   }
-  return facts;
+  return intervals[spanIndex];
 }
 
 export function getStructureTerms(context: TripContext, structureId: string): StructureTerms {
@@ -69,13 +76,11 @@ export function getStructureIntervals(context: TripContext, edge: number): Struc
       }
     }
   }
-  for (const { structureIndex, startM, endM } of getEdgeStructureSpans(context.graph, edge)) {
-    const facts = getMapFacts(context.graph, structureIndex);
-    const isSuperseded = intervals.some(
-      other => other.mapStructureIndex === structureIndex && other.facts !== facts,
-    );
-    if (!isSuperseded) {
-      intervals.push({ startM, endM, facts, mapStructureIndex: structureIndex });
+  const { firstEdgeSpan, edgeSpans, spanStructure } = context.graph.structures;
+  for (let entry = firstEdgeSpan[edge]; entry < firstEdgeSpan[edge + 1]; entry++) {
+    const structureIndex = spanStructure[edgeSpans[entry]];
+    if (!intervals.some(other => other.mapStructureIndex === structureIndex)) {
+      intervals.push(getMapInterval(context.graph, edgeSpans[entry]));
     }
   }
   return intervals;

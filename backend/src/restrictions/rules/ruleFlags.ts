@@ -16,6 +16,7 @@ import {
   toDirectedEdge,
 } from '../../roads/index.ts';
 import { getStructureType } from '../binding/sites.ts';
+import { hashArray } from '../hashArray.ts';
 import { getNetworkGaps } from '../networks/coverage.ts';
 import { getWholeEdgeSpan, isEntered, type Interval } from '../spans.ts';
 import {
@@ -25,7 +26,6 @@ import {
   type LimitTerms,
 } from './edgeLimits.ts';
 import { getStructureIntervals, getStructureTerms } from './edgeStructures.ts';
-import { getEnclosedEdges } from './enclosedRoads.ts';
 import type { TripContext } from './tripContext.ts';
 import { findStructureUnknown } from './unknowns.ts';
 
@@ -40,6 +40,11 @@ export const RuleFlag = {
 } as const;
 
 export const CLOSED_FLAGS = RuleFlag.ClosedByStructure | RuleFlag.ClosedByLimit;
+
+export interface KeyedFlags {
+  flags: Uint8Array;
+  key: string;
+}
 
 /** A ford has a cost of its own in the search. */
 function getUnknownFlags({ vehicle, graph }: TripContext, unknown: StructureUnknown | null) {
@@ -135,7 +140,10 @@ function findUncertainEdges(context: TripContext): number[] {
 function addStructureFlags(context: TripContext, flags: Uint8Array): void {
   const { graph, structureIndexes } = context;
   const boundEdges = structureIndexes.flatMap(index => [...index.getEdges()]);
-  for (const edge of new Set(boundEdges.concat(findUncertainEdges(context)))) {
+  // In ascending order, so that the graph's arrays are read sequentially.
+  for (const edge of new Uint32Array(
+    new Set(boundEdges.concat(findUncertainEdges(context))),
+  ).sort()) {
     const span = getWholeEdgeSpan(graph, edge);
     const forward = toDirectedEdge(edge, FORWARD);
     const backward = toDirectedEdge(edge, BACKWARD);
@@ -148,13 +156,13 @@ function addStructureFlags(context: TripContext, flags: Uint8Array): void {
 }
 
 /** Returns the `RuleFlag` bits of every directed edge, when driven from end to end. */
-export function buildRuleFlags(context: TripContext): Uint8Array {
+export function buildRuleFlags(context: TripContext): KeyedFlags {
   const flags = new Uint8Array(2 * context.graph.edgeCount);
   addRoadLimitFlags(context, flags);
-  for (const edge of getEnclosedEdges(context.graph)) {
+  for (const edge of context.enclosedEdges) {
     addEdgeFlags(flags, edge, RuleFlag.LocalAccess);
   }
   addNetworkLimitFlags(context, flags);
   addStructureFlags(context, flags);
-  return flags;
+  return { flags, key: hashArray(flags) };
 }

@@ -16,4 +16,5 @@ export interface TripContext {
   /** Bans of the counted networks; heights and dangerous-goods bans of every network. */
   limitIndexes: SpanIndex<NetworkLimitSpan>[];
   coverage: NetworkCoverage;
+  enclosedEdges: ReadonlySet<number>;
 }
