@@ -60,7 +60,7 @@ function describeJunction(leg: MeasuredLeg, junction: number): Junction {
   for (let entry = graph.firstOutgoing[node]; entry < graph.firstOutgoing[node + 1]; entry++) {
     const other = graph.outgoing[entry];
     const isChoice =
-      graph.isDirectionOpen[other] &&
+      graph.isDirectionOpen[other] === 1 &&
       !isSameRoadway(graph, other, to) &&
       !isSameRoadway(graph, other, reverseDirectedEdge(from));
     if (!isChoice || isNegligibleBeside(graph, other, to)) {
@@ -107,7 +107,7 @@ function getBranchDirection(junction: Junction): TurnDirection {
 function getMergeDirection(graph: RoadGraph, ramp: number): TurnDirection {
   const mainLine = getOutgoingEdges(graph, graph.headNode[ramp])
     .map(reverseDirectedEdge)
-    .find(incoming => incoming !== ramp && graph.isDirectionOpen[incoming]);
+    .find(incoming => incoming !== ramp && graph.isDirectionOpen[incoming] === 1);
   if (mainLine === undefined) {
     return 'straight';
   }

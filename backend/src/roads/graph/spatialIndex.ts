@@ -2,8 +2,9 @@ import {
   expandBoundingBox,
   getBearingDeg,
   getBoundingBox,
+  getMetersPerLongitudeDegree,
   interpolatePoint,
-  projectOntoSegment,
+  METERS_PER_DEGREE,
   type BoundingBox,
   type LatLon,
 } from '@spanwise/core';
@@ -39,6 +40,13 @@ export interface EdgeProjection {
   bearingDeg: number;
 }
 
+interface SegmentMatch {
+  /** The index of the segment's first point. */
+  pointIndex: number;
+  fraction: number;
+  distanceM: number;
+}
+
 const trees = new WeakMap<SpatialIndex, Flatbush>();
 
 function getTree(index: SpatialIndex): Flatbush {
@@ -72,28 +80,46 @@ export function findEdgesInBox(graph: RoadGeometry, box: BoundingBox): number[] 
   return [...new Set(findChunksInBox(graph, box).map(chunk => chunk.edge))];
 }
 
-function projectOntoChunk(graph: RoadGeometry, chunk: EdgeChunk, point: LatLon): EdgeProjection {
-  let nearest = { fraction: 0, distanceM: Infinity };
-  let nearestIndex = chunk.firstPoint;
+/** Works on the coordinate arrays directly, since it runs in every snap, binding and match. */
+function findNearestSegment(graph: RoadGeometry, chunk: EdgeChunk, point: LatLon): SegmentMatch {
+  const { pointLatE5, pointLonE5 } = graph;
+  const eastScale = getMetersPerLongitudeDegree(point.lat) / COORDINATE_SCALE;
+  const northScale = METERS_PER_DEGREE / COORDINATE_SCALE;
+  let pointIndex = chunk.firstPoint;
+  let nearestFraction = 0;
+  let nearestSquaredM = Infinity;
   for (let index = chunk.firstPoint; index < chunk.lastPoint; index++) {
-    const projection = projectOntoSegment(
-      point,
-      getPoint(graph, index),
-      getPoint(graph, index + 1),
-    );
-    if (projection.distanceM < nearest.distanceM) {
-      nearest = projection;
-      nearestIndex = index;
+    const startX = (pointLonE5[index] - point.lon * COORDINATE_SCALE) * eastScale;
+    const startY = (pointLatE5[index] - point.lat * COORDINATE_SCALE) * northScale;
+    const deltaX = (pointLonE5[index + 1] - pointLonE5[index]) * eastScale;
+    const deltaY = (pointLatE5[index + 1] - pointLatE5[index]) * northScale;
+    const squaredLength = deltaX * deltaX + deltaY * deltaY;
+    const unclamped =
+      squaredLength === 0 ? 0 : -(startX * deltaX + startY * deltaY) / squaredLength;
+    const fraction = Math.min(1, Math.max(0, unclamped));
+    const x = startX + deltaX * fraction;
+    const y = startY + deltaY * fraction;
+    const squaredM = x * x + y * y;
+    // A segment of no length has no bearing, so it loses a tie.
+    if (squaredM < nearestSquaredM || (squaredM === nearestSquaredM && squaredLength > 0)) {
+      pointIndex = index;
+      nearestFraction = fraction;
+      nearestSquaredM = squaredM;
     }
   }
-  const start = getPoint(graph, nearestIndex);
-  const end = getPoint(graph, nearestIndex + 1);
-  const startM = graph.pointOffsetM[nearestIndex];
+  return { pointIndex, fraction: nearestFraction, distanceM: Math.sqrt(nearestSquaredM) };
+}
+
+function toProjection(graph: RoadGeometry, edge: number, match: SegmentMatch): EdgeProjection {
+  const { pointIndex, fraction, distanceM } = match;
+  const start = getPoint(graph, pointIndex);
+  const end = getPoint(graph, pointIndex + 1);
+  const startM = graph.pointOffsetM[pointIndex];
   return {
-    edge: chunk.edge,
-    offsetM: startM + nearest.fraction * (graph.pointOffsetM[nearestIndex + 1] - startM),
-    distanceM: nearest.distanceM,
-    point: interpolatePoint(start, end, nearest.fraction),
+    edge,
+    offsetM: startM + fraction * (graph.pointOffsetM[pointIndex + 1] - startM),
+    distanceM,
+    point: interpolatePoint(start, end, fraction),
     bearingDeg: getBearingDeg(start, end),
   };
 }
@@ -101,21 +127,31 @@ function projectOntoChunk(graph: RoadGeometry, chunk: EdgeChunk, point: LatLon):
 export function projectOntoEdge(graph: RoadGeometry, edge: number, point: LatLon): EdgeProjection {
   const firstPoint = graph.firstPoint[edge];
   const lastPoint = graph.firstPoint[edge + 1] - 1;
-  return projectOntoChunk(graph, { edge, firstPoint, lastPoint }, point);
+  return toProjection(
+    graph,
+    edge,
+    findNearestSegment(graph, { edge, firstPoint, lastPoint }, point),
+  );
 }
 
-/** The nearest point of each edge within `radiusM` of `point`, nearest first. */
+/** The nearest point of each included edge within `radiusM` of `point`, nearest first. */
 export function findEdgesNear(
   graph: RoadGeometry,
   point: LatLon,
   radiusM: number,
+  isIncluded?: (edge: number) => boolean,
 ): EdgeProjection[] {
-  const nearestByEdge = new Map<number, EdgeProjection>();
+  const matchesByEdge = new Map<number, SegmentMatch>();
   for (const chunk of findChunksInBox(graph, expandBoundingBox(getBoundingBox([point]), radiusM))) {
-    const projection = projectOntoChunk(graph, chunk, point);
-    if (projection.distanceM <= (nearestByEdge.get(chunk.edge)?.distanceM ?? radiusM)) {
-      nearestByEdge.set(chunk.edge, projection);
+    if (isIncluded && !isIncluded(chunk.edge)) {
+      continue;
+    }
+    const match = findNearestSegment(graph, chunk, point);
+    if (match.distanceM <= (matchesByEdge.get(chunk.edge)?.distanceM ?? radiusM)) {
+      matchesByEdge.set(chunk.edge, match);
     }
   }
-  return [...nearestByEdge.values()].sort((a, b) => a.distanceM - b.distanceM || a.edge - b.edge);
+  const projections: EdgeProjection[] = [];
+  matchesByEdge.forEach((match, edge) => projections.push(toProjection(graph, edge, match)));
+  return projections.sort((a, b) => a.distanceM - b.distanceM || a.edge - b.edge);
 }

@@ -61,6 +61,8 @@ const DRIVEWAY_SERVICES = ['driveway', 'parking_aisle', 'drive-through'];
 const UNSEALED_SURFACE =
   /unpaved|unsealed|gravel|compacted|dirt|earth|ground|grass|mud|sand|clay|pebble|rock/;
 const MAX_SIGNED_DESTINATIONS = 2;
+const SIGN_KEY = /^(maxspeed|destination|turn:lanes)/;
+const UNSIGNED_DIRECTION: DirectionProfile = { speedLimitKmh: null, turnLanes: null, toward: null };
 
 function parseRoadClass(tags: Tags): number | undefined {
   if (tags.route === 'ferry') {
@@ -140,6 +142,7 @@ export function parseRoadProfile(tags: Tags, context: TagContext): RoadProfile |
     return null;
   }
   const openDirectionMask = parseOpenDirections(tags, context);
+  const hasSigns = Object.keys(tags).some(key => SIGN_KEY.test(key));
   return {
     roadClass,
     flags: parseFlags(tags),
@@ -151,7 +154,7 @@ export function parseRoadProfile(tags: Tags, context: TagContext): RoadProfile |
     isPrivate: (tags.hgv ?? tags.motor_vehicle ?? tags.access) === 'private',
     openDirectionMask,
     directions: [FORWARD, BACKWARD].map(direction =>
-      parseDirection(tags, direction, openDirectionMask, context),
+      hasSigns ? parseDirection(tags, direction, openDirectionMask, context) : UNSIGNED_DIRECTION,
     ),
     limits: parseLimits(tags, context, getDefaultLimits(tags)),
   };
