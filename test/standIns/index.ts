@@ -4,3 +4,4 @@ export { createManualClock } from './manualClock';
 export * from './routeFixtures';
 export { TILE_PACK_BYTES } from './storageStandIns';
 export { createTestApp } from './testApp';
+export * from './corridorFixtures';

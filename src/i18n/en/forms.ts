@@ -12,6 +12,7 @@ export const forms = {
   },
   readAs: 'Read as {{value}}',
   chooseDate: 'Choose',
+  dateRequired: 'Choose a date.',
   invalidFields: 'Not saved. Check the marked fields.',
   queued: 'Saved on this phone. It will be sent when you are connected.',
   discard: {

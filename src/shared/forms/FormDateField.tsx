@@ -44,7 +44,7 @@ export function FormDateField<Values extends FieldValues>({
         icon="calendar-outline"
         value={day ? formatCalendarDay(day) : null}
         placeholder={t('chooseDate')}
-        error={fieldState.error && (day ? fieldState.error.message : t('required', { label }))}
+        error={fieldState.error && (day ? fieldState.error.message : t('dateRequired'))}
         onPress={openPicker}
       />
       <DatePicker

@@ -64,10 +64,22 @@ export function ExclusionSection({ control, findStructure }: StructureSectionPro
 }
 
 export function ConditionSection({ control, findStructure }: StructureSectionProps) {
-  const { field, fieldState } = useController({ control, name: 'conditions' });
+  const { field, fieldState, formState } = useController({ control, name: 'conditions' });
   const excludedIds = useWatch({ control, name: 'excludedStructureIds' });
   const [editedCondition, setEditedCondition] = useState<PermitCondition | null>(null);
   const conditions = field.value;
+
+  /** A condition's fields are in a closed sheet, so the list shows their first error. */
+  function getErrorMessage(): string | undefined {
+    for (const [index, { structureId }] of conditions.entries()) {
+      const { speedLimitKmh, laneRule, note } = formState.errors.conditions?.[index] ?? {};
+      const error = speedLimitKmh ?? laneRule ?? note;
+      if (error) {
+        return `${getStructureName(findStructure(structureId))}: ${error.message}`;
+      }
+    }
+    return fieldState.error?.message;
+  }
 
   function removeCondition({ structureId }: PermitCondition): void {
     field.onChange(conditions.filter(condition => condition.structureId !== structureId));
@@ -88,7 +100,7 @@ export function ConditionSection({ control, findStructure }: StructureSectionPro
         control={control}
         listName="conditions"
         listedIds={conditions.map(condition => condition.structureId)}
-        error={fieldState.error?.message}
+        error={getErrorMessage()}
       >
         <ConditionRows
           conditions={conditions}

@@ -12,20 +12,30 @@ function isInScope(
   return region === permit.region && permit.networks.includes(network);
 }
 
-function groupSourceNames(permit: PermitScope, sources: readonly NetworkSource[]): string[][] {
-  const permitSources = sources.filter(source => isInScope(permit, source));
-  return permit.networks.map(network =>
-    permitSources.filter(source => source.network === network).map(source => source.name),
+/** A network's only source counts without being named, unless the permit names a missing source. */
+function partitionSources(permit: PermitScope, sources: readonly NetworkSource[]) {
+  const scopedSources = sources.filter(source => isInScope(permit, source));
+  const namesMissingSource = permit.networkSources.some(
+    name => !sources.some(source => source.name === name),
   );
+  const selectableSources = scopedSources.filter(
+    source =>
+      namesMissingSource ||
+      scopedSources.some(other => other !== source && other.network === source.network),
+  );
+  return {
+    selectableNames: selectableSources.map(source => source.name),
+    hasImplicitSource: selectableSources.length < scopedSources.length,
+  };
 }
 
-/** The sources of each network that has several, and any that the permit already names. */
+/** The sources that count only when named, and any that the permit already names. */
 export function listSourceChoices(
   permit: PermitScope,
   sources: readonly NetworkSource[],
 ): string[] {
-  const choices = groupSourceNames(permit, sources).filter(names => names.length > 1);
-  return [...new Set([...choices.flat(), ...permit.networkSources])];
+  const { selectableNames } = partitionSources(permit, sources);
+  return [...new Set([...selectableNames, ...permit.networkSources])];
 }
 
 /** The permit's own corridors that lie on one of its networks. */
@@ -36,15 +46,14 @@ export function listCountedCorridors(
   return segments.filter(segment => segment.permitId === permit.id && isInScope(permit, segment));
 }
 
-/** Whether any road counts as on-network. A network's only source counts without being named. */
+/** Whether any road counts as on-network. */
 export function hasNetworkLines(
   permit: PermitScope,
   sources: readonly NetworkSource[],
   segments: readonly NetworkSegment[],
 ): boolean {
-  const hasSource = groupSourceNames(permit, sources).some(
-    names => names.length === 1 || names.some(name => permit.networkSources.includes(name)),
-  );
+  const { selectableNames, hasImplicitSource } = partitionSources(permit, sources);
+  const hasNamedSource = selectableNames.some(name => permit.networkSources.includes(name));
   const hasCorridor = segments.some(
     segment =>
       isInScope(permit, segment) &&
@@ -52,5 +61,5 @@ export function hasNetworkLines(
       !segment.prohibited &&
       !segment.unmatched,
   );
-  return hasSource || hasCorridor;
+  return hasImplicitSource || hasNamedSource || hasCorridor;
 }

@@ -18,6 +18,8 @@ export interface StructureIndex {
 const LIST_MARKER = /^([-*•]|\d{1,4}[.)])\s+/;
 const ITEM_SEPARATOR = /[,;]/;
 const CELL_SEPARATOR = /[\t|]/;
+/** In a table row, such an ID cannot be told from a speed. */
+const SHORT_NUMBER = /^\d{1,2}$/;
 const MAX_KEY_WORDS = 12;
 const MAX_QUERY_LENGTH = 100;
 
@@ -71,7 +73,8 @@ function findContaining(index: StructureIndex, words: string[]): MapStructure[] 
 function isIdentifiedByRow(structure: MapStructure, row: string): boolean {
   const keys = getKeys(structure);
   const paddedRow = ` ${normalizeSearchText(row)} `;
-  if (keys.length === 2 && keys.every(key => paddedRow.includes(` ${key} `))) {
+  const hasDistinctiveId = keys.length === 2 && !SHORT_NUMBER.test(keys[1]);
+  if (hasDistinctiveId && keys.every(key => paddedRow.includes(` ${key} `))) {
     return true;
   }
   // A numeric cell may be a speed or a row number that happens to equal an ID.
