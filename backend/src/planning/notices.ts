@@ -24,6 +24,11 @@ function getEndPoint(graph: RoadGraph, path: RoadPath) {
   return getPointOnEdge(graph, getEdge(directedEdge), toEdgeOffsetM(graph, directedEdge, endM));
 }
 
+function isAfterPermit({ permit, timeZone }: PlanningContext, timeMs: number): boolean {
+  // No zone is a whole day ahead of UTC, so the slow conversion is needed only near the last day.
+  return timeMs >= Date.parse(permit.validTo) && getCalendarDay(timeMs, timeZone) > permit.validTo;
+}
+
 export function listNotices(
   context: PlanningContext,
   { points, trip, checked, durationS }: PlannedTrip,
@@ -40,7 +45,7 @@ export function listNotices(
   if (shortfallM > MAX_UNANNOUNCED_SHORTFALL_M) {
     notices.push({ type: 'ends_short', distanceM: Math.round(shortfallM) });
   }
-  if (getCalendarDay(context.nowMs + 1000 * durationS, context.timeZone) > context.permit.validTo) {
+  if (isAfterPermit(context, context.nowMs + 1000 * durationS)) {
     notices.push({ type: 'permit_ends_before_arrival' });
   }
   return notices;

@@ -5,7 +5,7 @@
 import { buildAdjacency, type Adjacency } from './adjacency.ts';
 import { splitCell, type Cell } from './cell.ts';
 import type { Topology } from './hierarchy.ts';
-import { findMinimumVertexCut } from './vertexCut.ts';
+import { findBestVertexCut } from './vertexCut.ts';
 
 const PROJECTION_AXES = [
   { east: 1, north: 0 },
@@ -16,6 +16,8 @@ const PROJECTION_AXES = [
 /** The share of a cell's nodes, at each end of an axis, that the cut must separate. */
 const TERMINAL_SHARE = 0.3;
 const LOW_DEGREE_ROUND_COUNT = 8;
+/** The order within a cell this small hardly changes the number of arcs. */
+const MAX_LEAF_SIZE = 4;
 
 /**
  * Contracts an independent set of nodes that have one or two neighbors, and appends them to
@@ -60,27 +62,19 @@ function createRootCell({ first, neighbors }: Adjacency, { nodeLat, nodeLon }: T
   return { first, neighbors, nodes, axisOrders };
 }
 
-/** Of the cuts along each axis, the one with the fewest nodes for the size of its smaller side. */
 function findSeparator(cell: Cell): number[] {
   const nodeCount = cell.nodes.length;
-  if (nodeCount <= 2) {
+  if (nodeCount <= MAX_LEAF_SIZE) {
     return cell.axisOrders[0];
   }
   const terminalCount = Math.ceil(nodeCount * TERMINAL_SHARE);
-  let best = { separator: [] as number[], expansion: Infinity };
-  for (const order of cell.axisOrders) {
-    const { separator, sourceSideSize } = findMinimumVertexCut(
-      cell,
-      new Int32Array(order.slice(0, terminalCount)),
-      new Int32Array(order.slice(-terminalCount)),
-    );
-    const sinkSideSize = nodeCount - separator.length - sourceSideSize;
-    const expansion = separator.length / (1 + Math.min(sourceSideSize, sinkSideSize));
-    if (expansion < best.expansion) {
-      best = { separator, expansion };
-    }
-  }
-  return best.separator;
+  return findBestVertexCut(
+    cell,
+    cell.axisOrders.map(order => ({
+      sources: order.slice(0, terminalCount),
+      sinks: order.slice(-terminalCount),
+    })),
+  );
 }
 
 /** By node: its position in the contraction order. A separator outranks the cells it separates. */

@@ -13,7 +13,7 @@ export const ANY_EDGE = -1;
 /** How many nodes beyond the known routes have their edges tried. */
 const SIDE_NODE_COUNT = 32;
 /** A detour that bypasses less of the best route than this is no use, even combined with others. */
-const MIN_BYPASSED_SHARE = 0.08;
+const MIN_BYPASSED_SHARE = 0.1;
 
 /** The cheapest route through one node, estimated without its turns. */
 export interface Detour {
@@ -138,9 +138,10 @@ export class DetourFinder {
     const detoursByRejoin = this.detours.get(fork) ?? new Map<Anchor, Detour>();
     if (cost < (detoursByRejoin.get(rejoin)?.cost ?? Infinity)) {
       const { end } = anchors[rejoin.routeIndex];
+      const { spacingM } = anchors[0].legs[legIndex];
       const node = getNodesByRank(search.metric.hierarchy)[rank];
       const sharedM = end.sharedM.map(
-        (totalM, index) => fork.sharedM[index] + totalM - rejoin.sharedM[index],
+        (totalM, index) => fork.sharedM[index] + spacingM + totalM - rejoin.sharedM[index],
       );
       detoursByRejoin.set(rejoin, { legIndex, node, directedEdge, fork, rejoin, cost, sharedM });
       this.detours.set(fork, detoursByRejoin);

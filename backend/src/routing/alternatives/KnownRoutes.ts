@@ -31,21 +31,27 @@ export class KnownRoutes {
     return this.routeMasks[directedEdge] !== 0;
   }
 
-  isOnRoute(directedEdge: number, routeIndex: number): boolean {
-    return (this.routeMasks[directedEdge] & (1 << routeIndex)) !== 0;
+  /** Adds `lengthM` to the entry of `sharedM` for each known route that uses the edge. */
+  addSharedLength(sharedM: number[], directedEdge: number, lengthM: number): void {
+    for (let routeIndex = 0; routeIndex < sharedM.length; routeIndex++) {
+      if (this.routeMasks[directedEdge] & (1 << routeIndex)) {
+        sharedM[routeIndex] += lengthM;
+      }
+    }
   }
 
   /** The most that `route` has in common with one known route, as a share of the shorter. */
   getLargestOverlap(route: FoundRoute): number {
-    const overlaps = this.routes.map((known, routeIndex) => {
-      let sharedM = 0;
-      for (const { steps } of route.legs) {
-        for (const { directedEdge, lengthM } of steps) {
-          sharedM += this.isOnRoute(directedEdge, routeIndex) ? lengthM : 0;
-        }
+    const sharedM = this.routes.map(() => 0);
+    for (const { steps } of route.legs) {
+      for (const { directedEdge, lengthM } of steps) {
+        this.addSharedLength(sharedM, directedEdge, lengthM);
       }
-      return sharedM / Math.min(route.distanceM, known.distanceM);
-    });
-    return Math.max(...overlaps);
+    }
+    return Math.max(
+      ...this.routes.map(
+        (known, index) => sharedM[index] / Math.min(route.distanceM, known.distanceM),
+      ),
+    );
   }
 }

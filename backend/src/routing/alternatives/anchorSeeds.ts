@@ -3,13 +3,17 @@
  * forks from them or the cheapest route from it rejoins them. The search trees at the ends of the
  * leg are seeded too, because the metric overstates the cost of local access.
  */
+import { LOCAL_ACCESS_ALLOWANCE_M } from '@spanwise/core';
+import { getEdge } from '../../roads/index.ts';
 import type { Seeds } from '../metrics/HierarchyPotential.ts';
 import { NO_ENTRY } from '../search/ArrivalZone.ts';
+import { NO_LABEL, NO_POSITION } from '../search/LabelStore.ts';
 import type { TripSearch } from '../search/TripSearch.ts';
 import type { Anchor, RouteAnchors } from './anchors.ts';
 import type { KnownRoutes } from './KnownRoutes.ts';
 
-const AT_STOP = -1;
+/** On a shorter trip, an alternative may never join the network. */
+const SHORT_TRIP_M = 2.5 * LOCAL_ACCESS_ALLOWANCE_M;
 
 export interface LegContext {
   search: TripSearch;
@@ -20,74 +24,90 @@ export interface LegContext {
 }
 
 export class AnchorSeeds implements Seeds {
+  /** By seed. The seeds on the known routes come first. */
   readonly nodes: number[] = [];
   readonly costs: number[] = [];
   readonly anchors: Anchor[] = [];
   private readonly seedByRouteEdge = new Map<number, number>();
   private readonly leg: LegContext;
-  private readonly stopAnchor: Anchor;
-  private readonly stopCost: number;
 
-  constructor(leg: LegContext, stopAnchor: Anchor, getSeedCost: (anchor: Anchor) => number) {
+  constructor(leg: LegContext, getSeedCost: (anchor: Anchor) => number) {
     this.leg = leg;
-    this.stopAnchor = stopAnchor;
-    this.stopCost = getSeedCost(stopAnchor);
-    leg.known.routes.forEach((route, routeIndex) => {
-      const { edges } = route.legs[leg.legIndex];
-      const anchors = leg.anchors[routeIndex].legs[leg.legIndex];
-      for (let index = 0; index < edges.length - 1; index++) {
-        if (!this.seedByRouteEdge.has(edges[index])) {
-          const anchor = anchors[index + 1];
-          this.seedByRouteEdge.set(
-            edges[index],
-            this.addSeed(edges[index], getSeedCost(anchor), anchor),
-          );
+    for (const { legs } of leg.anchors) {
+      for (const [directedEdge, anchor] of legs[leg.legIndex].junctions) {
+        if (!this.seedByRouteEdge.has(directedEdge)) {
+          this.seedByRouteEdge.set(directedEdge, this.nodes.length);
+          this.addSeed(directedEdge, getSeedCost(anchor), anchor);
         }
       }
-    });
+    }
   }
 
-  /** The seeds on the known routes come first. */
   get routeSeedCount(): number {
     return this.seedByRouteEdge.size;
   }
 
-  /** Adds an edge of a search tree, and returns the seed at its head. */
-  addTreeEdge(directedEdge: number, parentSeed: number, addedCost: number): number {
-    const routeSeed = this.leg.known.isOnAnyRoute(directedEdge)
+  /** The anchor at the head of a directed edge, if there is one. */
+  findAnchor(directedEdge: number): Anchor | undefined {
+    const seed = this.leg.known.isOnAnyRoute(directedEdge)
       ? this.seedByRouteEdge.get(directedEdge)
       : undefined;
-    if (routeSeed !== undefined) {
-      return routeSeed;
-    }
-    return parentSeed === AT_STOP
-      ? this.addSeed(directedEdge, this.stopCost + addedCost, this.stopAnchor)
-      : this.addSeed(directedEdge, this.costs[parentSeed] + addedCost, this.anchors[parentSeed]);
+    return seed === undefined ? undefined : this.anchors[seed];
   }
 
-  private addSeed(directedEdge: number, cost: number, anchor: Anchor): number {
+  addSeed(directedEdge: number, cost: number, anchor: Anchor): void {
     this.nodes.push(this.leg.search.metric.headNode[directedEdge]);
     this.costs.push(cost);
     this.anchors.push(anchor);
-    return this.anchors.length - 1;
   }
 }
 
-export function createForkSeeds(leg: LegContext): AnchorSeeds {
-  const { labels } = leg.search.buffers;
-  const [stopAnchor] = leg.anchors[0].legs[leg.legIndex];
-  const seeds = new AnchorSeeds(leg, stopAnchor, anchor => anchor.seedCost);
-  const seedByLabel = new Int32Array(labels.count).fill(AT_STOP);
+/** Whether the metric charges more for an edge near a stop than the search does. */
+function isOverstated({ search }: LegContext, directedEdge: number): boolean {
+  const { offNetworkM } = search.costModel.terms.rules;
+  return (
+    offNetworkM[getEdge(directedEdge)] > 0 || search.metric.edgeCosts[directedEdge] === Infinity
+  );
+}
+
+/**
+ * Whether the junction between two edges of a search tree needs a seed. On a long trip it does only
+ * where the tree joins the network, because from there the metric holds.
+ */
+function needsSeed(leg: LegContext, innerEdge: number, outerEdge: number): boolean {
+  return (
+    isOverstated(leg, innerEdge) &&
+    (leg.known.routes[0].distanceM < SHORT_TRIP_M || !isOverstated(leg, outerEdge))
+  );
+}
+
+function selectDepartureLabels(leg: LegContext): Set<number> {
+  const { parent, goalIndex, positionIndex, directedEdge } = leg.search.buffers.labels;
+  const selected = new Set<number>();
   for (const label of leg.search.departureLabels) {
-    if (labels.goalIndex[label] === leg.legIndex) {
-      const parent = labels.parent[label];
-      const parentCost = seedByLabel[parent] === AT_STOP ? stopAnchor.cost : labels.cost[parent];
-      seedByLabel[label] = seeds.addTreeEdge(
-        labels.directedEdge[label],
-        seedByLabel[parent],
-        labels.cost[label] - parentCost,
-      );
+    if (goalIndex[label] !== leg.legIndex) {
+      continue;
     }
+    if (positionIndex[parent[label]] !== NO_POSITION) {
+      selected.add(label);
+    } else if (needsSeed(leg, directedEdge[parent[label]], directedEdge[label])) {
+      selected.add(parent[label]);
+    }
+  }
+  return selected;
+}
+
+export function createForkSeeds(leg: LegContext): AnchorSeeds {
+  const { parent, directedEdge, cost } = leg.search.buffers.labels;
+  const { start } = leg.anchors[0].legs[leg.legIndex];
+  const seeds = new AnchorSeeds(leg, anchor => anchor.seedCost);
+  for (const label of selectDepartureLabels(leg)) {
+    let ancestor = label;
+    while (!seeds.findAnchor(directedEdge[ancestor]) && parent[ancestor] !== NO_LABEL) {
+      ancestor = parent[ancestor];
+    }
+    const anchor = seeds.findAnchor(directedEdge[ancestor]) ?? start;
+    seeds.addSeed(directedEdge[label], anchor.seedCost + cost[label] - anchor.cost, anchor);
   }
   return seeds;
 }
@@ -95,20 +115,23 @@ export function createForkSeeds(leg: LegContext): AnchorSeeds {
 export function createRejoinSeeds(leg: LegContext): AnchorSeeds {
   const { directedEdges, nextEntries, remainingCosts } = leg.search.stopGoals[leg.legIndex].zone;
   const [best] = leg.anchors;
-  const stopAnchor = best.legs[leg.legIndex + 1]?.[0] ?? best.end;
+  const legEnd = best.legs[leg.legIndex + 1]?.start ?? best.end;
   const seeds = new AnchorSeeds(
     leg,
-    stopAnchor,
     anchor => leg.anchors[anchor.routeIndex].end.seedCost - anchor.seedCost,
   );
-  const seedByEntry: number[] = [];
   for (let entry = 0; entry < directedEdges.length; entry++) {
     const next = nextEntries[entry];
-    const nextSeed = next === NO_ENTRY ? AT_STOP : seedByEntry[next];
-    const nextCost = next === NO_ENTRY ? best.end.cost - stopAnchor.cost : remainingCosts[next];
-    seedByEntry.push(
-      seeds.addTreeEdge(directedEdges[entry], nextSeed, remainingCosts[entry] - nextCost),
-    );
+    if (next === NO_ENTRY || needsSeed(leg, directedEdges[next], directedEdges[entry])) {
+      let ancestor = entry;
+      while (!seeds.findAnchor(directedEdges[ancestor]) && nextEntries[ancestor] !== NO_ENTRY) {
+        ancestor = nextEntries[ancestor];
+      }
+      const anchor = seeds.findAnchor(directedEdges[ancestor]) ?? legEnd;
+      const { end } = leg.anchors[anchor.routeIndex];
+      const costToAnchor = Math.max(0, remainingCosts[entry] - (end.cost - anchor.cost));
+      seeds.addSeed(directedEdges[entry], end.seedCost - anchor.seedCost + costToAnchor, anchor);
+    }
   }
   return seeds;
 }

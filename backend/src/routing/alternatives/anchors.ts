@@ -1,8 +1,12 @@
-import type { Metric } from '../metrics/metric.ts';
+import { reverseDirectedEdge } from '../../roads/index.ts';
+import type { FoundLeg } from '../search/foundRoute.ts';
+import type { TripSearch } from '../search/TripSearch.ts';
 import type { KnownRoutes } from './KnownRoutes.ts';
 
+/** A leg with more edges than this has about this many anchors, and not one at every junction. */
+const ANCHOR_COUNT = 32;
 /** Breaks the tie between the anchors along a route in favor of the one nearest a detour. */
-const SEED_COST_DISCOUNT = 0.99;
+const SEED_COST_DISCOUNT = 0.96;
 
 /** A point of a known route at which a detour can fork or rejoin, with totals from the origin. */
 export interface Anchor {
@@ -15,45 +19,110 @@ export interface Anchor {
   sharedM: number[];
 }
 
+export interface LegAnchors {
+  start: Anchor;
+  /** By the directed edge that ends at the anchor. */
+  junctions: Map<number, Anchor>;
+  /** How much a detour typically shares beyond its anchors, since not every junction is one. */
+  spacingM: number;
+}
+
 export interface RouteAnchors {
-  /** By leg: an anchor at its start, then one after each of its edges. */
-  legs: Anchor[][];
+  legs: LegAnchors[];
   end: Anchor;
 }
 
+/**
+ * The steps that end at the highest-ranked junction of each stretch. Such junctions have few
+ * ancestors, which keeps the potentials small. Both ends of a long edge are included.
+ */
+function selectAnchorSteps(
+  { metric }: TripSearch,
+  { steps }: FoundLeg,
+  spacingM: number,
+): Uint8Array {
+  const isSelected = new Uint8Array(steps.length);
+  let stretchM = 0;
+  let highestIndex = 0;
+  let highestRank = -1;
+  for (let index = 0; index < steps.length - 1; index++) {
+    const rank = metric.hierarchy.nodeRank[metric.headNode[steps[index].directedEdge]];
+    if (rank > highestRank) {
+      highestRank = rank;
+      highestIndex = index;
+    }
+    stretchM += steps[index + 1].lengthM;
+    if (stretchM >= spacingM) {
+      isSelected[highestIndex] = 1;
+      highestRank = -1;
+      stretchM = 0;
+    }
+    const isAtEnd = index === 0 || index === steps.length - 2;
+    if (isAtEnd || Math.max(steps[index].lengthM, steps[index + 1].lengthM) >= 2 * spacingM) {
+      isSelected[index] = 1;
+    }
+  }
+  return isSelected;
+}
+
+function copyAnchor({ routeIndex, cost, seedCost, distanceM, sharedM }: Anchor): Anchor {
+  return { routeIndex, cost, seedCost, distanceM, sharedM: sharedM.slice() };
+}
+
+/** Advances `totals` from the start of the leg to its end. */
+function measureLegAnchors(
+  search: TripSearch,
+  known: KnownRoutes,
+  leg: FoundLeg,
+  totals: Anchor,
+): LegAnchors {
+  const { metric, buffers } = search;
+  const { steps } = leg;
+  const spacingM = steps.length > ANCHOR_COUNT ? known.routes[0].distanceM / ANCHOR_COUNT : 0;
+  const anchors: LegAnchors = { start: copyAnchor(totals), junctions: new Map(), spacingM };
+  const isSelected = selectAnchorSteps(search, leg, spacingM);
+  const lastThroughEdge =
+    leg.edges.findLast(edge => metric.edgeCosts[edge] < Infinity) ?? leg.edges[0];
+  const lastJunction = metric.headNode[reverseDirectedEdge(lastThroughEdge)];
+  buffers.rejoinPotential.setSeeds(metric, { nodes: [lastJunction], costs: [0] }, 'to_seeds');
+
+  let previousRemainingCost = Infinity;
+  let stretchCost = 0;
+  for (let index = 0; index < steps.length; index++) {
+    const { directedEdge, lengthM, totalCost } = steps[index];
+    stretchCost += Math.min(totalCost - totals.cost, metric.edgeCosts[directedEdge]);
+    totals.cost = totalCost;
+    totals.distanceM += lengthM;
+    known.addSharedLength(totals.sharedM, directedEdge, lengthM);
+    if (isSelected[index]) {
+      // A route that turn rules lead astray makes less progress than it costs.
+      const remainingCost = buffers.rejoinPotential.getCost(metric.headNode[directedEdge]);
+      const progress = remainingCost < Infinity ? previousRemainingCost - remainingCost : Infinity;
+      totals.seedCost +=
+        SEED_COST_DISCOUNT * Math.max(-stretchCost, Math.min(stretchCost, progress));
+      anchors.junctions.set(directedEdge, copyAnchor(totals));
+      previousRemainingCost = remainingCost;
+      stretchCost = 0;
+    }
+  }
+  totals.seedCost += stretchCost;
+  return anchors;
+}
+
 export function measureAnchors(
-  metric: Metric,
+  search: TripSearch,
   known: KnownRoutes,
   routeIndex: number,
 ): RouteAnchors {
-  let end: Anchor = {
+  const totals = {
     routeIndex,
     cost: 0,
     seedCost: 0,
     distanceM: 0,
     sharedM: known.routes.map(() => 0),
   };
-  let leastRemainingCost = Number.MAX_VALUE;
-  const legs = known.routes[routeIndex].legs.map(({ steps }) => {
-    const anchors = [end];
-    for (const { directedEdge, lengthM, totalCost, remainingCost } of steps) {
-      const progress = Math.max(0, leastRemainingCost - remainingCost);
-      const stepCost = Math.min(totalCost - end.cost, metric.edgeCosts[directedEdge], progress);
-      leastRemainingCost = Math.min(leastRemainingCost, remainingCost);
-      const sharedM = end.sharedM.slice();
-      for (let index = 0; index < sharedM.length; index++) {
-        sharedM[index] += known.isOnRoute(directedEdge, index) ? lengthM : 0;
-      }
-      end = {
-        routeIndex,
-        cost: totalCost,
-        seedCost: end.seedCost + SEED_COST_DISCOUNT * stepCost,
-        distanceM: end.distanceM + lengthM,
-        sharedM,
-      };
-      anchors.push(end);
-    }
-    return anchors;
-  });
-  return { legs, end };
+  const legs = known.routes[routeIndex].legs.map(leg =>
+    measureLegAnchors(search, known, leg, totals),
+  );
+  return { legs, end: totals };
 }

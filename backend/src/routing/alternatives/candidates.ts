@@ -72,9 +72,7 @@ export function* findCandidateWaypoints(
   maxCost: number,
 ): Generator<Waypoint[]> {
   const [best] = known.routes;
-  const anchors = known.routes.map((_, routeIndex) =>
-    measureAnchors(search.metric, known, routeIndex),
-  );
+  const anchors = known.routes.map((_, routeIndex) => measureAnchors(search, known, routeIndex));
   const detours = best.legs.flatMap((_, legIndex) =>
     new DetourFinder({ search, known, anchors, legIndex }, maxCost).findDetours(),
   );

@@ -1,6 +1,6 @@
 import { getPathDurationS } from '../costs/pathDuration.ts';
 import type { FoundRoute } from '../search/foundRoute.ts';
-import type { TripSearch } from '../search/TripSearch.ts';
+import type { TripSearch, Waypoint } from '../search/TripSearch.ts';
 import { findCandidateWaypoints, MAX_OVERLAP } from './candidates.ts';
 import { KnownRoutes } from './KnownRoutes.ts';
 import { hasLoop, hasPointlessDetour } from './routeShape.ts';
@@ -22,6 +22,23 @@ function getMaxCost({ costModel }: TripSearch, best: FoundRoute): number {
   return best.cost + MAX_EXTRA_COST_SHARE * comparedCost;
 }
 
+function passesWaypoint({ legs }: FoundRoute, { legIndex, directedEdges }: Waypoint): boolean {
+  return directedEdges.some(directedEdge => legs[legIndex].edges.includes(directedEdge));
+}
+
+function isDistinctRoute(
+  search: TripSearch,
+  known: KnownRoutes,
+  route: FoundRoute,
+  waypoints: Waypoint[],
+): boolean {
+  return (
+    known.getLargestOverlap(route) <= MAX_OVERLAP &&
+    !hasLoop(search.metric, route, known.routes[0]) &&
+    !waypoints.some(waypoint => hasPointlessDetour(search, route, waypoint))
+  );
+}
+
 function findNextRoute(
   search: TripSearch,
   known: KnownRoutes,
@@ -36,17 +53,21 @@ function findNextRoute(
     LABEL_BUDGET +
     LABEL_BUDGET_PER_EDGE * edgeCount +
     2 * search.departureLabels.length;
+  const seenRoutes = [...known.routes];
   for (const waypoints of findCandidateWaypoints(search, known, maxCost)) {
+    if (seenRoutes.some(route => waypoints.every(waypoint => passesWaypoint(route, waypoint)))) {
+      continue;
+    }
     const route = search.findRouteThrough(waypoints, maxCost, endLabelCount - labels.count);
-    if (
-      route &&
-      route.cost <= maxCost &&
-      known.getLargestOverlap(route) <= MAX_OVERLAP &&
-      !hasLoop(search.metric, route, best) &&
-      !waypoints.some(waypoint => hasPointlessDetour(search, route, waypoint)) &&
-      acceptRoute(route)
-    ) {
-      return route;
+    if (route) {
+      if (
+        route.cost <= maxCost &&
+        isDistinctRoute(search, known, route, waypoints) &&
+        acceptRoute(route)
+      ) {
+        return route;
+      }
+      seenRoutes.push(route);
     }
     if (labels.count >= endLabelCount) {
       break;

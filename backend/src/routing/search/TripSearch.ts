@@ -74,10 +74,7 @@ export class TripSearch {
     const search = new PathSearch(this.costModel, goals, labels);
     if (this.canReuseDeparture(waypoints[0])) {
       this.departureLabels
-        .filter(
-          label =>
-            labels.distanceM[label] >= this.costModel.allowanceM && !labels.isReplaced[label],
-        )
+        .filter(label => this.isAffordableExit(label, maxCost))
         .forEach(label => search.addEarlierLabel(label));
     } else {
       this.stops.origin.forEach((position, index) => search.addOrigin(position, index));
@@ -165,6 +162,16 @@ export class TripSearch {
       }
     }
     return departureLabels;
+  }
+
+  private isAffordableExit(label: number, maxCost: number): boolean {
+    const { distanceM, isReplaced, directedEdge, cost } = this.buffers.labels;
+    const node = this.metric.headNode[directedEdge[label]];
+    return (
+      distanceM[label] >= this.costModel.allowanceM &&
+      !isReplaced[label] &&
+      cost[label] + estimateRemainingCost(this.stopGoals[0], directedEdge[label], node) <= maxCost
+    );
   }
 
   /** The first allowance is searched in full, so its result holds for any goal beyond it. */

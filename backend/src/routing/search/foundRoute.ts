@@ -1,5 +1,5 @@
 import { getEdge, type PathLeg, type RoadGraph } from '../../roads/index.ts';
-import { estimateRemainingCost, type Goal } from './goal.ts';
+import type { Goal } from './goal.ts';
 import { NO_LABEL, NO_POSITION, type LabelStore } from './LabelStore.ts';
 import type { StopPosition } from './stops.ts';
 
@@ -8,8 +8,6 @@ export interface PathStep {
   directedEdge: number;
   lengthM: number;
   totalCost: number;
-  /** The search's estimate, which leaves out turns. */
-  remainingCost: number;
 }
 
 export interface FoundLeg extends PathLeg {
@@ -62,9 +60,6 @@ export function readFoundRoute(
       directedEdge,
       lengthM: labels.distanceM[label] - distanceM,
       totalCost: labels.cost[label],
-      remainingCost:
-        position?.onwardCost ??
-        estimateRemainingCost(goal, directedEdge, graph.headNode[directedEdge]),
     });
     distanceM = labels.distanceM[label];
     if (position) {
