@@ -12,6 +12,7 @@ const NHVR_ACCESS_FIELD = 'access_code';
 const BLANK_HEIGHT = /^(|0+(\.0+)?|-[\d.]+|99+(\.9+)?)$/;
 /** Outside this range a figure is most likely in another unit. */
 const PLAUSIBLE_HEIGHT_M = { min: 1, max: 30 };
+const FALSE_VALUES = ['', 'false', 'f', 'no', 'n', '0'];
 
 type Reader<Value> = (feature: FileFeature) => Value;
 type Access = NetworkFeature['access'];
@@ -22,6 +23,12 @@ export interface MappingInput {
   features: readonly FileFeature[];
   options: NetworkFileOptions;
   region: Region;
+}
+
+/** A field named as in the API needs no option, so that its bans cannot be overlooked. */
+function createFlagReader(table: AttributeTable, field: string): Reader<boolean> {
+  const readValue = table.findField(field);
+  return feature => readValue !== null && !includesValue(FALSE_VALUES, readValue(feature));
 }
 
 function getUniformAccess(options: NetworkFileOptions): Access {
@@ -43,7 +50,8 @@ function createAccessReader({ table, features, options }: MappingInput): Reader<
   const readValue = options['access-field'] ? table.requireField(field) : table.findField(field);
   if (!readValue || options['ban-all'] || options['limits-only']) {
     const access = getUniformAccess(options);
-    return () => access;
+    const isProhibited = createFlagReader(table, 'prohibited');
+    return feature => (isProhibited(feature) ? 'prohibited' : access);
   }
   const { approve = [], ban = [], ignore = [] } = options;
   const unmapped = [...new Set(features.map(readValue))].filter(
@@ -64,11 +72,12 @@ function createAccessReader({ table, features, options }: MappingInput): Reader<
 }
 
 function createHeightReader({ table, options, region }: MappingInput): Reader<number | null> {
-  if (!options['height-field']) {
+  const field = options['height-field'];
+  const readValue = field ? table.requireField(field) : table.findField('maxHeightM');
+  if (!readValue) {
     return () => null;
   }
-  const readValue = table.requireField(options['height-field']);
-  const unit = parseLengthUnit(options['height-unit'] ?? (region === 'US' ? '' : 'm'));
+  const unit = parseLengthUnit(options['height-unit'] ?? (field && region === 'US' ? '' : 'm'));
   if (!unit) {
     throw new NetworkFileError('Set --height-unit to m, cm, mm, ft or in.');
   }
@@ -89,9 +98,12 @@ function createHeightReader({ table, options, region }: MappingInput): Reader<nu
 }
 
 function createDangerousGoodsReader({ table, features, options }: MappingInput): Reader<boolean> {
-  const { 'dg-field': field, 'dg-ban': banValues, 'dg-ban-all': bansAll = false } = options;
-  if (bansAll || (!field && !banValues)) {
-    return () => bansAll;
+  const { 'dg-field': field, 'dg-ban': banValues, 'dg-ban-all': bansAll } = options;
+  if (bansAll) {
+    return () => true;
+  }
+  if (!field && !banValues) {
+    return createFlagReader(table, 'dgProhibited');
   }
   if (!field) {
     throw new NetworkFileError('--dg-ban needs --dg-field.');

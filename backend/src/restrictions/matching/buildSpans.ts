@@ -1,4 +1,4 @@
-import { getEdge, type RoadGraph } from '../../roads/index.ts';
+import { getEdge, toEdgeOffsetM, type RoadGraph } from '../../roads/index.ts';
 import { getWholeEdgeSpan, toEdgeInterval, type EdgeSpan } from '../spans.ts';
 import { findConnectingEdges, getMaxRoadDistanceM } from './connections.ts';
 import type { Candidate } from './roadSegments.ts';
@@ -76,4 +76,10 @@ export function buildSpans(
     finishRun(graph, run, false, spans);
   }
   return spans;
+}
+
+/** The position of a candidate, for a line that is too short to cover part of any edge. */
+export function toPointSpan(graph: RoadGraph, { directedEdge, offsetM }: Candidate): EdgeSpan {
+  const edgeOffsetM = toEdgeOffsetM(graph, directedEdge, offsetM);
+  return { edge: getEdge(directedEdge), startM: edgeOffsetM, endM: edgeOffsetM };
 }

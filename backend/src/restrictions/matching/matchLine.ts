@@ -2,7 +2,7 @@ import { decodePolyline, getDistanceM, type LatLon } from '@spanwise/core';
 import { getEdge, getPointOnEdge, toEdgeOffsetM, type RoadGraph } from '../../roads/index.ts';
 import { couldBeSameRoad, haveSameLabel, isCarriageway } from '../binding/carriageways.ts';
 import type { EdgeSpan } from '../spans.ts';
-import { buildSpans } from './buildSpans.ts';
+import { buildSpans, toPointSpan } from './buildSpans.ts';
 import { chooseCandidates } from './chooseCandidates.ts';
 import type { Candidate } from './roadSegments.ts';
 import { sampleLine, type Sample } from './sampleLine.ts';
@@ -78,8 +78,12 @@ function matchCompanion(
 export function matchLine(graph: RoadGraph, points: readonly LatLon[]): LineMatch {
   const samples = sampleLine(graph, points);
   const chosen = chooseCandidates(graph, samples);
+  const spans = buildSpans(graph, samples, chosen);
+  if (spans.length === 0 && chosen.every(candidate => candidate !== null)) {
+    spans.push(...chosen.map(candidate => toPointSpan(graph, candidate)));
+  }
   return {
-    spans: buildSpans(graph, samples, chosen),
+    spans,
     companionSpans: [
       ...matchCompanion(graph, samples, chosen, findOppositeCarriageway),
       ...matchCompanion(graph, samples, chosen, findDuplicateWays),

@@ -22,7 +22,7 @@ const MAX_OVERHANG_M = 8;
 /** The cosine of the largest angle between the line and its road: 45 degrees. */
 const MIN_ALIGNMENT = Math.SQRT1_2;
 /** Scales the squared sine of that angle to meters of distance. */
-const MISALIGNMENT_COST_M = 30;
+const MISALIGNMENT_COST_M = 55;
 
 export interface Candidate {
   /** The edge in the direction in which the line is drawn, whatever its one-way rule. */

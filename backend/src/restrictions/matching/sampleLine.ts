@@ -11,6 +11,8 @@ import { memoizeByObject } from '../memoize.ts';
 import { RoadSegments, type Candidate } from './roadSegments.ts';
 
 const MAX_SAMPLE_LENGTH_M = 40;
+/** Short samples at the ends of a line find on which side of a junction it stops. */
+const END_SAMPLE_LENGTH_M = 8;
 /** The line is searched in windows of about this length, with one spatial query for each. */
 const WINDOW_LENGTH_M = 300;
 
@@ -23,6 +25,24 @@ export interface Sample {
 }
 
 const getRoadSegments = memoizeByObject((graph: RoadGraph) => new RoadSegments(graph));
+
+function getEndSampleBoundary(end: LatLon, neighbor: LatLon): LatLon[] {
+  const lengthM = getDistanceM(end, neighbor);
+  return lengthM > 2 * END_SAMPLE_LENGTH_M
+    ? [interpolatePoint(end, neighbor, END_SAMPLE_LENGTH_M / lengthM)]
+    : [];
+}
+
+function subdivideEnds(points: readonly LatLon[]): LatLon[] {
+  const lastIndex = points.length - 1;
+  return [
+    points[0],
+    ...getEndSampleBoundary(points[0], points[1]),
+    ...points.slice(1, lastIndex),
+    ...getEndSampleBoundary(points[lastIndex], points[lastIndex - 1]),
+    points[lastIndex],
+  ];
+}
 
 /** Consecutive windows share a point. Long segments are subdivided. */
 function splitIntoWindows(points: readonly LatLon[]): LatLon[][] {
@@ -71,10 +91,10 @@ function sampleWindow(segments: RoadSegments, window: readonly LatLon[], samples
   }
 }
 
-/** Returns no samples for a line of zero length. */
+/** `points` has two or more entries. Returns no samples for a line of zero length. */
 export function sampleLine(graph: RoadGraph, points: readonly LatLon[]): Sample[] {
   const samples: Sample[] = [];
-  for (const window of splitIntoWindows(points)) {
+  for (const window of splitIntoWindows(subdivideEnds(points))) {
     sampleWindow(getRoadSegments(graph), window, samples);
   }
   return samples;

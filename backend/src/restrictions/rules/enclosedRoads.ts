@@ -3,6 +3,7 @@
  * are local access too; otherwise a trip to the yard would count as driving through the entrance.
  */
 import {
+  BACKWARD,
   FORWARD,
   getEdge,
   getRoadLimit,
@@ -12,18 +13,22 @@ import {
 } from '../../roads/index.ts';
 import { memoizeByObject } from '../memoize.ts';
 
+/** How much of an edge a local-access rule covers, if any. */
+const LocalExtent = { None: 0, Gate: 1, Whole: 2 } as const;
+
 function markLocalAccessEdges(graph: RoadGraph): Uint8Array {
-  const { firstEntry, limitStringId } = graph.limits;
-  const isLocal = new Uint8Array(graph.edgeCount);
+  const { firstEntry, limitStringId, startM, endM } = graph.limits;
+  const extents = new Uint8Array(graph.edgeCount);
   for (let edge = 0; edge < graph.edgeCount; edge++) {
     for (let entry = firstEntry[edge]; entry < firstEntry[edge + 1]; entry++) {
       const { rule, conditions } = getRoadLimit(graph, limitStringId[entry]);
       if (rule === 'local_access_only' && conditions.length === 0) {
-        isLocal[edge] = 1;
+        const extent = startM[entry] === endM[entry] ? LocalExtent.Gate : LocalExtent.Whole;
+        extents[edge] = Math.max(extents[edge], extent);
       }
     }
   }
-  return isLocal;
+  return extents;
 }
 
 /** Marks every node that the edges accepted by `isTraversable` join to an already reached node. */
@@ -51,25 +56,35 @@ function extendReach(
   }
 }
 
-/** The unmarked edges that join the through roads only by way of a local-access edge. */
-export const getEnclosedEdges = memoizeByObject((graph: RoadGraph): ReadonlySet<number> => {
-  const isLocal = markLocalAccessEdges(graph);
-  const getEndNode = (edge: number) => graph.headNode[toDirectedEdge(edge, FORWARD)];
+function isRoad(graph: RoadGraph, edge: number): boolean {
+  return graph.roadClass[edge] !== RoadClass.Ferry;
+}
+
+/** The nodes that join the through roads without any local-access edge. */
+function markPublicNodes(graph: RoadGraph, extents: Uint8Array): Uint8Array {
   const isPublic = new Uint8Array(graph.nodeCount);
   for (let edge = 0; edge < graph.edgeCount; edge++) {
-    if (!isLocal[edge] && graph.roadClass[edge] < RoadClass.Residential) {
-      isPublic[getEndNode(edge)] = 1;
+    if (extents[edge] === LocalExtent.None && graph.roadClass[edge] < RoadClass.Residential) {
+      isPublic[graph.headNode[toDirectedEdge(edge, FORWARD)]] = 1;
     }
   }
-  extendReach(graph, isPublic, edge => !isLocal[edge] && graph.roadClass[edge] !== RoadClass.Ferry);
+  extendReach(graph, isPublic, edge => extents[edge] === LocalExtent.None && isRoad(graph, edge));
+  return isPublic;
+}
+
+/** The unmarked edges that join the through roads only by way of a local-access edge. */
+export const getEnclosedEdges = memoizeByObject((graph: RoadGraph): ReadonlySet<number> => {
+  const extents = markLocalAccessEdges(graph);
+  const isPublic = markPublicNodes(graph, extents);
   const isConnected = isPublic.slice();
-  extendReach(graph, isConnected, edge => graph.roadClass[edge] !== RoadClass.Ferry);
+  extendReach(graph, isConnected, edge => isRoad(graph, edge));
 
   const enclosedEdges = new Set<number>();
   for (let edge = 0; edge < graph.edgeCount; edge++) {
-    const node = getEndNode(edge);
-    const isUnmarkedRoad = !isLocal[edge] && graph.roadClass[edge] !== RoadClass.Ferry;
-    if (isUnmarkedRoad && isConnected[node] && !isPublic[node]) {
+    const firstNode = graph.headNode[toDirectedEdge(edge, BACKWARD)];
+    const lastNode = graph.headNode[toDirectedEdge(edge, FORWARD)];
+    const isEnclosed = isConnected[firstNode] && !isPublic[firstNode] && !isPublic[lastNode];
+    if (isEnclosed && extents[edge] !== LocalExtent.Whole && isRoad(graph, edge)) {
       enclosedEdges.add(edge);
     }
   }

@@ -27,7 +27,7 @@ import {
 } from './edgeLimits.ts';
 import { getStructureIntervals, getStructureTerms } from './edgeStructures.ts';
 import type { TripContext } from './tripContext.ts';
-import { findStructureUnknown } from './unknowns.ts';
+import { findStructureUnknown, isClearanceMeasured } from './unknowns.ts';
 
 export const RuleFlag = {
   ClosedByStructure: 1 << 0,
@@ -74,7 +74,7 @@ export function getDrivenFlags(context: TripContext, directedEdge: number, drive
   const surroundings = { limits, structures, networkGaps: getNetworkGaps(graph, coverage, edge) };
   let flags = 0;
   for (const limit of limits) {
-    if (isEntered(limit, driven)) {
+    if (isEntered(limit, driven) && !isClearanceMeasured(limit, structures)) {
       flags |= getLimitFlags(context, limit.terms);
     }
   }

@@ -43,6 +43,19 @@ function hasFigure(
   );
 }
 
+/** Whether a fleet's record gives the figure for a height that the map only calls ordinary. */
+export function isClearanceMeasured(
+  limit: LimitInterval,
+  structures: readonly StructureInterval[],
+) {
+  return (
+    limit.terms.unknown?.type === 'unknown_clearance' &&
+    structures.some(
+      structure => structure.facts.maxHeightM !== null && isLimitAtStructure(limit, structure),
+    )
+  );
+}
+
 /** What is not known about a structure, whether or not it matters to the vehicle. */
 export function findStructureUnknown(
   graph: RoadGraph,
