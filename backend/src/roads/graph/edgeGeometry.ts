@@ -22,7 +22,7 @@ export function getEdgePoints(graph: EdgePoints, edge: number): LatLon[] {
 }
 
 /** The index of the point that begins the segment holding `offsetM`, clamped to the edge. */
-export function findSegmentStart(graph: EdgePoints, edge: number, offsetM: number): number {
+function findSegmentStart(graph: EdgePoints, edge: number, offsetM: number): number {
   let low = graph.firstPoint[edge];
   let high = graph.firstPoint[edge + 1] - 2;
   while (low < high) {

@@ -1,7 +1,6 @@
-import { expandBoundingBox, getBoundingBox, getDistanceM, type LatLon } from '@spanwise/core';
+import type { LatLon } from '@spanwise/core';
 import { getPointOnEdge } from './edgeGeometry.ts';
 import type { RoadGraph } from './roadGraph.ts';
-import { findEdgesInBox } from './spatialIndex.ts';
 
 export const NO_EDGE = -1;
 
@@ -42,14 +41,4 @@ export function getGradeSeparationsAbove(graph: RoadGraph, edge: number): GradeS
     });
   }
   return separations;
-}
-
-export function findGradeSeparationsNear(
-  graph: RoadGraph,
-  point: LatLon,
-  radiusM: number,
-): GradeSeparation[] {
-  return findEdgesInBox(graph, expandBoundingBox(getBoundingBox([point]), radiusM))
-    .flatMap(edge => getGradeSeparationsAbove(graph, edge))
-    .filter(separation => getDistanceM(point, separation.point) <= radiusM);
 }

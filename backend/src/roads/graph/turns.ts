@@ -14,8 +14,6 @@ export const TURN_BANNED = -1;
 
 export interface TurnTable {
   stateCount: number;
-  /** By state, less `2 * edgeCount`. */
-  extraStateDirectedEdge: Uint32Array;
   /** By state, plus one. A turn with no transition leads to the state of its directed edge. */
   firstTransition: Int32Array;
   /** By transition. */
@@ -35,11 +33,6 @@ export function getTurnBanMask(graph: RoadGraph, vehicle: ConditionVehicle): num
     }
   });
   return banMask;
-}
-
-export function getStateDirectedEdge(graph: RoadGraph, state: number): number {
-  const extraIndex = state - 2 * graph.edgeCount;
-  return extraIndex < 0 ? state : graph.turns.extraStateDirectedEdge[extraIndex];
 }
 
 /** The state after turning onto `directedEdge`, or `TURN_BANNED`. One-ways are not checked. */

@@ -76,15 +76,12 @@ export function buildTurns(sequences: BannedSequence[], edgeCount: number): Turn
   const scopes = listScopes(sequences);
   const prefixes = buildPrefixes(sequences, scopes, edgeCount);
   const orderedPrefixes = [...prefixes.values()].sort((a, b) => a.state - b.state);
-  const extraStateEdges = orderedPrefixes
-    .filter(({ directedEdges }) => directedEdges.length > 1)
-    .map(({ directedEdges }) => directedEdges[directedEdges.length - 1]);
-  const stateCount = 2 * edgeCount + extraStateEdges.length;
+  const extraStates = orderedPrefixes.filter(({ directedEdges }) => directedEdges.length > 1);
+  const stateCount = 2 * edgeCount + extraStates.length;
   const transitions = orderedPrefixes.flatMap(prefix => buildTransitions(prefix, prefixes));
   const states = transitions.map(({ state }) => state);
   return {
     stateCount,
-    extraStateDirectedEdge: Uint32Array.from(extraStateEdges),
     firstTransition: groupIndexesByKey(states, stateCount).first,
     transitionDirectedEdge: Uint32Array.from(transitions, ({ directedEdge }) => directedEdge),
     transitionState: Uint32Array.from(transitions, ({ nextState }) => nextState),

@@ -5,7 +5,6 @@ import {
   FeatureKind,
   getDirection,
   getEdge,
-  getEdgeFeatures,
   getEdgeLimits,
   getEndBearingDeg,
   getTailNode,
@@ -147,7 +146,7 @@ describe('tagged nodes', () => {
     [{ highway: 'mini_roundabout' }, FeatureKind.MiniRoundabout],
   ])('records %j as a feature', async (tags, kind) => {
     const { graph } = await importDrawnMap({ drawing, ways: { ABC: {} }, nodes: { B: tags } });
-    expect(getEdgeFeatures(graph, 0)).toMatchObject([{ kind }]);
+    expect([...graph.features.kind]).toEqual([kind]);
   });
 });
 

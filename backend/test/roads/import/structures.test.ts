@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import {
-  findGradeSeparationsNear,
   findStructureIndex,
   getEdge,
+  getGradeSeparationsAbove,
   getRoadStructure,
   getStructureSpans,
 } from '../../../src/roads/index.ts';
@@ -146,12 +146,12 @@ describe('underpasses', () => {
 });
 
 describe('grade separations', () => {
+  const listSeparations = graph =>
+    [...graph.lengthM.keys()].flatMap(edge => getGradeSeparationsAbove(graph, edge));
+
   it('records which road is on top', async () => {
-    const { graph, points, getDirectedEdge } = await importCrossing(
-      { ...BRIDGE, layer: '2' },
-      BRIDGE,
-    );
-    expect(findGradeSeparationsNear(graph, points[1], 5)).toMatchObject([
+    const { graph, getDirectedEdge } = await importCrossing({ ...BRIDGE, layer: '2' }, BRIDGE);
+    expect(listSeparations(graph)).toMatchObject([
       {
         lower: { edge: getEdge(getDirectedEdge('AB')) },
         upper: { edge: getEdge(getDirectedEdge('PQ')) },
@@ -160,8 +160,8 @@ describe('grade separations', () => {
   });
 
   it('records both orders when the map does not say', async () => {
-    const { graph, points } = await importCrossing({});
-    expect(findGradeSeparationsNear(graph, points[1], 5)).toHaveLength(2);
+    const { graph } = await importCrossing({});
+    expect(listSeparations(graph)).toHaveLength(2);
   });
 });
 
