@@ -58,9 +58,9 @@ export interface OverlayQuery {
 
 interface CachedRules {
   rules: TripRules;
-  flags: KeyedFlags;
-  coverage: NetworkCoverage;
-  fleet: FleetRestrictions;
+  flagsKey: string;
+  coverageKey: string;
+  fleetId: string;
 }
 
 function getCapacity(maxBytes: number, bytesPerEntry: number): number {
@@ -80,15 +80,15 @@ export class RestrictionCatalog {
       maxSize: MAX_FLEET_SPANS,
       // Clamped, because the cache would refuse a fleet that is larger than its whole capacity.
       sizeCalculation: fleet => Math.min(MAX_FLEET_SPANS, 1 + fleet.countSpans()),
-      dispose: fleet => this.evictRules(cached => cached.fleet === fleet),
+      dispose: (_, fleetId) => this.evictRules(cached => cached.fleetId === fleetId),
     });
     this.coverages = new LRUCache({
       max: getCapacity(MAX_COVERAGE_BYTES, COVERAGE_BYTES_PER_EDGE * graph.edgeCount),
-      dispose: coverage => this.evictRules(cached => cached.coverage === coverage),
+      dispose: (_, key) => this.evictRules(cached => cached.coverageKey === key),
     });
     this.flagArrays = new LRUCache({
       max: getCapacity(MAX_FLAG_BYTES, FLAG_BYTES_PER_EDGE * graph.edgeCount),
-      dispose: flags => this.evictRules(cached => cached.flags === flags),
+      dispose: (_, key) => this.evictRules(cached => cached.flagsKey === key),
     });
     this.tripRules = new LRUCache({ max: MAX_CACHE_ENTRIES });
   }
@@ -104,6 +104,7 @@ export class RestrictionCatalog {
       sources.every(({ key }) => this.hasNetworkSource(key));
     if (!isUnchanged) {
       this.sourcesByKey = new Map(sources.map(input => [input.key, this.resolveSource(input)]));
+      this.tripRules.clear();
       this.coverages.clear();
     }
   }
@@ -140,6 +141,9 @@ export class RestrictionCatalog {
       cached = this.buildTripRules(terms);
       this.tripRules.set(key, cached);
     }
+    // Reading marks the arrays as recently used, so that those in use are the last to be evicted.
+    this.flagArrays.get(cached.flagsKey);
+    this.coverages.get(cached.coverageKey);
     return cached.rules;
   }
 
@@ -181,8 +185,7 @@ export class RestrictionCatalog {
     }
   }
 
-  private getCoverage(layers: readonly CountedLayer[]): NetworkCoverage {
-    const key = layers.map(({ layer, role }) => `${layer.id}:${role}`).join();
+  private getCoverage(key: string, layers: readonly CountedLayer[]): NetworkCoverage {
     let coverage = this.coverages.get(key);
     if (!coverage) {
       coverage = buildCoverage(this.graph, layers);
@@ -206,7 +209,8 @@ export class RestrictionCatalog {
     const networks = [...new Set(enabled)].filter(network => permit.networks.includes(network));
     const sources = [...this.sourcesByKey.values()];
     const selection = selectLayers(sources, fleet.segmentGroups, permit, networks);
-    const coverage = this.getCoverage(selection.layers);
+    const coverageKey = selection.layers.map(({ layer, role }) => `${layer.id}:${role}`).join();
+    const coverage = this.getCoverage(coverageKey, selection.layers);
     const limitIndexes = this.getLayerOwners(fleet)
       .filter(owner => owner.hasLimits)
       .map(owner => owner.getLayer().limits);
@@ -227,6 +231,6 @@ export class RestrictionCatalog {
     };
     const flags = this.getSharedFlags(context);
     const rules = new TripRules(context, flags, networks, selection.networksNeedingSource);
-    return { rules, flags, coverage, fleet };
+    return { rules, flagsKey: flags.key, coverageKey, fleetId };
   }
 }

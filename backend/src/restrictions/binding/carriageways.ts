@@ -66,11 +66,15 @@ function selectOpposed(graph: RoadGraph, site: Site, candidates: Site[]): Site |
 
 function findOppositeSite(graph: RoadGraph, site: Site): Site | undefined {
   const vicinity = getVicinity(graph, site.point, MAX_CARRIAGEWAY_SEPARATION_M, isCarriageway);
-  const types = site.structureIndex === null ? [] : [getStructureType(graph, site.structureIndex)];
-  return (
-    selectOpposed(graph, site, findStructureSites(graph, vicinity, types)) ??
-    selectOpposed(graph, site, vicinity.roads)
-  );
+  const road = selectOpposed(graph, site, vicinity.roads);
+  if (!road || site.structureIndex === null) {
+    return road;
+  }
+  const structures = findStructureSites(graph, vicinity, [
+    getStructureType(graph, site.structureIndex),
+  ]);
+  const onSameRoad = structures.filter(other => couldBeSameRoad(graph, road.edge, other.edge));
+  return selectOpposed(graph, site, onSameRoad) ?? road;
 }
 
 /** Adds each site's counterpart on the one-way road that runs the other way beside it. */

@@ -133,17 +133,33 @@ function locateDeck(search: Search): Levels {
   return applyRoadPreference(search, { on: decks, under }, 'on');
 }
 
+/** A ramp beside the main line would otherwise be a way round, beneath the very same deck. */
+function findRampsBeneath({ graph, structure, vicinity }: Search, { on, under }: Levels): Site[] {
+  if (under.some(site => isSelectedByManager(structure, site))) {
+    return [];
+  }
+  const isRampBound = under.some(site => hasEdgeFlag(graph, site.edge, EdgeFlag.Link));
+  return findSitesBeneath(graph, vicinity, on).filter(
+    site => isRampBound || hasEdgeFlag(graph, site.edge, EdgeFlag.Link),
+  );
+}
+
 function locateUnderpass(search: Search): Levels {
   const under = selectByType(search, OVERHEAD_TYPES);
+  const decks = selectByType(search, ['bridge']);
   if (under.length > 0) {
-    return applyRoadPreference(search, { on: findAllSitesAbove(search, under), under }, 'under');
+    const above = findAllSitesAbove(search, under);
+    const ramps = findRampsBeneath(search, { on: above, under });
+    // A road bridge over a railway is called an overpass too, and the underpass may be a neighbor.
+    const nearerDecks = decks.filter(deck => deck.distanceM < under[0].distanceM);
+    const levels = { on: [...above, ...nearerDecks], under: [...under, ...ramps] };
+    return applyRoadPreference(search, levels, 'under');
   }
   const roads = selectRoads(search);
   const groundRoads = roads.filter(site => !hasEdgeFlag(search.graph, site.edge, EdgeFlag.Bridge));
   if (groundRoads.length === roads.length) {
     return { on: [], under: roads };
   }
-  const decks = selectByType(search, ['bridge']);
   return { on: decks, under: [...groundRoads, ...findRoadsBeneathDecks(search, decks)] };
 }
 

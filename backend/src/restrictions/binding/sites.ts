@@ -57,11 +57,11 @@ export function getVicinity(
   isIncluded = isRoad,
 ): Vicinity {
   const center = { lat, lon };
-  const roads = findEdgesNear(graph, center, radiusM)
-    .filter(({ edge }) => isIncluded(graph, edge))
-    .map(({ edge, offsetM, distanceM, point, bearingDeg }): Site => {
+  const roads = findEdgesNear(graph, center, radiusM, edge => isIncluded(graph, edge)).map(
+    ({ edge, offsetM, distanceM, point, bearingDeg }): Site => {
       return { edge, offsetM, distanceM, point, bearingDeg, structureIndex: null };
-    });
+    },
+  );
   return { point: center, radiusM, roads };
 }
 

@@ -131,3 +131,31 @@ it.each(['tunnel', 'overpass'])('binds a low %s to the bore, not the road above'
   const map = await createRestrictedMap({ ...drawFlyover(), ways }, { structures });
   expect([map.isOpen('NOPQ'), map.isOpen('WE')]).toEqual([false, true]);
 });
+
+it.each([
+  ['primary_link', false],
+  ['residential', true],
+])('leaves a %s 30 m along the same low overpass open: %s', async (highway, expected) => {
+  const drawing = `
+        N
+    A---1---B
+    C-------D
+        S`;
+  const drawnMap = { drawing, cellM: [50, 30], ways: { AB: {}, CD: { highway }, NS: DECK } };
+  const map = await createRestrictedMap(drawnMap, {
+    structures: [{ at: 1, kind: 'overpass', ...LOW }],
+  });
+  expect([map.isOpen('AB'), map.isOpen('CD')]).toEqual([false, expected]);
+});
+
+it('binds the mass of an overpass to its deck when a footbridge crosses a nearby road', async () => {
+  const drawing = `
+    A--B1C--D
+        N
+    E-------F
+        S`;
+  const ways = { AB: {}, BC: DECK, CD: {}, EF: {}, NS: { ...DECK, highway: 'footway' } };
+  const structures = [{ at: 1, kind: 'overpass', ...WEAK }];
+  const map = await createRestrictedMap({ drawing, cellM: [30, 20], ways }, { structures });
+  expect([map.isOpen('ABCD'), map.isOpen('EF')]).toEqual([false, true]);
+});
