@@ -52,7 +52,12 @@ function areCoincident(graph: RoadGraph, first: Candidate, second: Candidate): b
 
 /** A duplicate of a banned way would otherwise stay open. */
 function findDuplicateWays(graph: RoadGraph, sample: Sample, chosen: Candidate) {
-  return sample.candidates.filter(other => other !== chosen && areCoincident(graph, chosen, other));
+  for (const other of sample.candidates) {
+    if (other !== chosen && areCoincident(graph, chosen, other)) {
+      return [other];
+    }
+  }
+  return NO_CANDIDATES;
 }
 
 function matchCompanion(

@@ -12,6 +12,7 @@ import {
   findChunksInBox,
   FORWARD,
   hasEdgeFlag,
+  SEGMENTS_PER_CHUNK,
   toDirectedEdge,
   type RoadGraph,
 } from '../../roads/index.ts';
@@ -23,6 +24,16 @@ const MAX_OVERHANG_M = 8;
 const MIN_ALIGNMENT = Math.SQRT1_2;
 /** Scales the squared sine of that angle to meters of distance. */
 const MISALIGNMENT_COST_M = 55;
+
+/** The layout of one segment's values. */
+const EDGE = 0;
+const OFFSET = 1;
+const HALF_LENGTH = 2;
+const CENTER_X = 3;
+const CENTER_Y = 4;
+const UNIT_X = 5;
+const UNIT_Y = 6;
+const STRIDE = 7;
 
 export interface Candidate {
   /** The edge in the direction in which the line is drawn, whatever its one-way rule. */
@@ -55,17 +66,11 @@ function addCandidate(
 
 /**
  * The straight pieces of road near part of a line, in meters east and north of its first point.
- * The arrays are reused, because a national network needs millions of segments in all.
+ * The buffer is reused, because a national network needs millions of segments in all.
  */
 export class RoadSegments {
-  private count = 0;
-  private readonly edge: number[] = [];
-  private readonly offsetM: number[] = [];
-  private readonly lengthM: number[] = [];
-  private readonly x: number[] = [];
-  private readonly y: number[] = [];
-  private readonly unitX: number[] = [];
-  private readonly unitY: number[] = [];
+  private valueCount = 0;
+  private values = new Float64Array(0);
 
   constructor(private readonly graph: RoadGraph) {}
 
@@ -80,8 +85,9 @@ export class RoadSegments {
     const originLat = points[0].lat * COORDINATE_SCALE;
     const scaleX = getMetersPerLongitudeDegree(points[0].lat) / COORDINATE_SCALE;
     const scaleY = METERS_PER_DEGREE / COORDINATE_SCALE;
-    this.count = 0;
-    for (const { edge, firstPoint, lastPoint } of findChunksInBox(this.graph, box)) {
+    const chunks = findChunksInBox(this.graph, box);
+    const values = this.resetBuffer(chunks.length * SEGMENTS_PER_CHUNK * STRIDE);
+    for (const { edge, firstPoint, lastPoint } of chunks) {
       if (hasEdgeFlag(this.graph, edge, EdgeFlag.Ferry)) {
         continue;
       }
@@ -93,14 +99,15 @@ export class RoadSegments {
           (lats[start] < south && lats[end] < south) ||
           (lats[start] > north && lats[end] > north);
         if (!isOutside && lengthM > 0) {
-          const index = this.count++;
-          this.edge[index] = edge;
-          this.offsetM[index] = pointOffsetM[start];
-          this.lengthM[index] = lengthM;
-          this.x[index] = (lons[start] - originLon) * scaleX;
-          this.y[index] = (lats[start] - originLat) * scaleY;
-          this.unitX[index] = ((lons[end] - lons[start]) * scaleX) / lengthM;
-          this.unitY[index] = ((lats[end] - lats[start]) * scaleY) / lengthM;
+          const base = this.valueCount;
+          values[base + EDGE] = edge;
+          values[base + OFFSET] = pointOffsetM[start];
+          values[base + HALF_LENGTH] = lengthM / 2;
+          values[base + CENTER_X] = ((lons[start] + lons[end]) / 2 - originLon) * scaleX;
+          values[base + CENTER_Y] = ((lats[start] + lats[end]) / 2 - originLat) * scaleY;
+          values[base + UNIT_X] = ((lons[end] - lons[start]) * scaleX) / lengthM;
+          values[base + UNIT_Y] = ((lats[end] - lats[start]) * scaleY) / lengthM;
+          this.valueCount += STRIDE;
         }
       }
     }
@@ -108,31 +115,42 @@ export class RoadSegments {
 
   /** The roads near the point (x, y) that run along the unit vector, in either direction. */
   findCandidates(x: number, y: number, unitX: number, unitY: number): Candidate[] {
+    const { values, valueCount } = this;
     const candidates: Candidate[] = [];
-    for (let index = 0; index < this.count; index++) {
-      const deltaX = x - this.x[index];
-      const deltaY = y - this.y[index];
-      const alongM = deltaX * this.unitX[index] + deltaY * this.unitY[index];
-      const halfLengthM = this.lengthM[index] / 2;
-      const overhangM = Math.abs(alongM - halfLengthM) - halfLengthM;
+    for (let base = 0; base < valueCount; base += STRIDE) {
+      const deltaX = x - values[base + CENTER_X];
+      const deltaY = y - values[base + CENTER_Y];
+      const alongM = deltaX * values[base + UNIT_X] + deltaY * values[base + UNIT_Y];
+      const halfLengthM = values[base + HALF_LENGTH];
+      const overhangM = Math.abs(alongM) - halfLengthM;
       if (overhangM > MAX_OVERHANG_M) {
         continue;
       }
-      const alignment = this.unitX[index] * unitX + this.unitY[index] * unitY;
-      const acrossM = Math.abs(deltaX * this.unitY[index] - deltaY * this.unitX[index]);
-      const distanceM =
-        overhangM > 0 ? Math.sqrt(acrossM * acrossM + overhangM * overhangM) : acrossM;
-      if (distanceM <= MAX_MATCH_DISTANCE_M && Math.abs(alignment) >= MIN_ALIGNMENT) {
-        const edge = this.edge[index];
-        const offsetM = this.offsetM[index] + Math.min(this.lengthM[index], Math.max(0, alongM));
-        addCandidate(
-          candidates,
-          toDirectedEdge(edge, alignment > 0 ? FORWARD : BACKWARD),
-          alignment > 0 ? offsetM : this.graph.lengthM[edge] - offsetM,
-          distanceM + MISALIGNMENT_COST_M * (1 - alignment * alignment),
-        );
+      const alignment = values[base + UNIT_X] * unitX + values[base + UNIT_Y] * unitY;
+      const acrossM = Math.abs(deltaX * values[base + UNIT_Y] - deltaY * values[base + UNIT_X]);
+      if (acrossM > MAX_MATCH_DISTANCE_M || Math.abs(alignment) < MIN_ALIGNMENT) {
+        continue;
       }
+      const edge = values[base + EDGE] | 0;
+      const clampedM = Math.min(halfLengthM, Math.max(-halfLengthM, alongM));
+      const offsetM = values[base + OFFSET] + halfLengthM + clampedM;
+      const beyondM = alongM - clampedM;
+      addCandidate(
+        candidates,
+        toDirectedEdge(edge, alignment > 0 ? FORWARD : BACKWARD),
+        alignment > 0 ? offsetM : this.graph.lengthM[edge] - offsetM,
+        Math.sqrt(acrossM * acrossM + beyondM * beyondM) +
+          MISALIGNMENT_COST_M * (1 - alignment * alignment),
+      );
     }
     return candidates;
+  }
+
+  private resetBuffer(capacity: number): Float64Array {
+    if (this.values.length < capacity) {
+      this.values = new Float64Array(capacity);
+    }
+    this.valueCount = 0;
+    return this.values;
   }
 }
