@@ -10,6 +10,7 @@ import { addMapDataRoutes } from './mapData.ts';
 import { authenticateRequests } from './middleware/authenticate.ts';
 import { limitRequestRate } from './middleware/rateLimit.ts';
 import { logRequests } from './middleware/requestLog.ts';
+import { addPlanningRoutes } from './planning.ts';
 import { addRecordRoutes } from './records.ts';
 import { addSearchRoutes } from './search.ts';
 import { addSystemRoutes } from './system.ts';
@@ -29,6 +30,7 @@ export function createRoutes(): App {
   addRecordRoutes(routes);
   addSearchRoutes(routes);
   addMapDataRoutes(routes);
+  addPlanningRoutes(routes);
   return routes;
 }
 

@@ -4,6 +4,7 @@ import type { Queryable } from '../db/connection.ts';
 import { createChangeReader } from '../db/fleetChanges.ts';
 import type { RegionVersion } from '../db/regionVersions.ts';
 import { networkSources } from '../db/schema/regions.ts';
+import { RoutePlanner } from '../planning/index.ts';
 import { RestrictionCatalog } from '../restrictions/index.ts';
 import type { RoadGraph } from '../roads/index.ts';
 import type { GraphAttachment } from './protocol.ts';
@@ -20,12 +21,14 @@ async function selectNetworkData(snapshot: Queryable, sourceId: number) {
 export class RegionCache {
   readonly graph: RoadGraph;
   readonly catalog: RestrictionCatalog;
+  readonly planner: RoutePlanner;
   /** The graph file and the network sources that `catalog` holds. */
   version: RegionVersion;
 
-  constructor({ graph, version }: GraphAttachment) {
+  constructor({ graph, version }: GraphAttachment, metricCacheBytes: number) {
     this.graph = graph;
     this.catalog = new RestrictionCatalog(graph);
+    this.planner = new RoutePlanner(graph, this.catalog, { metricCacheBytes });
     this.version = { ...version, networkSourceIds: [] };
   }
 

@@ -5,6 +5,7 @@ import {
   findMapStructuresInBox,
   isLineUnmatched,
 } from '../restrictions/index.ts';
+import { calculateRoutes, checkRoute, traceCorridor } from './planningTasks.ts';
 import type { CacheKeys } from './protocol.ts';
 import type { WorkerCache } from './workerCache.ts';
 
@@ -51,6 +52,9 @@ function preloadRegion(cache: WorkerCache, region: Region): Promise<void> {
 }
 
 export const TASKS = {
+  calculateRoutes,
+  checkRoute,
+  traceCorridor,
   getOverlays,
   findMapStructures,
   isSegmentUnmatched,

@@ -3,7 +3,7 @@ import { RequestError } from '../errors.ts';
 
 export interface ThreadPoolOptions {
   entryUrl: URL;
-  workerData: unknown;
+  workerData: object;
   workerCount: number;
   /** Tasks that may wait for a worker. */
   queueLimit: number;
@@ -18,11 +18,11 @@ export class ThreadPool<Message, Outcome> {
 
   constructor(private readonly options: ThreadPoolOptions) {
     this.piscina = new Piscina({
-      filename: options.entryUrl.href,
-      workerData: options.workerData,
+      filename: new URL('./loadWorker.js', import.meta.url).href,
+      workerData: { ...options.workerData, entryUrl: options.entryUrl.href },
       minThreads: options.workerCount,
       maxThreads: options.workerCount,
-      execArgv: ['--import', 'tsx'],
+      execArgv: [],
       // The default blocks an idle worker's event loop, which its database connection needs.
       atomics: 'disabled',
       recordTiming: false,

@@ -1,6 +1,7 @@
 import { workerData } from 'piscina';
 import { isTransientDatabaseError } from '../db/connection.ts';
-import { createDatabaseUnavailableError, RequestError } from '../errors.ts';
+import { createDatabaseUnavailableError, createFieldError, RequestError } from '../errors.ts';
+import { NoRoadNearbyError } from '../planning/index.ts';
 import type { TaskInput, TaskMessage, TaskName, TaskOutcome, WorkerSettings } from './protocol.ts';
 import { TASKS } from './tasks.ts';
 import { MissingGraphError, WorkerCache } from './workerCache.ts';
@@ -20,6 +21,9 @@ function toOutcome(error: unknown): TaskOutcome {
   }
   if (error instanceof MissingGraphError) {
     return { type: 'needs_graph', version: error.version };
+  }
+  if (error instanceof NoRoadNearbyError) {
+    return toOutcome(createFieldError(error.field, 'no_road_nearby', error.message));
   }
   if (isTransientDatabaseError(error)) {
     return toOutcome(createDatabaseUnavailableError());

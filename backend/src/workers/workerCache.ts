@@ -57,14 +57,14 @@ export class WorkerCache {
       1 + permit.excludedStructureIds.length + permit.conditions.length,
   });
 
-  constructor(settings: WorkerSettings) {
+  constructor(private readonly settings: WorkerSettings) {
     this.database = createDatabase(settings.databaseUrl, { max: 1, idleTimeoutMillis: 0 });
   }
 
   addGraph(attachment: GraphAttachment): void {
     const { region, graphFileName } = attachment.version;
     if (this.regions.get(region)?.version.graphFileName !== graphFileName) {
-      this.regions.set(region, new RegionCache(attachment));
+      this.regions.set(region, new RegionCache(attachment, this.settings.metricCacheBytes));
     }
   }
 
@@ -77,7 +77,10 @@ export class WorkerCache {
   }
 
   async loadRegion(region: Region): Promise<void> {
-    await readSnapshot(this.database, snapshot => this.updateRegion(snapshot, region));
+    const { catalog } = await readSnapshot(this.database, snapshot =>
+      this.updateRegion(snapshot, region),
+    );
+    catalog.matchNetworkSources();
   }
 
   /** Returns the region's cache, holding the fleet's structures and segments. */

@@ -4,7 +4,7 @@ import { ThreadPool } from '../../src/workers/threadPool.ts';
 function createPool(taskTimeoutMs = 60_000) {
   const pool = new ThreadPool({
     entryUrl: new URL('./testWorker.ts', import.meta.url),
-    workerData: null,
+    workerData: {},
     workerCount: 1,
     queueLimit: 1,
     taskTimeoutMs,
