@@ -49,7 +49,7 @@ export function createStructureAssessor(
     permit.conditions.map(condition => [condition.structureId, condition]),
   );
 
-  // Runs for every structure of the fleet, where a spread of the record is ten times slower.
+  // Runs for every structure of the fleet, where a spread of the record is several times slower.
   function createPass(structure: Structure): RouteStructure {
     const { id, name, kind, lat, lon, maxHeightM, maxMassT, riskLevel, restricted } = structure;
     return {
