@@ -8,8 +8,10 @@ import {
   measureLine,
   type AxleGroup,
   type Collection,
+  type Handling,
   type PermitCondition,
   type UnitSystem,
+  type VehicleType,
 } from '@spanwise/core';
 import isDeepEqual from 'fast-deep-equal';
 import { i18n } from '../../i18n';
@@ -74,8 +76,8 @@ function createFormatters(
     regionsEnabled: formatRegion,
     network: formatNetwork,
     networks: formatNetwork,
-    type: formatChoice,
-    handling: formatChoice,
+    type: (type: VehicleType) => i18n.t(`vehicles:types.${type}`),
+    handling: (handling: Handling) => i18n.t(`vehicles:handling.${handling}.title`),
     role: formatChoice,
     riskLevel: formatChoice,
     appliesTo: formatChoice,

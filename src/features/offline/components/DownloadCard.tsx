@@ -19,23 +19,17 @@ import { useDownloads, useSettings } from '../../../store/hooks';
 import { useLocalVerification } from '../../../store/useRouteVerification';
 import { formatSize } from '../formatSize';
 import { useAge } from '../hooks/useAge';
+import { usePlanAgain } from '../hooks/usePlanAgain';
 import { useRouteCaption } from '../hooks/useRouteCaption';
 import { DownloadProgress } from './DownloadProgress';
 
 function CompletedDownloadStatus({ download }: { download: RouteDownload }) {
   const { route, destinationName, sizeBytes, hasBaseMap } = download;
   const { t } = useTranslation('offline');
-  const navigation = useAppNavigation();
   const units = useSettings(settings => settings.units);
   const { violations, checkedAt } = useLocalVerification(route);
   const age = useAge(checkedAt);
-
-  function planAgain(): void {
-    navigation.navigate('Plan', {
-      destination: { ...route.destination, name: destinationName },
-      via: route.via ? { ...route.via, name: t('downloads.viaPoint') } : undefined,
-    });
-  }
+  const planAgain = usePlanAgain(route, destinationName);
 
   return (
     <>
