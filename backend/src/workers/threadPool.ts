@@ -14,7 +14,7 @@ export interface ThreadPoolOptions {
 /** A fixed number of threads. A full queue and a lost worker both become a 503. */
 export class ThreadPool<Message, Outcome> {
   private readonly piscina: Piscina<Message, Outcome>;
-  private pendingTaskCount = 0;
+  private readonly pendingTasks = new Set<AbortController>();
 
   constructor(private readonly options: ThreadPoolOptions) {
     this.piscina = new Piscina({
@@ -27,26 +27,30 @@ export class ThreadPool<Message, Outcome> {
       atomics: 'disabled',
       recordTiming: false,
     });
-    // Emitted when an idle worker dies. Piscina replaces it.
-    this.piscina.on('error', () => {});
+    // Piscina replaces a worker that dies, but not one that fails to start.
+    this.piscina.on('error', (error: Error) => {
+      if (this.piscina.threads.length === 0) {
+        this.pendingTasks.forEach(controller => controller.abort(error));
+      }
+    });
   }
 
   async runTask(message: Message): Promise<Outcome> {
     const { workerCount, queueLimit, taskTimeoutMs } = this.options;
-    if (this.pendingTaskCount >= workerCount + queueLimit) {
+    if (this.pendingTasks.size >= workerCount + queueLimit) {
       const body = { code: 'server_busy', message: 'The server is busy. Try again in a moment.' };
       throw new RequestError(503, body, { retryAfterS: 1 });
     }
     const controller = new AbortController();
     const timeout = setTimeout(() => controller.abort(), taskTimeoutMs);
-    this.pendingTaskCount++;
+    this.pendingTasks.add(controller);
     try {
       return await this.piscina.run(message, { signal: controller.signal });
     } catch (cause) {
       const body = { code: 'worker_lost', message: 'The calculation was interrupted. Try again.' };
       throw new RequestError(503, body, { retryAfterS: 1, cause });
     } finally {
-      this.pendingTaskCount--;
+      this.pendingTasks.delete(controller);
       clearTimeout(timeout);
     }
   }

@@ -1,8 +1,8 @@
 import { rename } from 'node:fs/promises';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { createApiClient } from '../support/apiClient.ts';
+import { createApiClient } from '../../../dev/stack/apiClient.ts';
 import { lockTable, startDatabaseProxy } from '../support/databaseFaults.ts';
-import { startMailbox } from '../support/mailbox.ts';
+import { startMailCatcher } from '../../../dev/stack/mailCatcher.ts';
 import { VEHICLE_INPUT } from '../support/recordInputs.ts';
 import { createTripRequest, importMap } from '../support/riverMap.ts';
 import {
@@ -48,6 +48,7 @@ describe('after PostgreSQL restarts', () => {
   it('edits and calculations work on the first attempt', async () => {
     await manager.post('/routes/calculate', tripRequest);
     await proxy.stop();
+    await manager.send('GET', '/health');
     await proxy.restart();
     await manager.patch(`/permits/${tripRequest.permitId}`, { speedLimitKmh: 40 });
     const { routes } = await manager.post('/routes/calculate', tripRequest);
@@ -83,7 +84,7 @@ describe('while SMTP is down', () => {
       });
     }
 
-    const mailbox = await startMailbox(environment.mailbox.port);
+    const mailbox = await startMailCatcher(environment.mailbox.port);
     onTestFinished(() => mailbox.close());
     expect((await requestCode()).status).toBe(204);
   });

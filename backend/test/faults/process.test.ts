@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
-import { createApiClient } from '../support/apiClient.ts';
+import { createApiClient } from '../../../dev/stack/apiClient.ts';
 import { spawnBackend, spawnCommand } from '../support/commands.ts';
 import { lockTable } from '../support/databaseFaults.ts';
 import { VEHICLE_INPUT } from '../support/recordInputs.ts';

@@ -1,7 +1,7 @@
 import { encodePolyline } from '@spanwise/core';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createRoutes } from '../../src/routes/app.ts';
-import { createApiClient } from '../support/apiClient.ts';
+import { createApiClient } from '../../../dev/stack/apiClient.ts';
 import {
   CONDITION_INPUT,
   PERMIT_INPUT,

@@ -1,6 +1,6 @@
 import { errorResponseSchema } from '@spanwise/core';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { createApiClient } from '../support/apiClient.ts';
+import { createApiClient } from '../../../dev/stack/apiClient.ts';
 import { PERMIT_INPUT } from '../support/recordInputs.ts';
 import { startBackend, startTestServer, type TestServer } from '../support/testServer.ts';
 

@@ -6,7 +6,7 @@ import {
   routeResponseSchema,
 } from '@spanwise/core';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { createApiClient } from '../support/apiClient.ts';
+import { createApiClient } from '../../../dev/stack/apiClient.ts';
 import {
   getCalendarDate,
   SEGMENT_INPUT,

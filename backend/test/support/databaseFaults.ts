@@ -3,7 +3,7 @@ import { connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 import pg from 'pg';
 import { vi } from 'vitest';
-import { runQuery } from './database.ts';
+import { runQuery } from '../../../dev/stack/databaseServer.ts';
 
 /** A TCP proxy to the test's database. Stopping it looks to a client like a PostgreSQL restart. */
 export async function startDatabaseProxy(databaseUrl: string) {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { toGeoJsonPosition } from '@spanwise/core';
 import { runRoadImport } from '../../src/imports/roadImport.ts';
 import type { StorageSettings } from '../../src/settings.ts';
-import type { ApiClient } from './apiClient.ts';
+import type { ApiClient } from '../../../dev/stack/apiClient.ts';
 import { writeDrawnMap, type DrawnMap } from './drawnMap.ts';
 import { PERMIT_INPUT, VEHICLE_INPUT } from './recordInputs.ts';
 

@@ -6,14 +6,14 @@ import { pino } from 'pino';
 import { createSmtpMailer } from '../../src/mail/mailer.ts';
 import { startServer } from '../../src/server.ts';
 import { parseSettings } from '../../src/settings.ts';
-import { createApiClient, type ApiClient } from './apiClient.ts';
+import { createApiClient, type ApiClient } from '../../../dev/stack/apiClient.ts';
 import { createTestDatabase } from './database.ts';
-import { startMailbox } from './mailbox.ts';
+import { startMailCatcher } from '../../../dev/stack/mailCatcher.ts';
 
 /** A new database, data directory and SMTP server. `overrides` are environment variables. */
 export async function createTestEnvironment(overrides: Record<string, string> = {}) {
   const database = await createTestDatabase();
-  const mailbox = await startMailbox();
+  const mailbox = await startMailCatcher();
   const variables = {
     DATABASE_URL: database.url,
     DATA_DIR: await mkdtemp(join(tmpdir(), 'spanwise-test-')),

@@ -1,13 +1,14 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { ThreadPool } from '../../src/workers/threadPool.ts';
 
-function createPool(taskTimeoutMs = 60_000) {
+function createPool(options = {}) {
   const pool = new ThreadPool({
     entryUrl: new URL('./testWorker.ts', import.meta.url),
     workerData: {},
     workerCount: 1,
     queueLimit: 1,
-    taskTimeoutMs,
+    taskTimeoutMs: 600_000,
+    ...options,
   });
   onTestFinished(() => pool.close());
   return pool;
@@ -39,6 +40,12 @@ it('runs a queued task on a new worker when the running one dies', async () => {
 });
 
 it('abandons a task that exceeds the timeout', async () => {
-  const task = createPool(100).runTask({ gate: createGate() });
+  const task = createPool({ taskTimeoutMs: 100 }).runTask({ gate: createGate() });
   await expect(task).rejects.toMatchObject({ status: 503, message: 'worker_lost' });
+});
+
+it('fails each task, and leaves none waiting, when no worker can start', async () => {
+  const pool = createPool({ entryUrl: new URL('./missing.ts', import.meta.url) });
+  await expect(pool.runTask({})).rejects.toMatchObject({ status: 503 });
+  await expect(pool.runTask({})).rejects.toMatchObject({ status: 503 });
 });
