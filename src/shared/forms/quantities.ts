@@ -9,6 +9,7 @@ import {
   toDisplayDimension,
   toDisplayMass,
   toDisplaySpeed,
+  toKilograms,
   type MeasureRole,
   type NumberRange,
   type UnitSystem,
@@ -43,7 +44,7 @@ function createMassCodec(units: UnitSystem, role: MeasureRole): QuantityCodec {
   const tonUnit = units === 'metric' ? 't' : 'st';
   return {
     unit,
-    parseText: text => parseMass(text, unit, tonUnit)?.value ?? NaN,
+    parseText: text => toKilograms(parseMass(text, unit, tonUnit)?.value ?? NaN) / 1000,
     formatInput: value => String(toDisplayMass(value, units, role).amount),
     formatValue: value => formatMass(value, units, role),
   };

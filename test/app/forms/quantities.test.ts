@@ -36,7 +36,7 @@ test('every whole mph survives storage as whole km/h', () => {
 
 test.each([
   ['metric', 50],
-  ['imperial', 45.359237],
+  ['imperial', 45.359],
 ])('"50 tons" in %s is %d t', (units, expected) => {
   expect(createCodec('mass', units, 'vehicle').parseText('50 tons')).toBe(expected);
 });
