@@ -6,7 +6,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/screens/setup.js'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|flatbush|flatqueue))',
+    'node_modules/(?!(@?react-native|@react-navigation|flatbush|flatqueue|ensure-string))',
   ],
   // The first test of a cold run also pays for Babel compiling React Native.
   testTimeout: 180_000,

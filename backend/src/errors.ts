@@ -29,6 +29,13 @@ export function createNotFoundError(recordName: string): RequestError {
   });
 }
 
+export function createMalformedJsonError(): RequestError {
+  return new RequestError(400, {
+    code: 'malformed_json',
+    message: 'The request body is not valid JSON.',
+  });
+}
+
 export function createFieldError(field: string, code: string, message: string): RequestError {
   return new RequestError(422, { code, message, fieldErrors: { [field]: [message] } });
 }

@@ -1,4 +1,5 @@
 export * from './compliance/index.ts';
+export * from './csv/index.ts';
 export * from './geometry/index.ts';
 export * from './permits/index.ts';
 export * from './regions.ts';

@@ -78,6 +78,8 @@ function createRecordHandlers(server, getAccount) {
       applyOnce(options, backend => backend.deleteRecord(collection, id, version)),
     mergeStructure: (id, merge, options) =>
       applyOnce(options, backend => backend.mergeStructure(id, merge)),
+    importStructures: (request, options) =>
+      applyOnce(options, backend => backend.importStructures(request)),
   };
 }
 

@@ -6,10 +6,12 @@ import {
   memberInputSchema,
   networkSegmentInputSchema,
   permitInputSchema,
+  resolveImport,
   structureInputSchema,
   vehicleInputSchema,
   MAP_STRUCTURE_ID_PREFIX,
 } from '@spanwise/core';
+import { createId } from '../../src/shared/createId';
 import { ApiError } from '../../src/shared/services/ApiError';
 import { INVITE_CODE, invitedDriver, networkSources } from './fleetFixtures';
 
@@ -147,6 +149,12 @@ export class FleetBackend {
       this.deleteRecord('structures', duplicate.id);
     }
     return this.putRecord('structures', mergeStructures(target, duplicate));
+  }
+
+  importStructures(request) {
+    const { records, result } = resolveImport(request, this.listRecords('structures'), createId);
+    records.forEach(({ id, fields }) => this.putRecord('structures', { ...fields, id }));
+    return { ...result, unbound: 0 };
   }
 
   getChanges(sinceRevision) {

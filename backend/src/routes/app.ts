@@ -13,6 +13,7 @@ import { logRequests } from './middleware/requestLog.ts';
 import { addPlanningRoutes } from './planning.ts';
 import { addRecordRoutes } from './records.ts';
 import { addSearchRoutes } from './search.ts';
+import { addStructureImportRoute } from './structureImport.ts';
 import { addSystemRoutes } from './system.ts';
 
 /** Every route, without the middleware that needs a running server. */
@@ -28,6 +29,7 @@ export function createRoutes(): App {
   addAuthRoutes(routes);
   addFleetRoutes(routes);
   addRecordRoutes(routes);
+  addStructureImportRoute(routes);
   addSearchRoutes(routes);
   addMapDataRoutes(routes);
   addPlanningRoutes(routes);
@@ -47,6 +49,7 @@ export function createApp(services: Services): App {
   app.use(limitRequestRate(services.settings));
   app.use('/changes', compress());
   app.use('/overlays', compress());
+  app.use('/structures/import', compress());
   app.route('/', createRoutes());
   app.notFound(handleUnknownPath);
   app.onError(handleError);

@@ -1,6 +1,10 @@
 import { HTTPException } from 'hono/http-exception';
 import { isTransientDatabaseError } from '../db/connection.ts';
-import { createDatabaseUnavailableError, RequestError } from '../errors.ts';
+import {
+  createDatabaseUnavailableError,
+  createMalformedJsonError,
+  RequestError,
+} from '../errors.ts';
 import { describeError } from '../logging.ts';
 import type { AppContext } from './context.ts';
 
@@ -9,10 +13,7 @@ function toRequestError(error: Error): RequestError {
     return error;
   }
   if (error instanceof HTTPException && error.status === 400) {
-    return new RequestError(400, {
-      code: 'malformed_json',
-      message: 'The request body is not valid JSON.',
-    });
+    return createMalformedJsonError();
   }
   if (error instanceof HTTPException && error.status === 415) {
     return new RequestError(415, {

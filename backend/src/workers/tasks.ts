@@ -7,6 +7,7 @@ import {
 } from '../restrictions/index.ts';
 import { calculateRoutes, checkRoute, traceCorridor } from './planningTasks.ts';
 import type { CacheKeys } from './protocol.ts';
+import { prepareStructureImport } from './structureImportTask.ts';
 import type { WorkerCache } from './workerCache.ts';
 
 interface OverlayInput {
@@ -58,5 +59,6 @@ export const TASKS = {
   getOverlays,
   findMapStructures,
   isSegmentUnmatched,
+  prepareStructureImport,
   preloadRegion,
 };

@@ -4,11 +4,11 @@
  * all brought up to one new snapshot.
  */
 import { isDeepStrictEqual } from 'node:util';
-import type { Fleet, Permit, Region, Vehicle } from '@spanwise/core';
+import type { Fleet, Permit, Region, Structure, Vehicle } from '@spanwise/core';
 import { LRUCache } from 'lru-cache';
 import { createDatabase, readSnapshot, type Database, type Queryable } from '../db/connection.ts';
 import { selectFleet } from '../db/fleetChanges.ts';
-import { findRecord } from '../db/recordStore.ts';
+import { findRecord, selectRecords } from '../db/recordStore.ts';
 import {
   requireRegionVersion,
   selectRegionVersions,
@@ -94,6 +94,11 @@ export class WorkerCache {
         return regionCache;
       })
     );
+  }
+
+  /** Reads the committed records, without a cache. */
+  loadStructures(fleetId: string): Promise<Structure[]> {
+    return selectRecords(this.database, 'structures', fleetId);
   }
 
   async loadTrip(keys: CacheKeys, ids: TripIds): Promise<TripData | MissingTripRecord> {

@@ -39,6 +39,7 @@ const MANAGER_CALLS = [
   ...RESOURCES.flatMap(name => [`POST /${name}`, `PATCH /${name}/:id`, `DELETE /${name}/:id`]),
   'PATCH /fleets/:id',
   'POST /structures/:id/merge',
+  'POST /structures/import',
   'POST /routes/trace',
 ];
 const FLEET_CALLS = [...MEMBER_CALLS, ...MANAGER_CALLS];

@@ -14,3 +14,4 @@ export * from './structure.ts';
 export * from './vehicle.ts';
 export * from './violation.ts';
 export * from './warning.ts';
+export * from './structureImport.ts';

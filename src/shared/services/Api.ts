@@ -25,6 +25,8 @@ import type {
   SignInResponse,
   Structure,
   StructureFields,
+  StructureImport,
+  StructureImportResult,
   StructureMerge,
   TraceRequest,
   TraceResponse,
@@ -34,6 +36,11 @@ import type { Unsubscribe } from './system';
 export interface WriteOptions {
   /** Sent as `Idempotency-Key`, so that a repeated write is applied once. */
   idempotencyKey: string;
+}
+
+export interface UploadOptions extends WriteOptions {
+  /** Called with the share of the request body that has been sent, from 0 to 1. */
+  onProgress: (fraction: number) => void;
 }
 
 /** The backend's HTTP API. Every method rejects with an `ApiError`. */
@@ -73,6 +80,10 @@ export interface Api {
     options: WriteOptions,
   ): Promise<void>;
   mergeStructure(id: string, merge: StructureMerge, options: WriteOptions): Promise<Structure>;
+  importStructures(
+    request: StructureImport,
+    options: UploadOptions,
+  ): Promise<StructureImportResult>;
   previewBinding(structure: StructureFields): Promise<BindingPreview>;
 
   calculateRoutes(request: RouteRequest): Promise<RouteResponse>;

@@ -19,6 +19,7 @@ interface RequestOptions {
   data?: unknown;
   params?: Record<string, string | number | undefined>;
   idempotencyKey?: string;
+  onProgress?: (fraction: number) => void;
 }
 
 function formatBox({ west, south, east, north }: BoundingBox): string {
@@ -31,14 +32,14 @@ export function createHttpApi(baseUrl: string, clock: Clock = systemClock): Api 
   let accessToken: string | null = null;
 
   async function sendRequest<T>(method: Method, url: string, options: RequestOptions = {}) {
-    const { data, params, idempotencyKey } = options;
+    const { data, params, idempotencyKey, onProgress } = options;
     const requestToken = accessToken;
     const headers = {
       Authorization: requestToken && `Bearer ${requestToken}`,
       'Idempotency-Key': idempotencyKey,
     };
     try {
-      return await client.sendRequest<T>({ method, url, data, params, headers });
+      return await client.sendRequest<T>({ method, url, data, params, headers, onProgress });
     } catch (error) {
       // A late 401 for a previous token must not end the current session.
       if (isApiError(error, 'unauthorized') && requestToken && requestToken === accessToken) {
@@ -81,6 +82,8 @@ export function createHttpApi(baseUrl: string, clock: Clock = systemClock): Api 
       }),
     mergeStructure: (id, data, options) =>
       sendRequest('POST', `/structures/${id}/merge`, { data, ...options }),
+    importStructures: (data, options) =>
+      sendRequest('POST', '/structures/import', { data, ...options }),
     previewBinding: data => sendRequest('POST', '/structures/bind', { data }),
 
     calculateRoutes: data => sendRequest('POST', '/routes/calculate', { data }),

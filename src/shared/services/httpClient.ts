@@ -1,9 +1,14 @@
 import { errorResponseSchema } from '@spanwise/core';
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { type AxiosProgressEvent, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { ApiError, isApiError, type ApiErrorKind } from './ApiError';
 import type { Clock } from './system';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+
+interface RequestConfig extends AxiosRequestConfig {
+  /** Reports the upload. Each report restarts the timeout, so a large body can take longer. */
+  onProgress?: (fraction: number) => void;
+}
 
 const KIND_BY_STATUS: Partial<Record<number, ApiErrorKind>> = {
   400: 'invalid',
@@ -35,12 +40,27 @@ function isSuccessResponse({ status, data }: AxiosResponse<unknown>): boolean {
 export function createHttpClient(baseUrl: string, clock: Clock) {
   const instance = axios.create({ baseURL: baseUrl, validateStatus: null });
 
-  async function getResponse<T>(config: AxiosRequestConfig): Promise<AxiosResponse<T>> {
+  async function getResponse<T>({
+    onProgress,
+    ...config
+  }: RequestConfig): Promise<AxiosResponse<T>> {
     // Android reports axios's own timeout as a network error, so it cannot be used here.
     const controller = new AbortController();
-    const cancelTimeout = clock.startTimer(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const startTimeout = () => clock.startTimer(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    let cancelTimeout = startTimeout();
+
+    function handleUploadProgress({ progress = 0 }: AxiosProgressEvent): void {
+      cancelTimeout();
+      cancelTimeout = startTimeout();
+      onProgress?.(progress);
+    }
+
     try {
-      return await instance.request<T>({ ...config, signal: controller.signal });
+      return await instance.request<T>({
+        ...config,
+        signal: controller.signal,
+        onUploadProgress: onProgress && handleUploadProgress,
+      });
     } catch {
       throw new ApiError(controller.signal.aborted ? 'timeout' : 'unreachable');
     } finally {
@@ -48,7 +68,7 @@ export function createHttpClient(baseUrl: string, clock: Clock) {
     }
   }
 
-  async function sendAttempt<T>(config: AxiosRequestConfig): Promise<T> {
+  async function sendAttempt<T>(config: RequestConfig): Promise<T> {
     const response = await getResponse<T>(config);
     if (!isSuccessResponse(response)) {
       throw createResponseError(response);
@@ -57,7 +77,7 @@ export function createHttpClient(baseUrl: string, clock: Clock) {
   }
 
   return {
-    async sendRequest<T>(config: AxiosRequestConfig): Promise<T> {
+    async sendRequest<T>(config: RequestConfig): Promise<T> {
       try {
         return await sendAttempt<T>(config);
       } catch (error) {
