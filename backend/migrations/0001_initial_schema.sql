@@ -218,7 +218,7 @@ CREATE INDEX "structures_position" ON "structures" USING btree ("fleet_id","lat"
 CREATE INDEX "tombstones_revision" ON "tombstones" USING btree ("fleet_id","revision");--> statement-breakpoint
 CREATE INDEX "vehicles_revision" ON "vehicles" USING btree ("fleet_id","revision");--> statement-breakpoint
 CREATE INDEX "place_words_word" ON "place_words" USING btree ("word" text_pattern_ops,"region","place_count");--> statement-breakpoint
-CREATE INDEX "place_words_trigrams" ON "place_words" USING gin ("word" gin_trgm_ops);--> statement-breakpoint
-CREATE INDEX "places_search_name" ON "places" USING btree ("search_name");--> statement-breakpoint
-CREATE INDEX "places_tokens" ON "places" USING gin ("region","tokens") WHERE "places"."kind" <> 'address';--> statement-breakpoint
-CREATE INDEX "places_address_tokens" ON "places" USING gin ("region","tokens") WHERE "places"."kind" = 'address';
+CREATE INDEX "place_words_trigrams" ON "place_words" USING gin (lower("word") gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "places_search_name" ON "places" USING btree ("search_name" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "places_tokens" ON "places" USING gin ("tokens") WHERE "places"."kind" <> 'address';--> statement-breakpoint
+CREATE INDEX "places_address_tokens" ON "places" USING gin ("tokens") WHERE "places"."kind" = 'address';

@@ -1,5 +1,5 @@
 import type { LatLon, Place, Region } from '@spanwise/core';
-import { and, arrayOverlaps, eq, sql, type SQL } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, like, sql, type SQL } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../db/connection.ts';
 import { isAnyOf } from '../db/recordStore.ts';
@@ -12,6 +12,7 @@ const MAX_SCANNED_TOKEN_MATCHES = 1000;
 const MAX_SCANNED_NAME_MATCHES = 20_000;
 const MAX_CANDIDATES_PER_CONDITION = 40;
 const MAX_NAME_SPELLINGS = 60;
+const MAX_SHORT_PREFIX_LENGTH = 2;
 
 export interface SearchScope {
   region: Region;
@@ -60,7 +61,7 @@ function selectMatches(queryable: Queryable, conditions: SQL[], scanLimit: numbe
 }
 
 /** Returns places that match every term, unranked. */
-export function selectCandidates(
+export async function selectCandidates(
   queryable: Queryable,
   { region, near }: SearchScope,
   terms: SearchTerm[],
@@ -72,10 +73,22 @@ export function selectCandidates(
   ];
   const select = (conditions: SQL[], scanLimit: number) =>
     selectMatches(queryable, [...scope, ...conditions], scanLimit, near);
+  const spellings = getNameSpellings(terms);
+  // One or two letters begin too many words, so they match only the start of a name.
+  const isShortPrefix = terms[0].isPrefix && terms[0].word.length <= MAX_SHORT_PREFIX_LENGTH;
+  const partialMatch = isShortPrefix
+    ? [like(places.searchName, `${terms[0].word}%`)]
+    : terms.map(matchInName);
+
   // Each condition has its own limit, so that loose matches cannot displace closer ones.
-  return union(
-    select([isAnyOf(places.searchName, getNameSpellings(terms))], MAX_SCANNED_NAME_MATCHES),
-    select(terms.map(matchInName), MAX_SCANNED_TOKEN_MATCHES),
-    select(terms.map(matchLoosely), MAX_SCANNED_TOKEN_MATCHES),
+  const closeMatches = await union(
+    select([isAnyOf(places.searchName, spellings)], MAX_SCANNED_NAME_MATCHES),
+    select(partialMatch, MAX_SCANNED_TOKEN_MATCHES),
   );
+  if (isShortPrefix || closeMatches.length >= MAX_CANDIDATES_PER_CONDITION) {
+    return closeMatches;
+  }
+  const looseMatches = await select(terms.map(matchLoosely), MAX_SCANNED_TOKEN_MATCHES);
+  const matches = [...closeMatches, ...looseMatches];
+  return [...new Map(matches.map(place => [JSON.stringify(place), place])).values()];
 }

@@ -9,6 +9,7 @@ import { toSearchWords } from './searchWords.ts';
 
 const MAX_RESULTS = 10;
 const MAX_TERMS = 8;
+const POSTCODE_AND_COUNTRY = /(,\D*[a-z]),? \d{4,5}(,\D*)?$/i;
 const HOUSE_NUMBER_PART = /^(\d+[a-z]?|unit|flat|lot)$/;
 
 /**
@@ -48,7 +49,7 @@ async function searchGazetteer(snapshot: Queryable, scope: SearchScope, words: s
   for (const [index, word] of words.entries()) {
     terms.push(await resolveSearchTerm(snapshot, scope.region, word, index === words.length - 1));
   }
-  // A full address ends with a city, postcode or country that the gazetteer may not have.
+  // A full address ends with a city or state that the gazetteer may not have.
   for (let termCount = terms.length; termCount > 0; termCount--) {
     const candidates = await findCandidates(snapshot, scope, terms.slice(0, termCount));
     const results = rankPlaces(candidates, terms, scope.near);
@@ -68,6 +69,6 @@ export async function searchPlaces(
   if (point) {
     return [createCoordinatePlace(point)];
   }
-  const words = toSearchWords(query).slice(0, MAX_TERMS);
+  const words = toSearchWords(query.replace(POSTCODE_AND_COUNTRY, '$1')).slice(0, MAX_TERMS);
   return readSnapshot(database, snapshot => searchGazetteer(snapshot, scope, words));
 }

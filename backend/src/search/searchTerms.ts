@@ -46,7 +46,7 @@ async function selectCorrections(queryable: Queryable, region: Region, word: str
   }
   // Trigram similarity finds words with several typos, at a higher cost.
   return selectWords(queryable, region, {
-    condition: sql`${placeWords.word} % ${word}`,
+    condition: sql`lower(${placeWords.word}) % ${word}`,
     order: sql`${placeWords.word} <-> ${word}`,
     limit: 3,
   });

@@ -55,6 +55,7 @@ describe('the first result', () => {
     ['naruawahea', 'Ngāruawāhia'],
     ['cambridge', 'Cambridge'],
     ['camb', 'Cambridge'],
+    ['ca', 'Cambridge'],
     ['cambridge rd', 'Cambridge Road'],
     ['VICTORIA ST.', 'Victoria Street'],
     ['victoria stre', 'Victoria Street'],

@@ -18,12 +18,12 @@ export const places = pgTable(
   },
   // Addresses outnumber all other places and match only with a house number, so they are apart.
   table => [
-    index('places_search_name').on(table.searchName),
+    index('places_search_name').on(table.searchName.op('text_pattern_ops')),
     index('places_tokens')
-      .using('gin', table.region, table.tokens)
+      .using('gin', table.tokens)
       .where(sql`${table.kind} <> 'address'`),
     index('places_address_tokens')
-      .using('gin', table.region, table.tokens)
+      .using('gin', table.tokens)
       .where(sql`${table.kind} = 'address'`),
   ],
 );
@@ -38,6 +38,7 @@ export const placeWords = pgTable(
   },
   table => [
     index('place_words_word').on(table.word.op('text_pattern_ops'), table.region, table.placeCount),
-    index('place_words_trigrams').using('gin', table.word.op('gin_trgm_ops')),
+    // On an expression, because the planner would also use a plain trigram index for equality.
+    index('place_words_trigrams').using('gin', sql`lower(${table.word}) gin_trgm_ops`),
   ],
 );
