@@ -6,6 +6,7 @@ import {
   getStopPositions,
   MAX_SNAP_DISTANCE_M,
   reversePosition,
+  type SnapCandidate,
   type StopPosition,
   type TripStops,
 } from '../routing/index.ts';
@@ -51,6 +52,22 @@ export function getTurnBacks(graph: RoadGraph, positions: readonly StopPosition[
     .filter(position => graph.isDirectionOpen[position.directedEdge]);
 }
 
+function getOriginPositions(
+  graph: RoadGraph,
+  candidates: SnapCandidate[],
+  headingDeg: number | null,
+): Pick<SnappedTrip, 'origin' | 'originTurnBacks'> {
+  const allPositions = getStopPositions(graph, candidates, 'end');
+  if (headingDeg === null) {
+    return { origin: allPositions, originTurnBacks: [] };
+  }
+  const origin = getHeadingPositions(graph, candidates, headingDeg);
+  return {
+    origin,
+    originTurnBacks: origin.length > 0 ? getTurnBacks(graph, origin) : allPositions,
+  };
+}
+
 export function snapTrip(
   context: PlanningContext,
   { origin, via, destination }: TripPoints,
@@ -64,14 +81,8 @@ export function snapTrip(
     'destination',
     'the destination',
   );
-  const aheadPositions =
-    origin.headingDeg == null
-      ? []
-      : getHeadingPositions(graph, originCandidates, origin.headingDeg);
   return {
-    origin:
-      aheadPositions.length > 0 ? aheadPositions : getStopPositions(graph, originCandidates, 'end'),
-    originTurnBacks: getTurnBacks(graph, aheadPositions),
+    ...getOriginPositions(graph, originCandidates, origin.headingDeg ?? null),
     via: viaCandidates ? getStopPositions(graph, viaCandidates, 'via') : null,
     destination: getStopPositions(graph, destinationCandidates, 'end'),
   };

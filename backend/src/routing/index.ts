@@ -10,5 +10,9 @@ export { Router, type RouterOptions } from './Router.ts';
 export type { FoundRoute } from './search/foundRoute.ts';
 export { reversePosition, type StopPosition, type TripStops } from './search/stops.ts';
 export type { TripSearch } from './search/TripSearch.ts';
-export { findSnapCandidates, MAX_SNAP_DISTANCE_M } from './snapping/snapCandidates.ts';
+export {
+  findSnapCandidates,
+  MAX_SNAP_DISTANCE_M,
+  type SnapCandidate,
+} from './snapping/snapCandidates.ts';
 export { getHeadingPositions, getStopPositions } from './snapping/stopPositions.ts';

@@ -1,4 +1,4 @@
-import { getTurnAngleDeg, type LatLon } from '@spanwise/core';
+import type { LatLon } from '@spanwise/core';
 import {
   COORDINATE_SCALE,
   type RoadAttributes,
@@ -43,6 +43,11 @@ export function getOutgoingEdges(graph: RoadTopology, node: number): Int32Array 
   return graph.outgoing.subarray(graph.firstOutgoing[node], graph.firstOutgoing[node + 1]);
 }
 
+/** The number of edges that meet at `node`: 1 at a dead end. */
+export function getNodeDegree({ firstOutgoing }: RoadTopology, node: number): number {
+  return firstOutgoing[node + 1] - firstOutgoing[node];
+}
+
 export function getNodePoint(graph: RoadTopology, node: number): LatLon {
   return {
     lat: graph.nodeLatE5[node] / COORDINATE_SCALE,
@@ -69,7 +74,8 @@ export function getEndBearingDeg(graph: RoadGeometry, directedEdge: number): num
 
 /** The change of heading between two consecutive directed edges. Positive is to the right. */
 export function getJunctionAngleDeg(graph: RoadGeometry, from: number, to: number): number {
-  return getTurnAngleDeg(getEndBearingDeg(graph, from), graph.startBearingDeg[to]);
+  // Integer arithmetic: the floating-point remainder of `getTurnAngleDeg` is slow in a search.
+  return ((graph.startBearingDeg[to] - getEndBearingDeg(graph, from) + 540) % 360) - 180;
 }
 
 export function getRoadName(graph: RoadGraph, edge: number): string | null {

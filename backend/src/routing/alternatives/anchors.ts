@@ -1,5 +1,5 @@
 import { reverseDirectedEdge } from '../../roads/index.ts';
-import type { FoundLeg } from '../search/foundRoute.ts';
+import type { FoundLeg, FoundRoute } from '../search/foundRoute.ts';
 import type { TripSearch } from '../search/TripSearch.ts';
 import type { KnownRoutes } from './KnownRoutes.ts';
 
@@ -73,18 +73,16 @@ function copyAnchor({ routeIndex, cost, seedCost, distanceM, sharedM }: Anchor):
 function measureLegAnchors(
   search: TripSearch,
   known: KnownRoutes,
-  leg: FoundLeg,
+  legIndex: number,
   totals: Anchor,
 ): LegAnchors {
   const { metric, buffers } = search;
+  const leg = known.routes[totals.routeIndex].legs[legIndex];
   const { steps } = leg;
+  const potential = buffers.getProgressPotential(legIndex);
   const spacingM = steps.length > ANCHOR_COUNT ? known.routes[0].distanceM / ANCHOR_COUNT : 0;
   const anchors: LegAnchors = { start: copyAnchor(totals), junctions: new Map(), spacingM };
   const isSelected = selectAnchorSteps(search, leg, spacingM);
-  const lastThroughEdge =
-    leg.edges.findLast(edge => metric.edgeCosts[edge] < Infinity) ?? leg.edges[0];
-  const lastJunction = metric.headNode[reverseDirectedEdge(lastThroughEdge)];
-  buffers.rejoinPotential.setSeeds(metric, { nodes: [lastJunction], costs: [0] }, 'to_seeds');
 
   let previousRemainingCost = Infinity;
   let stretchCost = 0;
@@ -96,7 +94,7 @@ function measureLegAnchors(
     known.addSharedLength(totals.sharedM, directedEdge, lengthM);
     if (isSelected[index]) {
       // A route that turn rules lead astray makes less progress than it costs.
-      const remainingCost = buffers.rejoinPotential.getCost(metric.headNode[directedEdge]);
+      const remainingCost = potential.getCost(metric.headNode[directedEdge]);
       const progress = remainingCost < Infinity ? previousRemainingCost - remainingCost : Infinity;
       totals.seedCost +=
         SEED_COST_DISCOUNT * Math.max(-stretchCost, Math.min(stretchCost, progress));
@@ -107,6 +105,15 @@ function measureLegAnchors(
   }
   totals.seedCost += stretchCost;
   return anchors;
+}
+
+/** Prepares `measureAnchors` with the metric's cost to the end of each leg. */
+export function seedProgressPotentials({ metric, buffers }: TripSearch, best: FoundRoute): void {
+  best.legs.forEach(({ edges }, legIndex) => {
+    const lastThroughEdge = edges.findLast(edge => metric.edgeCosts[edge] < Infinity) ?? edges[0];
+    const seeds = { nodes: [metric.headNode[reverseDirectedEdge(lastThroughEdge)]], costs: [0] };
+    buffers.getProgressPotential(legIndex).setSeeds(metric, seeds, 'to_seeds');
+  });
 }
 
 export function measureAnchors(
@@ -121,8 +128,8 @@ export function measureAnchors(
     distanceM: 0,
     sharedM: known.routes.map(() => 0),
   };
-  const legs = known.routes[routeIndex].legs.map(leg =>
-    measureLegAnchors(search, known, leg, totals),
+  const legs = known.routes[routeIndex].legs.map((_, legIndex) =>
+    measureLegAnchors(search, known, legIndex, totals),
   );
   return { legs, end: totals };
 }

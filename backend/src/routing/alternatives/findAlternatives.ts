@@ -1,6 +1,7 @@
 import { getPathDurationS } from '../costs/pathDuration.ts';
 import type { FoundRoute } from '../search/foundRoute.ts';
 import type { TripSearch, Waypoint } from '../search/TripSearch.ts';
+import { seedProgressPotentials } from './anchors.ts';
 import { findCandidateWaypoints, MAX_OVERLAP } from './candidates.ts';
 import { KnownRoutes } from './KnownRoutes.ts';
 import { hasLoop, hasPointlessDetour } from './routeShape.ts';
@@ -85,6 +86,7 @@ export function findAlternatives(
   best: FoundRoute,
   acceptRoute: RouteFilter = () => true,
 ): FoundRoute[] {
+  seedProgressPotentials(search, best);
   const known = new KnownRoutes(search.buffers.routeMasks);
   try {
     let route: FoundRoute | null = best;

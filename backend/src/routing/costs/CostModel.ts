@@ -3,7 +3,7 @@ import { CLOSED_FLAGS, RuleFlag } from '../../restrictions/index.ts';
 import { getEdge, type RoadGraph } from '../../roads/index.ts';
 import type { DrivingProfile } from './drivingProfile.ts';
 import { containsHairpin, getHairpinOffsets, type HairpinOffsets } from './hairpins.ts';
-import { countsNetwork, type Objective } from './objectives.ts';
+import { FEWEST_CLOSURES, countsNetwork, type Objective } from './objectives.ts';
 import type { RoadRules } from './roadRules.ts';
 import { getTurnCost } from './turnCosts.ts';
 
@@ -90,6 +90,13 @@ export class CostModel {
     const cost = getTurnCost(this.graph, this.terms.profile, from, to, recentTurnDeg);
     const isFree = this.objective.hasShortestAccess && endDistanceM < this.allowanceM;
     return isFree && cost < Infinity ? 0 : cost;
+  }
+
+  /** Closures are not weighted, or the first one that a search passed would look like the best. */
+  weightPotential(cost: number): number {
+    const { potentialWeight, closureCost } = this.objective;
+    const drivingCost = this.objective === FEWEST_CLOSURES ? cost % closureCost : cost;
+    return cost + (potentialWeight - 1) * drivingCost;
   }
 
   /** By directed edge: its cost in the middle of a trip, where local-access roads are closed. */

@@ -2,6 +2,7 @@ import {
   EdgeFlag,
   getEdge,
   getJunctionAngleDeg,
+  getNodeDegree,
   hasEdgeFlag,
   type RoadGraph,
 } from '../../roads/index.ts';
@@ -22,9 +23,8 @@ function isFerry(graph: RoadGraph, directedEdge: number): boolean {
 }
 
 /** False where one road merely continues as another, with no choice of direction. */
-function endsAtJunction({ headNode, firstOutgoing }: RoadGraph, directedEdge: number): boolean {
-  const node = headNode[directedEdge];
-  return firstOutgoing[node + 1] - firstOutgoing[node] > 2;
+function endsAtJunction(graph: RoadGraph, directedEdge: number): boolean {
+  return getNodeDegree(graph, graph.headNode[directedEdge]) > 2;
 }
 
 function getSteeringTimeS(profile: DrivingProfile, angleDeg: number): number {

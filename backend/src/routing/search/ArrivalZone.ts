@@ -1,8 +1,9 @@
-import FlatQueue from 'flatqueue';
+import type FlatQueue from 'flatqueue';
 import { RuleFlag } from '../../restrictions/index.ts';
 import {
   getEdge,
   getNextTurnState,
+  getNodeDegree,
   getTailNode,
   reverseDirectedEdge,
   TURN_BANNED,
@@ -26,12 +27,13 @@ export class ArrivalZone {
   readonly nextEntries: number[] = [];
   readonly remainingCosts: number[] = [];
   private readonly remainingLengthsM: number[] = [];
-  private readonly queue = new FlatQueue<number>();
+  private readonly queue: FlatQueue<number>;
   private readonly costModel: CostModel;
   private readonly entryByEdge: Int32Array;
 
   /** `entryByEdge` is a buffer by directed edge. It needs no clearing between zones. */
-  constructor(costModel: CostModel, entryByEdge: Int32Array) {
+  constructor(costModel: CostModel, entryByEdge: Int32Array, queue: FlatQueue<number>) {
+    this.queue = queue;
     this.costModel = costModel;
     this.entryByEdge = entryByEdge;
   }
@@ -39,6 +41,7 @@ export class ArrivalZone {
   /** Searches to the end of the allowance and of local-access roads, and at least `minEdgeCount` edges. */
   build(positions: readonly GoalPosition[], minEdgeCount: number): void {
     const { costModel, queue } = this;
+    queue.clear();
     for (const { directedEdge, offsetM, snapCost, onwardCost, onwardM } of positions) {
       const cost =
         snapCost + onwardCost + costModel.getSpanCost(directedEdge, 0, offsetM, Infinity, onwardM);
@@ -134,6 +137,9 @@ export class ArrivalZone {
     this.nextEntries.push(nextEntry);
     this.remainingCosts.push(remainingCost);
     this.remainingLengthsM.push(remainingM);
-    this.queue.push(entry, remainingCost);
+    const { graph } = this.costModel;
+    if (getNodeDegree(graph, getTailNode(graph, directedEdge)) > 1) {
+      this.queue.push(entry, remainingCost);
+    }
   }
 }

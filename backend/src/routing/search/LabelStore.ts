@@ -31,14 +31,12 @@ export class LabelStore {
   isReplaced = new Uint8Array(INITIAL_CAPACITY);
   private variant = new Int32Array(INITIAL_CAPACITY);
   private previousInState = new Int32Array(INITIAL_CAPACITY);
-  /** By turn state. An entry is valid only if its stamp is the current one. */
+  /** By turn state. An entry is valid only if that label is of this search and has that state. */
   private readonly latestLabel: Int32Array;
-  private readonly stateStamp: Uint32Array;
-  private stamp = 0;
+  private firstLabelOfSearch = 0;
 
   constructor(turnStateCount: number) {
     this.latestLabel = new Int32Array(turnStateCount);
-    this.stateStamp = new Uint32Array(turnStateCount);
   }
 
   clear(): void {
@@ -47,7 +45,7 @@ export class LabelStore {
 
   /** Earlier labels stay readable, but no longer compete with new ones. */
   startSearch(): void {
-    this.stamp++;
+    this.firstLabelOfSearch = this.count;
   }
 
   /** The caller sets `goalIndex`, `accessPhase`, `cost` and `distanceM`. */
@@ -71,8 +69,13 @@ export class LabelStore {
   keepLastIfCheapest(variant: number): boolean {
     const label = this.count - 1;
     const turnState = this.turnState[label];
-    const latest =
-      this.stateStamp[turnState] === this.stamp ? this.latestLabel[turnState] : NO_LABEL;
+    const entry = this.latestLabel[turnState];
+    const isValid =
+      entry >= this.firstLabelOfSearch &&
+      entry < label &&
+      this.turnState[entry] === turnState &&
+      this.positionIndex[entry] === NO_POSITION;
+    const latest = isValid ? entry : NO_LABEL;
     let rival = latest;
     while (rival !== NO_LABEL && this.variant[rival] !== variant) {
       rival = this.previousInState[rival];
@@ -87,7 +90,7 @@ export class LabelStore {
     this.variant[label] = variant;
     this.previousInState[label] = latest;
     this.latestLabel[turnState] = label;
-    this.stateStamp[turnState] = this.stamp;
+
     return true;
   }
 

@@ -1,8 +1,9 @@
-import FlatQueue from 'flatqueue';
+import type FlatQueue from 'flatqueue';
 import { RuleFlag } from '../../restrictions/index.ts';
 import {
   getEdge,
   getNextTurnState,
+  getNodeDegree,
   reverseDirectedEdge,
   TURN_BANNED,
   type RoadGraph,
@@ -12,6 +13,7 @@ import { ACCESS_PHASE_COUNT, AccessPhase, getNextAccessPhase } from './accessPha
 import { estimateRemainingCost, type Goal } from './goal.ts';
 import { NO_LABEL, NO_POSITION, type LabelStore } from './LabelStore.ts';
 import { getRecentTurnDeg } from './recentTurn.ts';
+import type { SearchBuffers } from './SearchBuffers.ts';
 import type { StopPosition } from './stops.ts';
 
 /** A long vehicle's labels compete only if their recent turns round to the same multiple of this. */
@@ -24,17 +26,19 @@ export type SearchOutcome = { label: number } | 'no_route' | 'label_limit';
  * one-ways, turn bans and local access; every other rule is in the cost model.
  */
 export class PathSearch {
-  private readonly queue = new FlatQueue<number>();
+  private readonly queue: FlatQueue<number>;
   private readonly graph: RoadGraph;
   private readonly costModel: CostModel;
   private readonly goals: readonly Goal[];
   private readonly labels: LabelStore;
 
-  constructor(costModel: CostModel, goals: readonly Goal[], labels: LabelStore) {
+  constructor(costModel: CostModel, goals: readonly Goal[], { labels, queue }: SearchBuffers) {
     this.graph = costModel.graph;
     this.costModel = costModel;
     this.goals = goals;
     this.labels = labels;
+    this.queue = queue;
+    queue.clear();
     labels.startSearch();
   }
 
@@ -135,6 +139,9 @@ export class PathSearch {
         this.reachGoal(label, index);
       }
     }
+    if (getNodeDegree(this.graph, this.graph.headNode[directedEdge]) === 1) {
+      return;
+    }
     const label = labels.append(parent, directedEdge, turnState);
     const lengthM = this.graph.lengthM[getEdge(directedEdge)];
     this.driveSpan(label, fromM, lengthM, zone.getRemainingM(directedEdge), turnCost);
@@ -211,9 +218,9 @@ export class PathSearch {
   }
 
   private enqueue(label: number, remainingCost: number): void {
-    const key = this.labels.cost[label] + this.costModel.objective.potentialWeight * remainingCost;
-    if (key < Infinity) {
-      this.queue.push(label, key);
+    const cost = this.labels.cost[label];
+    if (cost + remainingCost < Infinity) {
+      this.queue.push(label, cost + this.costModel.weightPotential(remainingCost));
     }
   }
 }

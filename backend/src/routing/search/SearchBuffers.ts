@@ -1,3 +1,4 @@
+import FlatQueue from 'flatqueue';
 import type { RoadGraph } from '../../roads/index.ts';
 import { HierarchyPotential, type Potential } from '../metrics/HierarchyPotential.ts';
 import { LabelStore } from './LabelStore.ts';
@@ -5,6 +6,7 @@ import { LabelStore } from './LabelStore.ts';
 /** Everything of the graph's size that a search writes to. It is allocated once, not for each trip. */
 export class SearchBuffers {
   readonly labels: LabelStore;
+  readonly queue = new FlatQueue<number>();
   /** Costs from and to the routes found so far, for finding alternatives. */
   readonly forkPotential: HierarchyPotential;
   readonly rejoinPotential: HierarchyPotential;
@@ -13,6 +15,7 @@ export class SearchBuffers {
   private readonly graph: RoadGraph;
   private readonly createPotential: () => Potential;
   private readonly goalPotentials: Potential[] = [];
+  private readonly progressPotentials: HierarchyPotential[] = [];
   private readonly zoneBuffers: Int32Array[] = [];
 
   constructor(graph: RoadGraph, createPotential: () => Potential) {
@@ -26,6 +29,10 @@ export class SearchBuffers {
 
   getGoalPotential(index: number): Potential {
     return (this.goalPotentials[index] ??= this.createPotential());
+  }
+
+  getProgressPotential(legIndex: number): HierarchyPotential {
+    return (this.progressPotentials[legIndex] ??= new HierarchyPotential(this.graph.hierarchy));
   }
 
   getZoneBuffer(legIndex: number): Int32Array {

@@ -71,7 +71,7 @@ export class TripSearch {
       );
       goals.splice(waypoint.legIndex, 0, goal);
     });
-    const search = new PathSearch(this.costModel, goals, labels);
+    const search = new PathSearch(this.costModel, goals, this.buffers);
     if (this.canReuseDeparture(waypoints[0])) {
       this.departureLabels
         .filter(label => this.isAffordableExit(label, maxCost))
@@ -93,7 +93,7 @@ export class TripSearch {
         this.createStopGoal(positions, legIndex, zoneEdgeCount),
       );
       labels.clear();
-      const search = new PathSearch(this.costModel, this.stopGoals, labels);
+      const search = new PathSearch(this.costModel, this.stopGoals, this.buffers);
       origin.forEach((position, index) => search.addOrigin(position, index));
       const outcome = search.run(Infinity, maxLabelCount);
       if (outcome === 'no_route') {
@@ -117,7 +117,11 @@ export class TripSearch {
   }
 
   private createStopGoal(positions: GoalPosition[], legIndex: number, zoneEdgeCount: number): Goal {
-    const zone = new ArrivalZone(this.costModel, this.buffers.getZoneBuffer(legIndex));
+    const zone = new ArrivalZone(
+      this.costModel,
+      this.buffers.getZoneBuffer(legIndex),
+      this.buffers.queue,
+    );
     zone.build(positions, zoneEdgeCount);
     const potential = this.buffers.getGoalPotential(legIndex);
     potential.setSeeds(this.metric, zone.frontier, 'to_seeds');

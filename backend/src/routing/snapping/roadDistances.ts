@@ -3,7 +3,6 @@ import {
   BACKWARD,
   FORWARD,
   getEdge,
-  getOutgoingEdges,
   reverseDirectedEdge,
   toDirectedEdge,
   toEdgeOffsetM,
@@ -11,6 +10,8 @@ import {
   type RoadGraph,
 } from '../../roads/index.ts';
 import type { RoadRules } from '../costs/roadRules.ts';
+
+const MAX_NODE_COUNT = 100;
 
 /** Roads as two-way lines. One that has any of `obstacleFlags` in either direction is impassable. */
 export interface RoadView {
@@ -49,39 +50,41 @@ function getEdgeEnds(
   });
 }
 
-/** The distance by road from `source` to each target on another edge. Exact up to `radiusM`. */
+/** The distance by road from `source` to each target on another edge, or Infinity if it is far. */
 export function measureRoadDistancesM(
   view: RoadView,
   source: EdgePosition,
   targets: readonly EdgePosition[],
-  radiusM: number,
 ): number[] {
+  const { firstOutgoing, outgoing, headNode } = view.graph;
+  const targetEnds = targets.map(target => getEdgeEnds(view, target));
+  const pendingNodes = new Set(targetEnds.flat().map(end => end.node));
   const distancesByNode = new Map<number, number>();
   const queue = new FlatQueue<number>();
   for (const { node, distanceM } of getEdgeEnds(view, source)) {
     queue.push(node, distanceM);
   }
-  for (
-    let distanceM = queue.peekValue() ?? Infinity;
-    distanceM <= radiusM;
-    distanceM = queue.peekValue() ?? Infinity
-  ) {
+  let distancesM = targets.map(() => Infinity);
+  while (distancesByNode.size < MAX_NODE_COUNT) {
+    const distanceM = queue.peekValue() ?? Infinity;
     const node = queue.pop();
-    if (node !== undefined && !distancesByNode.has(node)) {
+    if (node === undefined || distancesM.every(targetM => targetM <= distanceM)) {
+      break;
+    }
+    if (!distancesByNode.has(node)) {
       distancesByNode.set(node, distanceM);
-      for (const directedEdge of getOutgoingEdges(view.graph, node)) {
+      for (let slot = firstOutgoing[node]; slot < firstOutgoing[node + 1]; slot++) {
         queue.push(
-          view.graph.headNode[directedEdge],
-          distanceM + getDistanceToHeadM(view, directedEdge, 0),
+          headNode[outgoing[slot]],
+          distanceM + getDistanceToHeadM(view, outgoing[slot], 0),
         );
       }
     }
+    if (pendingNodes.delete(node)) {
+      distancesM = targetEnds.map(ends =>
+        Math.min(...ends.map(end => (distancesByNode.get(end.node) ?? Infinity) + end.distanceM)),
+      );
+    }
   }
-  return targets.map(target =>
-    Math.min(
-      ...getEdgeEnds(view, target).map(
-        end => (distancesByNode.get(end.node) ?? Infinity) + end.distanceM,
-      ),
-    ),
-  );
+  return distancesM;
 }

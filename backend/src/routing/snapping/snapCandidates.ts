@@ -20,8 +20,6 @@ const CANDIDATE_MARGIN_M = 30;
 const SEARCH_RADII_M = [20, 200, MAX_SNAP_DISTANCE_M];
 /** Differences in distance below this are within the error of a position. */
 const POSITION_ERROR_M = 5;
-/** An obstacle farther than this by road does not separate two candidates. */
-const OBSTACLE_RADIUS_M = 400;
 
 export interface SnapCandidate {
   projection: EdgeProjection;
@@ -29,6 +27,8 @@ export interface SnapCandidate {
   extraM: number;
   /** Just along the road from the nearest point, so using it could skip a turn rule. */
   isLastResort: boolean;
+  /** A separate road, which the nearest one leads to only through an obstacle or a long way round. */
+  isCutOff: boolean;
 }
 
 /** Nearest first. Empty when no road is within MAX_SNAP_DISTANCE_M. */
@@ -52,7 +52,7 @@ function getObstacleFlags(graph: RoadGraph, nearest: EdgeProjection): number {
   return isOffStreet ? RuleFlag.ClosedByStructure : CLOSED_FLAGS;
 }
 
-/** Leaves out the roads on the far side of an obstacle from the nearest one. */
+/** Leaves out the points just along the road, on the far side of an obstacle. */
 export function findSnapCandidates(
   graph: RoadGraph,
   rules: RoadRules,
@@ -61,24 +61,14 @@ export function findSnapCandidates(
   const roads = findNearbyRoads(graph, point);
   const candidates = roads
     .slice(0, 1)
-    .map(projection => ({ projection, extraM: 0, isLastResort: false }));
+    .map(projection => ({ projection, extraM: 0, isLastResort: false, isCutOff: false }));
   if (roads.length <= 1) {
     return candidates;
   }
   const [nearest, ...others] = roads;
   const obstacleFlags = getObstacleFlags(graph, nearest);
-  const roadDistancesM = measureRoadDistancesM(
-    { graph, rules, obstacleFlags: 0 },
-    nearest,
-    others,
-    OBSTACLE_RADIUS_M,
-  );
-  const openDistancesM = measureRoadDistancesM(
-    { graph, rules, obstacleFlags },
-    nearest,
-    others,
-    OBSTACLE_RADIUS_M,
-  );
+  const roadDistancesM = measureRoadDistancesM({ graph, rules, obstacleFlags: 0 }, nearest, others);
+  const openDistancesM = measureRoadDistancesM({ graph, rules, obstacleFlags }, nearest, others);
   const nearestFlags = rules.getSpanFlags(
     toDirectedEdge(nearest.edge, FORWARD),
     nearest.offsetM - 1,
@@ -92,13 +82,13 @@ export function findSnapCandidates(
       roadDistanceM <=
       Math.SQRT2 * getDistanceM(nearest.point, projection.point) + POSITION_ERROR_M;
     const isPlausible = extraM <= POSITION_ERROR_M || (nearestFlags & CLOSED_FLAGS) !== 0;
-    const isBeyondObstacle =
-      roadDistanceM <= OBSTACLE_RADIUS_M && openDistancesM[index] > 2 * roadDistanceM;
-    if (!isBeyondObstacle || (isPlausible && !isAlongRoad)) {
+    const isBeyondObstacle = openDistancesM[index] > 2 * roadDistanceM;
+    if (!isBeyondObstacle || !isAlongRoad) {
       candidates.push({
         projection,
         extraM,
         isLastResort: isAlongRoad && extraM > POSITION_ERROR_M,
+        isCutOff: isBeyondObstacle && !isPlausible,
       });
     }
   });

@@ -4,6 +4,7 @@ import {
   EdgeFlag,
   FORWARD,
   hasEdgeFlag,
+  isOneWay,
   RoadClass,
   toDirectedEdge,
   toEdgeOffsetM,
@@ -22,7 +23,8 @@ const ROLE_TERMS = {
   corridor: { distanceWeight: 0.25, noStoppingCost: 0 },
 } as const;
 const LAST_RESORT_COST = 20_000;
-const MAX_HEADING_ERROR_DEG = 60;
+const MAX_AHEAD_ANGLE_DEG = 60;
+const MAX_SIDEWAYS_ANGLE_DEG = 120;
 
 type StopRole = keyof typeof ROLE_TERMS;
 
@@ -60,30 +62,50 @@ export function getStopPositions(
   candidates: readonly SnapCandidate[],
   role: StopRole,
 ): StopPosition[] {
+  return candidates
+    .filter(candidate => !candidate.isCutOff)
+    .flatMap(candidate => {
+      const stoppingCost = allowsStopping(graph, candidate.projection.edge)
+        ? 0
+        : ROLE_TERMS[role].noStoppingCost;
+      return createPositions(
+        graph,
+        candidate,
+        [FORWARD, BACKWARD],
+        getSnapCost(candidate, role) + stoppingCost,
+      );
+    });
+}
+
+/** The positions whose direction is at most `maxAngleDeg` from the heading. */
+function getAlignedPositions(
+  graph: RoadGraph,
+  candidates: readonly SnapCandidate[],
+  headingDeg: number,
+  maxAngleDeg: number,
+): StopPosition[] {
   return candidates.flatMap(candidate => {
-    const stoppingCost = allowsStopping(graph, candidate.projection.edge)
-      ? 0
-      : ROLE_TERMS[role].noStoppingCost;
-    return createPositions(
-      graph,
-      candidate,
-      [FORWARD, BACKWARD],
-      getSnapCost(candidate, role) + stoppingCost,
-    );
+    const directions = [FORWARD, BACKWARD].filter(direction => {
+      const bearingDeg = (candidate.projection.bearingDeg + 180 * direction) % 360;
+      return Math.abs(getTurnAngleDeg(headingDeg, bearingDeg)) <= maxAngleDeg;
+    });
+    return createPositions(graph, candidate, directions, getSnapCost(candidate, 'end'));
   });
 }
 
-/** Positions for a moving vehicle. Empty when no candidate runs in its direction. */
+/** Positions for a moving vehicle. Empty when every road nearby runs against it. */
 export function getHeadingPositions(
   graph: RoadGraph,
   candidates: readonly SnapCandidate[],
   headingDeg: number,
 ): StopPosition[] {
-  return candidates.flatMap(candidate => {
-    const directions = [FORWARD, BACKWARD].filter(direction => {
-      const bearingDeg = (candidate.projection.bearingDeg + 180 * direction) % 360;
-      return Math.abs(getTurnAngleDeg(headingDeg, bearingDeg)) <= MAX_HEADING_ERROR_DEG;
-    });
-    return createPositions(graph, candidate, directions, getSnapCost(candidate, 'end'));
-  });
+  const joined = candidates.filter(candidate => !candidate.isCutOff);
+  // The other carriageway of a divided road counts even when an obstacle lies between the two.
+  const carriageways = candidates.filter(({ projection }) => isOneWay(graph, projection.edge));
+  const choices = [
+    getAlignedPositions(graph, joined, headingDeg, MAX_AHEAD_ANGLE_DEG),
+    getAlignedPositions(graph, carriageways, headingDeg, MAX_AHEAD_ANGLE_DEG),
+    getAlignedPositions(graph, joined, headingDeg, MAX_SIDEWAYS_ANGLE_DEG),
+  ];
+  return choices.find(positions => positions.length > 0) ?? [];
 }
