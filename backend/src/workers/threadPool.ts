@@ -16,7 +16,7 @@ export class ThreadPool<Message, Outcome> {
   private readonly piscina: Piscina<Message, Outcome>;
   private readonly pendingTasks = new Set<AbortController>();
 
-  constructor(private readonly options: ThreadPoolOptions) {
+  constructor(readonly options: ThreadPoolOptions) {
     this.piscina = new Piscina({
       filename: new URL('./loadWorker.js', import.meta.url).href,
       workerData: { ...options.workerData, entryUrl: options.entryUrl.href },

@@ -9,26 +9,28 @@ const TASK_TIMEOUT_MS = 120_000;
 /** For each region, divided among the workers. */
 const METRIC_CACHE_BYTES = 768 * 2 ** 20;
 
+export type WorkerThreads = ThreadPool<TaskMessage, TaskOutcome>;
+
+export function startWorkerThreads(settings: Settings): WorkerThreads {
+  const workerData: WorkerSettings = {
+    databaseUrl: settings.databaseUrl,
+    metricCacheBytes: Math.floor(METRIC_CACHE_BYTES / settings.workerCount),
+  };
+  return new ThreadPool({
+    entryUrl: new URL('./worker.ts', import.meta.url),
+    workerData,
+    workerCount: settings.workerCount,
+    queueLimit: settings.workerQueueLimit,
+    taskTimeoutMs: TASK_TIMEOUT_MS,
+  });
+}
+
 /** Runs the CPU-bound tasks of `tasks.ts` off the HTTP thread. */
 export class WorkerPool {
-  private readonly threads: ThreadPool<TaskMessage, TaskOutcome>;
-
   constructor(
-    private readonly settings: Settings,
+    private readonly threads: WorkerThreads,
     private readonly graphs: GraphStore,
-  ) {
-    const workerData: WorkerSettings = {
-      databaseUrl: settings.databaseUrl,
-      metricCacheBytes: Math.floor(METRIC_CACHE_BYTES / settings.workerCount),
-    };
-    this.threads = new ThreadPool({
-      entryUrl: new URL('./worker.ts', import.meta.url),
-      workerData,
-      workerCount: settings.workerCount,
-      queueLimit: settings.workerQueueLimit,
-      taskTimeoutMs: TASK_TIMEOUT_MS,
-    });
-  }
+  ) {}
 
   /** Returns the task's result as JSON. */
   runTask<Name extends TaskName>(name: Name, input: TaskInput<Name>): Promise<string> {
@@ -40,12 +42,8 @@ export class WorkerPool {
     const attachment = { version, graph: await this.graphs.getGraph(version) };
     const message = { name: 'preloadRegion', input: version.region, attachment } as const;
     await Promise.all(
-      Array.from({ length: this.settings.workerCount }, () => this.sendMessage(message)),
+      Array.from({ length: this.threads.options.workerCount }, () => this.sendMessage(message)),
     );
-  }
-
-  close(): Promise<void> {
-    return this.threads.close();
   }
 
   private async sendMessage(message: TaskMessage): Promise<string> {
