@@ -20,7 +20,7 @@ export function getCameraView(guidance: GuidanceState): { zoom: number; pitchDeg
     return VIEWS.junction;
   }
   if (!isOnRoute(guidance)) {
-    const distanceM = guidance.returnTarget?.distanceM ?? 0;
+    const distanceM = (guidance.alarm ?? guidance.returnTarget)?.distanceM ?? 0;
     return distanceM > FAR_FROM_ROUTE_M ? VIEWS.farFromRoute : VIEWS.nearRoute;
   }
   const maneuverOffsetM = getCurrentInstruction(guidance)?.maneuver.distanceFromStartM ?? Infinity;

@@ -1,6 +1,7 @@
 export const navigate = {
   title: 'Navigate',
   mapLabel: 'Map of the route ahead',
+  now: 'Now',
   notification: { channel: 'Navigation', title: 'Navigating to {{destination}}' },
   modes: {
     locating: 'Finding your position',
@@ -14,7 +15,7 @@ export const navigate = {
     locating: 'Guidance starts with the first good GPS fix.',
     approaching: 'The roads before it are not checked.',
     rerouting: 'Finding a compliant route from here…',
-    returning: '{{reason}} The roads back are not checked, so watch the signs.',
+    returning: '{{reason}} Roads back are not checked.',
     paused: 'Guidance resumes when you drive on.',
   },
   rerouteFailures: {
@@ -23,10 +24,11 @@ export const navigate = {
     rate_limited: 'Re-routing is paused for 30 seconds.',
   },
   directions: {
-    ahead: 'Route is ahead',
-    left: 'Route is to your left',
-    right: 'Route is to your right',
-    behind: 'Route is behind you',
+    ahead: 'Ahead of you',
+    left: 'To your left',
+    right: 'To your right',
+    behind: 'Behind you',
+    opposite: 'Wrong way',
     unknown: 'To the route',
   },
   maneuver: {

@@ -85,6 +85,7 @@ export const speech = {
     left: 'It is {{distance}} to your left.',
     right: 'It is {{distance}} to your right.',
     behind: 'It is {{distance}} behind you.',
+    opposite: 'It runs the other way. Turn around only where it is safe.',
     unknown: 'It is {{distance}} away.',
   },
   acceptances: {

@@ -95,6 +95,7 @@ export const speech = {
     left: 'Está a {{distance}}, a su izquierda.',
     right: 'Está a {{distance}}, a su derecha.',
     behind: 'Está a {{distance}}, detrás de usted.',
+    opposite: 'Va en el otro sentido. Dé la vuelta solo donde sea seguro.',
     unknown: 'Está a {{distance}}.',
   },
   acceptances: {

@@ -202,6 +202,17 @@ describe('a failed re-route', () => {
     ]);
   });
 
+  it('says that the route runs the other way to a vehicle that drives back along it', () => {
+    const drive = startDrive(createRoute());
+    drive.drivePath([
+      [0, 0],
+      [1000, 0],
+      [700, 0],
+    ]);
+    drive.failRequest();
+    expect(drive.listAnnouncements('return_to_route')[0].direction).toBe('opposite');
+  });
+
   it('is not retried while the vehicle is parked', () => {
     const drive = driveWrongTurn();
     drive.failRequest();

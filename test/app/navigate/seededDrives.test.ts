@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { getPointAtOffset } from '@spanwise/core';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { listInstructions, PROMPT_BANDS } from '../../../src/features/navigate/guidance/prompts';
 import { generateNoisyDrive } from './support/noisyDrive';
 import { getDistanceToLineM, planTrips } from './support/plannedTrips';
 import { startDrive } from './support/startDrive';
@@ -9,7 +10,7 @@ const { SAMPLE_DATA_DIR } = process.env;
 const REAL_EXTRACTS = [
   { name: 'nz-hamilton', region: 'NZ' },
   { name: 'nz-wellington-mainroads', region: 'NZ' },
-  { name: 'au-sydney-cbd', region: 'AU' },
+  { name: 'au-melbourne-outer-east', region: 'AU' },
   { name: 'us-baltimore', region: 'US' },
 ];
 const AREAS = SAMPLE_DATA_DIR
@@ -48,12 +49,12 @@ function driveRoute({ route, line, seed }) {
   return { drive, warnings, seed };
 }
 
-function isWrongTurnCaught({ route, line, wrongPath, seed }) {
+function isWrongTurnCaught({ route, line, wrongPath, turnOffsetM, seed }) {
   const drive = startDrive(route);
   let offRouteFixCount = 0;
   for (const { offsetM, event } of generateNoisyDrive(wrongPath, seed)) {
     drive.dispatchEvent(event);
-    if (event.type === 'fix' && drive.getState().fixFilter.lastFix === event.fix) {
+    if (offsetM > turnOffsetM && drive.getState().fixFilter.lastFix === event.fix) {
       const isOffRoute =
         getDistanceToLineM(line, getPointAtOffset(wrongPath, offsetM)) > CERTAIN_DEVIATION_M;
       offRouteFixCount = isOffRoute ? offRouteFixCount + 1 : 0;
@@ -71,6 +72,16 @@ function listAllowedCounts({ severity, distanceFromStartM }) {
     return [1];
   }
   return distanceFromStartM < 200 + WARNING_TOLERANCE_M ? [1, 2] : [2];
+}
+
+/** A maneuver that follows another at once can be spoken only as part of that one's prompt. */
+function hasExpectedPrompts(drive) {
+  const prompted = drive.listAnnouncements('maneuver').map(({ instruction }) => instruction);
+  return listInstructions(drive.getState().prepared.route).every(({ index }) => {
+    const promptCount = prompted.filter(instruction => instruction.index === index).length;
+    const isChained = prompted.some(previous => previous.index === index - 1 && previous.isChained);
+    return promptCount <= PROMPT_BANDS.length && (promptCount > 0 || isChained);
+  });
 }
 
 describe.each(AREAS)('$tripCount noisy drives in $name', area => {
@@ -100,6 +111,10 @@ describe.each(AREAS)('$tripCount noisy drives in $name', area => {
         Math.abs(distancesM[0] - Math.min(800, distanceFromStartM)) > WARNING_TOLERANCE_M,
     );
     expect(mistimed).toEqual([]);
+  });
+
+  it('speak every maneuver, at most once in each band', () => {
+    expect(listFailedSeeds(({ drive }) => !hasExpectedPrompts(drive))).toEqual([]);
   });
 
   it('cause no false re-route', () => {

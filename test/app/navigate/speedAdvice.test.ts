@@ -50,14 +50,17 @@ describe('speed advice', () => {
     expect(getAdviceAt(createRoute({ structures }), 1950).limitKmh).toBe(5);
   });
 
-  it('does not use the road limit of the route while off it', () => {
-    const drive = startDrive(createRoute());
+  it.each([
+    [null, null],
+    [85, { limitKmh: 85, source: 'permit' }],
+  ])('off the route is only the permit limit of %s', (permitSpeedLimitKmh, expected) => {
+    const drive = startDrive(createRoute({ permitSpeedLimitKmh }));
     drive.drivePath([
       [0, 0],
       [500, 0],
       [500, 200],
     ]);
-    expect(getSpeedAdvice(drive.getState()).source).toBe('heavy_vehicle');
+    expect(getSpeedAdvice(drive.getState())).toEqual(expected);
   });
 
   it('comes from the new route after a re-route', () => {

@@ -62,7 +62,7 @@ describe('Navigate', () => {
     app.api.setHandler('calculateRoutes', () => blockedResponse);
     await driveWrongTurn();
     expect(screen.getByText('Return to planned route')).toBeOnTheScreen();
-    expect(screen.getByText('Route is behind you')).toBeOnTheScreen();
+    expect(screen.getByText('Behind you')).toBeOnTheScreen();
   });
 
   it('raises the alarm for a closed structure ahead when off the route', async () => {

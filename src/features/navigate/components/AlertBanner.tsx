@@ -1,4 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -34,6 +35,7 @@ export function AlertBanner({
   selectDistanceM,
   accessibilityLabel = title,
 }: AlertBannerProps) {
+  const { t } = useTranslation('navigate');
   const scale = useSharedValue(1);
   useEffect(() => {
     scale.set(
@@ -56,7 +58,12 @@ export function AlertBanner({
               {title}
             </DrivingText>
             {selectDistanceM && (
-              <DistanceFigure size={28} color="onBright" selectDistanceM={selectDistanceM} />
+              <DistanceFigure
+                size={28}
+                color="onBright"
+                zeroLabel={t('now')}
+                selectDistanceM={selectDistanceM}
+              />
             )}
           </Row>
           <DrivingText variant="bodyStrong" color="onBright" numberOfLines={3}>

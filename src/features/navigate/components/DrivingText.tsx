@@ -7,7 +7,7 @@ import { useDistanceText } from '../hooks/useTrip';
 
 /** Driving text is already large, and more scaling would push warnings off the screen. */
 const MAX_FONT_SCALE = 1.2;
-const UNIT_SIZE_RATIO = 0.58;
+const UNIT_SIZE_RATIO = 0.6;
 
 export function DrivingText(props: ComponentProps<typeof Text>) {
   return <Text maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
@@ -18,6 +18,7 @@ export const Figure = styled.Text.attrs({ allowFontScaling: false })<{
   $size: number;
   $color?: ColorRole;
 }>`
+  flex-shrink: 0;
   color: ${({ theme, $color = 'text' }) => theme.colors[$color]};
   font-family: ${fonts.extraBold};
   font-size: ${({ $size }) => $size}px;
@@ -33,11 +34,20 @@ interface DistanceFigureProps {
   selectDistanceM: (guidance: GuidanceState) => number;
   size: number;
   color?: ColorRole;
+  /** Shown instead of a distance that rounds to zero. */
+  zeroLabel?: string;
 }
 
 /** Subscribes to the distance itself, so that a fix does not render the card around it. */
-export function DistanceFigure({ selectDistanceM, size, color }: DistanceFigureProps) {
+export function DistanceFigure({ selectDistanceM, size, color, zeroLabel }: DistanceFigureProps) {
   const [amount, unit] = useDistanceText(selectDistanceM).split(' ');
+  if (zeroLabel && amount === '0') {
+    return (
+      <Figure $size={size} $color={color}>
+        {zeroLabel}
+      </Figure>
+    );
+  }
   return (
     <Figure $size={size} $color={color}>
       {amount}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Column, IconDisc, Row } from '../../../shared/components';
+import { Button, Column, Icon, IconDisc, Row } from '../../../shared/components';
 import type { Tone } from '../../../shared/constants/theme';
 import { getCurrentInstruction } from '../guidance/prompts';
 import { getRelativeDirection } from '../guidance/returnToRoute';
@@ -10,7 +10,7 @@ import { useGuidance, useTrip } from '../hooks/useTrip';
 import { DistanceFigure, DrivingText } from './DrivingText';
 import { DrivingPanel, ManeuverCard } from './ManeuverCard';
 
-const DISC_SIZE = 68;
+const DISC_SIZE = 64;
 const POINTER_STEP_DEG = 10;
 
 /** Points at the nearest part of the route, relative to the vehicle's heading. */
@@ -23,16 +23,21 @@ function RoutePointer({ tone }: { tone: Tone }) {
   });
   return (
     <View style={{ transform: [{ rotate: `${angleDeg ?? 0}deg` }] }}>
-      <IconDisc
-        name={angleDeg === null ? 'map-marker-distance' : 'navigation'}
-        tone={tone}
+      <Icon
+        name={angleDeg === null ? 'map-marker-distance' : 'arrow-up-circle'}
+        color={tone}
         size={DISC_SIZE}
       />
     </View>
   );
 }
 
-function OffRouteCard({ mode }: { mode: 'approaching' | 'rerouting' | 'returning' }) {
+interface OffRouteCardProps {
+  mode: 'approaching' | 'rerouting' | 'returning';
+  isCompact: boolean;
+}
+
+function OffRouteCard({ mode, isCompact }: OffRouteCardProps) {
   const { t } = useTranslation('navigate');
   const failure = useGuidance(({ reroute }) => reroute.failure);
   const direction = useGuidance(
@@ -42,7 +47,7 @@ function OffRouteCard({ mode }: { mode: 'approaching' | 'rerouting' | 'returning
   const reason = failure ? t(`rerouteFailures.${failure}`) : '';
   return (
     <DrivingPanel tone={tone}>
-      <DrivingText role="heading" variant="title">
+      <DrivingText role="heading" variant={isCompact ? 'heading' : 'title'}>
         {t(`modes.${mode}`)}
       </DrivingText>
       <Row $gap="md">
@@ -113,6 +118,6 @@ export function GuidanceCard({ isCompact }: { isCompact: boolean }) {
     case 'paused':
       return <IdleCard mode={mode} />;
     default:
-      return <OffRouteCard mode={mode} />;
+      return <OffRouteCard mode={mode} isCompact={isCompact} />;
   }
 }

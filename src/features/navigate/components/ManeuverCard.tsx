@@ -74,18 +74,19 @@ export function ManeuverCard({
 
   return (
     <DrivingPanel role="region" aria-label={t('maneuver.label')}>
-      <Row $gap="md">
+      <Row $gap={isCompact ? 'sm' : 'md'}>
         <ManeuverArrow maneuver={maneuver} size={isCompact ? 60 : 76} />
         <Column $fill $gap="none">
           <Row $justify="space-between">
             <DistanceFigure
               size={isCompact ? 36 : 44}
               color="accent"
+              zeroLabel={t('now')}
               selectDistanceM={({ progressM }) => offsetM - progressM}
             />
             {roadNumber ? (
               <RoadShield>
-                <DrivingText variant="heading" numberOfLines={1}>
+                <DrivingText variant={isCompact ? 'captionStrong' : 'heading'} numberOfLines={1}>
                   {roadNumber}
                 </DrivingText>
               </RoadShield>
@@ -117,11 +118,12 @@ export function ManeuverCard({
 
 export const DrivingPanel = styled(GlassPanel)`
   padding: ${spacing.sm + spacing.xs}px ${spacing.md}px;
+  background-color: ${themeColor('sheet')};
 `;
 
 const RoadShield = styled.View`
   flex-shrink: 1;
-  padding: 0px ${spacing.sm}px;
+  padding: 0px ${spacing.xs}px;
   border: 2px solid ${themeColor('text')};
   border-radius: ${radii.field}px;
 `;

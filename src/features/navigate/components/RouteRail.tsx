@@ -8,7 +8,7 @@ import type { GuidanceState } from '../guidance/state';
 import { useGuidance } from '../hooks/useTrip';
 
 const RAIL_WIDTH = 32;
-const MIN_RAIL_HEIGHT = 110;
+const MIN_RAIL_HEIGHT = 140;
 const TRACK_WIDTH = 4;
 const PIN_SIZE = 14;
 

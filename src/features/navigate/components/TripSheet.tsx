@@ -2,6 +2,7 @@ import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type ViewProps } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import {
   Button,
@@ -21,6 +22,8 @@ import { getRemainingDistanceM, getRemainingDurationS } from '../guidance/arriva
 import type { GuidanceState } from '../guidance/state';
 import { useDistanceText, useGuidance, useTrip } from '../hooks/useTrip';
 import { DrivingText, Figure } from './DrivingText';
+
+const SWIPE_DISTANCE = 16;
 
 function formatArrivalTime(guidance: GuidanceState): string | null {
   const { lastFix } = guidance.fixFilter;
@@ -111,19 +114,28 @@ export function TripSheet({
 }: { onEnd: () => void } & Pick<ViewProps, 'onLayout'>) {
   const { t } = useTranslation('navigate');
   const [isExpanded, setIsExpanded] = useState(false);
+  const swipe = usePanGesture({
+    runOnJS: true,
+    activeOffsetY: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
+    onDeactivate: ({ translationY }) => setIsExpanded(translationY < 0),
+  });
   return (
     <Sheet onLayout={onLayout} $isExpanded={isExpanded}>
-      <Row>
-        <Summary
-          accessibilityLabel={t(isExpanded ? 'controls.hideDetails' : 'controls.showDetails')}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-        >
-          <RemainingTrip />
-          <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} color="accent" size={32} />
-        </Summary>
-        <Button isLarge variant="danger" icon="close" label={t('controls.end')} onPress={onEnd} />
-      </Row>
+      <GestureDetector gesture={swipe}>
+        <Row collapsable={false}>
+          <Summary
+            accessibilityLabel={t(isExpanded ? 'controls.hideDetails' : 'controls.showDetails')}
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+          >
+            <RemainingTrip />
+            <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} color="accent" size={28} />
+          </Summary>
+          <EndSlot>
+            <Button isLarge variant="danger" label={t('controls.end')} onPress={onEnd} />
+          </EndSlot>
+        </Row>
+      </GestureDetector>
       {isExpanded && (
         <ScrollView>
           <SlideIn startOffset={spacing.lg}>
@@ -138,6 +150,10 @@ export function TripSheet({
 const Sheet = styled(MapSheet)<{ $isExpanded: boolean }>`
   flex-shrink: ${({ $isExpanded }) => ($isExpanded ? 1 : 0)};
   padding-top: ${spacing.sm + spacing.xs}px;
+`;
+
+const EndSlot = styled.View`
+  min-width: 26%;
 `;
 
 const Summary = styled(Touchable)`

@@ -63,16 +63,16 @@ const TURN_ANGLES_DEG: Record<Exclude<TurnDirection, 'u_turn'>, number> = {
 };
 /** Less than 180, so that the exit does not overlap the entry. */
 const U_TURN_EXIT_DEG = 130;
-const RING_RADIUS = 11;
-const EXIT_RADIUS = 20;
+const RING_RADIUS = 13;
+const EXIT_RADIUS = 23;
 
 /** Draws clockwise circulation, as in left-hand traffic. */
 function createRoundaboutPath(exitAngleDeg: number): ArrowPath {
   const exitX = Math.sin((exitAngleDeg * Math.PI) / 180);
   const exitY = -Math.cos((exitAngleDeg * Math.PI) / 180);
   // The ring moves away from the exit, which keeps the arrowhead inside the grid.
-  const centerX = 32 - 7 * exitX;
-  const centerY = 28 - 9 * exitY;
+  const centerX = 32 - 10 * exitX;
+  const centerY = 29 - 11 * exitY;
   const entry = `${centerX} ${centerY + RING_RADIUS}`;
   const exit = `${centerX + RING_RADIUS * exitX} ${centerY + RING_RADIUS * exitY}`;
   const head = {

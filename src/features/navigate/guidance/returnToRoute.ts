@@ -7,8 +7,11 @@ import { createTransition, type GuidanceState, type Transition } from './state';
 
 /** A route that starts closer than this is in sight, and needs no announcement. */
 const MIN_ANNOUNCED_APPROACH_M = 60;
+const SAME_ROAD_DISTANCE_M = 25;
+const BEHIND_ANGLE_DEG = 135;
+const AHEAD_ANGLE_DEG = 45;
 
-export type RelativeDirection = 'ahead' | 'right' | 'behind' | 'left';
+export type RelativeDirection = 'ahead' | 'right' | 'behind' | 'left' | 'opposite';
 
 /** The nearest point of the route. */
 export interface ReturnTarget {
@@ -16,18 +19,24 @@ export interface ReturnTarget {
   distanceM: number;
   /** Clockwise from the vehicle's last known heading, in [-180, 180). Null before it has moved. */
   relativeBearingDeg: number | null;
+  /** The vehicle is on the route, but faces against it. */
+  isWrongWay: boolean;
 }
 
 export function getRelativeDirection({
   relativeBearingDeg,
+  isWrongWay,
 }: ReturnTarget): RelativeDirection | null {
+  if (isWrongWay) {
+    return 'opposite';
+  }
   if (relativeBearingDeg === null) {
     return null;
   }
-  if (Math.abs(relativeBearingDeg) <= 45) {
+  if (Math.abs(relativeBearingDeg) <= AHEAD_ANGLE_DEG) {
     return 'ahead';
   }
-  if (Math.abs(relativeBearingDeg) >= 135) {
+  if (Math.abs(relativeBearingDeg) >= BEHIND_ANGLE_DEG) {
     return 'behind';
   }
   return relativeBearingDeg > 0 ? 'right' : 'left';
@@ -45,11 +54,16 @@ function findReturnTarget(state: GuidanceState, fix: LocationFix): ReturnTarget 
   if (nearest === null) {
     return null;
   }
-  const { point, distanceM } = nearest;
+  const { point, distanceM, bearingDeg } = nearest;
   const { headingDeg } = state;
-  const relativeBearingDeg =
-    headingDeg === null ? null : getTurnAngleDeg(headingDeg, getBearingDeg(fix, point));
-  return { point, distanceM, relativeBearingDeg };
+  if (headingDeg === null) {
+    return { point, distanceM, relativeBearingDeg: null, isWrongWay: false };
+  }
+  const headingErrorDeg = Math.abs(getTurnAngleDeg(headingDeg, bearingDeg));
+  const isWrongWay = distanceM <= SAME_ROAD_DISTANCE_M && headingErrorDeg >= BEHIND_ANGLE_DEG;
+  const targetBearingDeg = isWrongWay ? bearingDeg : getBearingDeg(fix, point);
+  const relativeBearingDeg = getTurnAngleDeg(headingDeg, targetBearingDeg);
+  return { point, distanceM, relativeBearingDeg, isWrongWay };
 }
 
 export function updateReturnTarget(state: GuidanceState, fix: LocationFix): Transition {

@@ -46,12 +46,14 @@ export function createSpeedAdviceLookup(route: Route): SpanLookup<SpeedAdvice | 
   return createSpanLookup(spans, findLowestSpeed);
 }
 
-/** Off the route the road is unknown, so only the limits for the whole trip apply. */
+/** Off the route the road is unknown, so only the permit's limit for the whole trip is advised. */
 export function getSpeedAdvice(state: GuidanceState): SpeedAdvice | null {
-  return getValueAtOffset(
-    state.prepared.speedAdvice,
-    isOnRoute(state) ? state.progressM : -Infinity,
-  );
+  const { speedAdvice } = state.prepared;
+  if (isOnRoute(state)) {
+    return getValueAtOffset(speedAdvice, state.progressM);
+  }
+  const wholeTripAdvice = getValueAtOffset(speedAdvice, -Infinity);
+  return wholeTripAdvice?.source === 'permit' ? wholeTripAdvice : null;
 }
 
 export function getCurrentSpeedKmh({ fixFilter, signal }: GuidanceState): number | null {

@@ -7,13 +7,7 @@ import {
   isDeviationConfirmed,
   type Deviation,
 } from './deviation';
-import {
-  continueMatch,
-  matchFerry,
-  MAX_BACKTRACK_M,
-  startMatch,
-  type RouteMatch,
-} from './matching';
+import { continueMatch, matchFerry, startMatch, type RouteMatch } from './matching';
 import { cancelReroute } from './reroutePolicy';
 import {
   createInterruptingTransition,
@@ -21,6 +15,9 @@ import {
   type GuidanceState,
   type Transition,
 } from './state';
+
+/** An estimate that overshot by more than this gave its prompts too early, so they are given again. */
+const PROMPT_RESET_DISTANCE_M = 250;
 
 export interface Tracking {
   status: 'not_joined' | 'on_route' | 'off_route';
@@ -37,7 +34,7 @@ export function createTracking(progressM: number): Tracking {
 }
 
 function applyMatch(state: GuidanceState, match: RouteMatch): GuidanceState {
-  const hasMovedBack = match.furthestM < state.progressM - MAX_BACKTRACK_M;
+  const hasMovedBack = match.furthestM < state.progressM - PROMPT_RESET_DISTANCE_M;
   return {
     ...state,
     tracking: { status: 'on_route', match, deviation: null, approachStart: null },

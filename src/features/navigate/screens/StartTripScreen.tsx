@@ -11,11 +11,12 @@ import {
   useToast,
   ViolationRow,
 } from '../../../shared/components';
-import { useAppNavigation, type ScreenProps } from '../../../shared/navigation/stack';
+import type { ScreenProps } from '../../../shared/navigation/stack';
 import { formatError } from '../../../shared/wording';
 import { useSettings } from '../../../store/hooks';
 import { useRouteVerification } from '../../../store/useRouteVerification';
 import { LastCheckNotice } from '../../offline/components/LastCheckNotice';
+import { usePlanAgain } from '../../offline/hooks/usePlanAgain';
 import { AcceptanceList } from '../components/AcceptanceList';
 import { TripSummaryCard } from '../components/TripSummaryCard';
 import { listAcceptances } from '../guidance/acceptances';
@@ -33,24 +34,8 @@ interface FailedCheckProps {
 
 function FailedCheck({ route, destinationName, violations, progressM }: FailedCheckProps) {
   const { t } = useTranslation('navigate');
-  const navigation = useAppNavigation();
   const units = useSettings(settings => settings.units);
-  const updateSettings = useSettings(settings => settings.updateSettings);
-
-  function planAgain() {
-    const destination = { ...route.destination, name: destinationName };
-    const viaPoint = getViaAhead(route, progressM);
-    const via = viaPoint ? { ...viaPoint, name: t('maneuver.via') } : undefined;
-    updateSettings({
-      region: route.region,
-      activeVehicleId: route.vehicleId,
-      activePermitId: route.permitId,
-    });
-    navigation.reset({
-      index: 1,
-      routes: [{ name: 'Home' }, { name: 'Plan', params: { destination, via } }],
-    });
-  }
+  const planAgain = usePlanAgain({ ...route, via: getViaAhead(route, progressM) }, destinationName);
 
   return (
     <FormScreen

@@ -15,7 +15,7 @@ export interface SpeechLocale {
 }
 
 function roundShortAmount(amount: number): number {
-  if (amount < 200) {
+  if (amount < 175) {
     return Math.max(10, Math.round(amount / 10) * 10);
   }
   const step = amount < 500 ? 50 : 100;

@@ -76,7 +76,7 @@ async function planTrip(calculateRoute, pickPoint) {
   ]);
   const leavesRoute = getDistanceToLineM(line, otherRoute.destination) >= MIN_WRONG_TURN_DISTANCE_M;
   const missesDestination = getDistanceToLineM(wrongPath, destination) >= MIN_WRONG_TURN_DISTANCE_M;
-  return leavesRoute && missesDestination ? { route, line, wrongPath } : null;
+  return leavesRoute && missesDestination ? { route, line, wrongPath, turnOffsetM } : null;
 }
 
 async function planTripsInArea(manager, area, tripCount) {
