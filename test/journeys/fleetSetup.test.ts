@@ -1,0 +1,148 @@
+import { addDays } from '@spanwise/core';
+import { expect, test } from './support/journeyTest';
+import {
+  chooseDate,
+  fillFields,
+  openMenuItem,
+  pressHeaderBack,
+  pressOption,
+} from './support/managing';
+import {
+  calculateRoutes,
+  chooseDestination,
+  createFleet,
+  FLEET_MANAGER_EMAIL,
+  getToday,
+  planRoute,
+} from './support/planning';
+
+const DESTINATION = 'Southgate Substation';
+const CONFIRM_ROADS = 'These roads match the permit';
+
+test.override({ hasDemoData: false });
+
+async function addCrane(phone) {
+  await phone.pressButton('Add vehicle');
+  await phone.pressButton('Start from a preset');
+  await phone.pressButton('3-axle all-terrain crane');
+  await fillFields(phone, { Name: 'Crane 1' });
+  await pressOption(phone, 'checkbox', 'I have checked these figures');
+  await phone.pressButton('Save');
+}
+
+async function fillPermit(phone) {
+  await fillFields(phone, { Reference: 'OW-1' });
+  await chooseDate(phone, 'Valid to', addDays(getToday(), 90));
+  await pressOption(phone, 'checkbox', 'Heavy Haul');
+}
+
+async function searchForPoint(phone, buttonName, placeName) {
+  await phone.pressButton(buttonName);
+  await phone.getByRole('textbox').fill(placeName);
+  await phone.pressButton(placeName);
+}
+
+test('a manager gets from a new account to a first route round an excluded bridge', async ({
+  phone,
+}) => {
+  await phone.signIn(FLEET_MANAGER_EMAIL);
+  await phone.pressButton('Create fleet');
+  await fillFields(phone, { 'Fleet name': 'Test Cranes', 'Your name': 'Test manager' });
+  await phone.pressButton('Create fleet');
+  await phone.pressButton('Open Vehicles');
+  await phone.saveScreenshot('vehicles-empty');
+  await addCrane(phone);
+
+  await phone.pressButton('Add permit');
+  await fillPermit(phone);
+  await phone.pressButton('Exclude structures');
+  await pressOption(phone, 'radio', 'Paste a list');
+  await fillFields(phone, { 'The permit’s list': 'Town Bridge' });
+  await phone.pressButton('Find structures');
+  await phone.pressButton('Exclude 1 structure');
+  await phone.getByRole('button', { name: 'Add the permit’s route' }).scrollIntoViewIfNeeded();
+  await phone.saveScreenshot('permit-without-lines');
+
+  await phone.pressButton('Add the permit’s route');
+  await phone.saveScreenshot('corridor-start');
+  await searchForPoint(phone, 'Search for the start', 'Kestrel Crane Depot');
+  await searchForPoint(phone, 'Search for the end', DESTINATION);
+  await expect(phone.getByText(/^Mill Road/).first()).toBeVisible();
+  await phone.saveScreenshot('corridor-roads');
+  await phone.pressButton(CONFIRM_ROADS);
+  await phone.saveScreenshot('corridor-save');
+  await phone.pressButton('Save');
+
+  await phone.pressButton('Plan route');
+  await chooseDestination(phone, DESTINATION);
+  const { routes } = await calculateRoutes(phone);
+
+  expect(routes[0].distanceM).toBeGreaterThan(10_000);
+  expect(routes.flatMap(route => route.structures.map(({ name }) => name))).not.toContain(
+    'Town Bridge',
+  );
+});
+
+test('a condition on a bridge of the map adopts that bridge', async ({ phone, backend }) => {
+  const { client, addVehicle } = await createFleet(backend);
+  await addVehicle();
+  await phone.signIn(FLEET_MANAGER_EMAIL);
+  await phone.pressButton('Add permit');
+  await fillPermit(phone);
+  await phone.pressButton('Add conditional crossings');
+  await fillFields(phone, { 'Search by name or agency ID': 'mill' });
+  await pressOption(phone, 'checkbox', 'Mill Bridge');
+  await phone.pressButton('Set its condition');
+  await fillFields(phone, { 'Crossing speed': '10' });
+  await pressOption(phone, 'radio', 'Centre');
+  await phone.pressButton('Apply condition');
+
+  await phone.pressButton('Save');
+
+  await expect(phone.getByText('Permit saved')).toBeVisible();
+  await expect(phone.getByText('Mill Bridge')).toBeVisible();
+  const [structure] = await client.get('/structures');
+  const [permit] = await client.get('/permits');
+  expect(structure.name).toBe('Mill Bridge');
+  expect(permit.conditions).toMatchObject([
+    { structureId: structure.id, speedLimitKmh: 10, laneRule: 'centre' },
+  ]);
+});
+
+test('a corridor that is added from Plan makes the trip compliant', async ({ phone, backend }) => {
+  const fleet = await createFleet(backend);
+  await fleet.addPermit(await fleet.addVehicle());
+  await phone.signIn(FLEET_MANAGER_EMAIL);
+  expect((await planRoute(phone, 'Container Terminal')).routes).toEqual([]);
+
+  await phone.pressButton(/^Add the permit.s route$/);
+  await phone.pressButton(CONFIRM_ROADS);
+  await phone.pressButton('Save');
+
+  expect((await calculateRoutes(phone)).routes[0].compliance).toBe('compliant');
+});
+
+test('an invited driver joins with the code that the manager sees', async ({ phone, backend }) => {
+  const { client } = await createFleet(backend);
+  await phone.signIn(FLEET_MANAGER_EMAIL);
+  await openMenuItem(phone, 'Users');
+  await phone.pressButton('Invite user');
+  await fillFields(phone, { Name: 'Test driver' });
+  await phone.pressButton('Create invite code');
+  const inviteCode = await phone.getByText(/^\w{5}-\w{5}$/).textContent();
+  await pressHeaderBack(phone);
+  await pressHeaderBack(phone);
+  await openMenuItem(phone, 'Settings');
+  await phone.pressButton('Sign out');
+  await phone.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await phone.signIn('driver@fleet.example');
+  await phone.pressButton('Join with invite code');
+  await fillFields(phone, { 'Invite code': inviteCode, 'Your name': 'Test driver' });
+  await phone.pressButton('Join fleet');
+
+  await expect(phone.getByText('Add a vehicle to start')).toBeVisible();
+  expect(await client.get('/members')).toContainEqual(
+    expect.objectContaining({ role: 'driver', status: 'active' }),
+  );
+});
