@@ -47,7 +47,7 @@ export const home = {
   structure: {
     closed: 'Closed to {{vehicle}}',
     warned: 'Take care with {{vehicle}}',
-    open: 'No recorded limit stops {{vehicle}}',
+    open: 'Your fleet has no limit here that stops {{vehicle}}',
     restricted: 'Restricted',
     highRisk: 'High risk',
     noLimits: 'No clearance or mass limit is recorded.',

@@ -69,7 +69,7 @@ export const plan = {
     title_other: '{{count}} compliant routes',
     change: 'Change vehicle, permit or networks',
     routeName: 'Route {{number}}',
-    best: 'Recommended',
+    viaRoad: 'via {{road}}',
     noWarnings: 'No warnings',
     warnings_one: '{{count}} warning',
     warnings_other: '{{count}} warnings',
@@ -84,7 +84,7 @@ export const plan = {
   },
   noRoute: {
     title: 'No compliant route',
-    blocked: 'Every way there is closed to this vehicle by one of these:',
+    blocked: 'Every way there is blocked for this vehicle:',
     network_share: 'No way there stays on the permit’s networks.',
     no_network_data: 'The permit’s networks have no roads loaded for this trip.',
     disconnected: 'No road that this vehicle can drive joins these points. Move one and try again.',

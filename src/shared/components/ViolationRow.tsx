@@ -13,16 +13,24 @@ const RULE_ICONS: Partial<Record<Violation['rule'], IconName>> = {
   permit_dates: 'calendar-remove',
 };
 
+interface ViolationRowProps {
+  violation: Violation;
+  units: UnitSystem;
+  /** For a list whose heading already names the structure. */
+  omitsSubject?: boolean;
+}
+
 /** What is at fault, its limit, the vehicle's figure and what would have to change. */
-export function ViolationRow({ violation, units }: { violation: Violation; units: UnitSystem }) {
+export function ViolationRow({ violation, units, omitsSubject = false }: ViolationRowProps) {
   const { subject, reason, remedies, sign } = describeViolation(violation, units);
   const leading = sign ? (
     <LimitRoundel {...sign} />
   ) : (
     <IconDisc name={RULE_ICONS[violation.rule] ?? 'cancel'} tone="danger" size={ROUNDEL_SIZE} />
   );
+  const text = omitsSubject ? { title: reason } : { title: subject, subtitle: reason };
   return (
-    <ListRow title={subject} subtitle={reason} leading={leading}>
+    <ListRow {...text} leading={leading}>
       {remedies.map(remedy => (
         <Text key={remedy} variant="captionStrong" color="caution">
           {remedy}

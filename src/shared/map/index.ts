@@ -17,3 +17,5 @@ export { useMapPadding } from './useMapPadding';
 export { OverlayControls } from './OverlayControls';
 export { useOverlays } from './useOverlays';
 export { useIdleCamera } from './useIdleCamera';
+export type { StructureAssessor } from './structureAssessor';
+export { useStructureMarkers } from './useStructureMarkers';

@@ -3,9 +3,10 @@ import type { OverlayFeature, OverlayKind, UnitSystem } from '@spanwise/core';
 import type { Feature } from 'geojson';
 import { mapColors, signColors } from '../constants/theme';
 import type { MapLayer, MapSource } from '../services/map';
-import { getLimitSign } from '../wording';
+import { getSignText } from '../wording';
 import { matchProperty, ROUND_LINE_LAYOUT, scaleByZoom } from './expressions';
 import { createFeatureCollection, createPointFeature } from './features';
+import { createHeightSignLayers, isHeightSign } from './heightSignLayers';
 
 const source = 'overlays';
 const HEIGHT_SIGN_MIN_ZOOM = 11;
@@ -20,14 +21,11 @@ const OVERLAY_NAME_BY_KIND: Record<OverlayKind, OverlayName> = {
   dangerous_goods: 'dangerousGoods',
 };
 
-const isSign: ExpressionSpecification = ['has', 'figure'];
 const isBanPoint: ExpressionSpecification = [
   'all',
   ['==', ['geometry-type'], 'Point'],
-  ['!', isSign],
+  ['!', isHeightSign],
 ];
-/** Moves a sign off the structure marker that usually shares its point. */
-const SIGN_OFFSET: [number, number] = [22, -22];
 
 const LAYERS: MapLayer[] = [
   {
@@ -36,7 +34,7 @@ const LAYERS: MapLayer[] = [
     type: 'line',
     filter: matchProperty('overlay', 'network'),
     layout: ROUND_LINE_LAYOUT,
-    paint: { 'line-color': mapColors.network, 'line-width': scaleByZoom(1, 2, 4) },
+    paint: { 'line-color': mapColors.network, 'line-width': scaleByZoom(1, 1.25, 3.5) },
   },
   {
     source,
@@ -81,7 +79,7 @@ const LAYERS: MapLayer[] = [
     id: 'overlay-height-dot',
     type: 'circle',
     maxzoom: HEIGHT_SIGN_MIN_ZOOM,
-    filter: isSign,
+    filter: isHeightSign,
     paint: {
       'circle-radius': 3,
       'circle-color': signColors.disc,
@@ -89,34 +87,7 @@ const LAYERS: MapLayer[] = [
       'circle-stroke-width': 2,
     },
   },
-  {
-    source,
-    id: 'overlay-height-sign',
-    type: 'circle',
-    minzoom: HEIGHT_SIGN_MIN_ZOOM,
-    filter: isSign,
-    paint: {
-      'circle-radius': ['step', ['length', ['get', 'figure']], 13, 4, 16, 5, 19],
-      'circle-color': signColors.disc,
-      'circle-stroke-color': signColors.ring,
-      'circle-stroke-width': 3,
-      'circle-translate': SIGN_OFFSET,
-      'circle-translate-anchor': 'viewport',
-    },
-  },
-  {
-    source,
-    id: 'overlay-height-figure',
-    type: 'symbol',
-    minzoom: HEIGHT_SIGN_MIN_ZOOM,
-    filter: isSign,
-    layout: { 'text-field': ['get', 'figure'], 'text-size': 12, 'text-allow-overlap': true },
-    paint: {
-      'text-color': signColors.figure,
-      'text-translate': SIGN_OFFSET,
-      'text-translate-anchor': 'viewport',
-    },
-  },
+  ...createHeightSignLayers(source, HEIGHT_SIGN_MIN_ZOOM),
 ];
 
 /** A height limit is drawn as a sign, at the middle vertex when it covers a line. */
@@ -127,8 +98,8 @@ function toDrawnFeature(feature: OverlayFeature, units: UnitSystem): Feature {
   }
   const positions = geometry.type === 'Point' ? [geometry.coordinates] : geometry.coordinates;
   const [lon, lat] = positions[Math.floor(positions.length / 2)];
-  const { figure } = getLimitSign('height', properties.maxHeightM, units);
-  return createPointFeature({ lat, lon }, { figure });
+  const { figure } = getSignText('height', properties.maxHeightM, units);
+  return createPointFeature({ lat, lon }, { figure, maxHeightM: properties.maxHeightM });
 }
 
 export function createOverlaySource(

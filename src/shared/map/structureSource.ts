@@ -3,6 +3,7 @@ import type { LatLon, Route } from '@spanwise/core';
 import { glassTheme, mapColors } from '../constants/theme';
 import type { MapLayer, MapPress, MapSource } from '../services/map';
 import { createFeatureCollection, createPointFeature } from './features';
+import { createHeightSignLayers, isHeightSign } from './heightSignLayers';
 
 export type StructureStatus = 'open' | 'warned' | 'closed';
 
@@ -10,6 +11,8 @@ export interface StructureMarker extends LatLon {
   id: string;
   name: string;
   status: StructureStatus;
+  /** A clearance. The clustered source draws it as a height sign. */
+  figure?: string;
 }
 
 /** Each status has a glyph as well as a color. A higher `rank` is drawn on top. */
@@ -25,10 +28,17 @@ export const MARKER_STYLES = {
   closed: { color: mapColors.closed, glyph: '×', glyphColor: mapColors.label, radius: 11, rank: 2 },
 } as const;
 
+const FLEET_SOURCE_ID = 'structures';
+const TRIP_SOURCE_ID = 'trip-structures';
 const CLUSTER_OPTIONS = { radius: 40, maxZoom: 13 };
+const NAME_MIN_ZOOM = 12;
+const MAX_LABEL_LENGTH = 28;
+/** Puts the status of a structure that is drawn as a height sign on the sign's rim. */
+const BADGE_OFFSET: [number, number] = [16, -18];
 
 const isCluster: ExpressionSpecification = ['has', 'point_count'];
 const isMarker: ExpressionSpecification = ['!', isCluster];
+const needsAttention: ExpressionSpecification = ['!=', ['get', 'status'], 'open'];
 
 function selectByStatus(key: keyof typeof MARKER_STYLES.open): ExpressionSpecification {
   const { open, warned, closed } = MARKER_STYLES;
@@ -64,77 +74,114 @@ function createClusterLayers(source: string): MapLayer[] {
   ];
 }
 
-function createMarkerLayers(
+function createStatusLayers(
   source: string,
-  nameFilter: ExpressionSpecification,
-  nameMinZoom: number,
+  name: string,
+  filter: ExpressionSpecification,
+  offset: [number, number] = [0, 0],
 ): MapLayer[] {
   return [
     {
       source,
-      id: `${source}-marker`,
+      filter,
+      id: `${source}-${name}`,
       type: 'circle',
-      filter: isMarker,
       layout: { 'circle-sort-key': selectByStatus('rank') },
       paint: {
         'circle-radius': selectByStatus('radius'),
         'circle-color': selectByStatus('color'),
         'circle-stroke-color': mapColors.label,
         'circle-stroke-width': 2,
+        'circle-translate': offset,
+        'circle-translate-anchor': 'viewport',
       },
     },
     {
       source,
-      id: `${source}-name`,
+      filter,
+      id: `${source}-${name}-glyph`,
       type: 'symbol',
-      minzoom: nameMinZoom,
-      filter: nameFilter,
-      layout: {
-        'text-field': ['get', 'name'],
-        'text-size': 12,
-        'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-        'text-radial-offset': 1.4,
-        'text-max-width': 9,
-      },
-      paint: {
-        'text-color': mapColors.label,
-        'text-halo-color': mapColors.casing,
-        'text-halo-width': 1.8,
-      },
-    },
-    {
-      source,
-      id: `${source}-glyph`,
-      type: 'symbol',
-      filter: isMarker,
       layout: {
         'text-field': selectByStatus('glyph'),
         'text-size': 15,
+        'text-padding': 0,
         'text-allow-overlap': true,
       },
-      paint: { 'text-color': selectByStatus('glyphColor') },
+      paint: {
+        'text-color': selectByStatus('glyphColor'),
+        'text-translate': offset,
+        'text-translate-anchor': 'viewport',
+      },
     },
   ];
 }
 
+function createNameLayer(
+  source: string,
+  filter: ExpressionSpecification,
+  minzoom: number,
+): MapLayer {
+  return {
+    source,
+    filter,
+    minzoom,
+    id: `${source}-name`,
+    type: 'symbol',
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-size': 12,
+      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+      'text-radial-offset': ['case', isHeightSign, 1.9, 1.4],
+      'text-max-width': 9,
+    },
+    paint: {
+      'text-color': mapColors.label,
+      'text-halo-color': mapColors.casing,
+      'text-halo-width': 1.8,
+    },
+  };
+}
+
 const CLUSTERED_SOURCE = {
-  id: 'structures',
+  id: FLEET_SOURCE_ID,
   cluster: CLUSTER_OPTIONS,
-  layers: [...createMarkerLayers('structures', isMarker, 12), ...createClusterLayers('structures')],
+  layers: [
+    createNameLayer(FLEET_SOURCE_ID, isMarker, NAME_MIN_ZOOM),
+    ...createHeightSignLayers(FLEET_SOURCE_ID, 0),
+    ...createStatusLayers(
+      FLEET_SOURCE_ID,
+      'badge',
+      ['all', isHeightSign, needsAttention],
+      BADGE_OFFSET,
+    ),
+    ...createStatusLayers(FLEET_SOURCE_ID, 'marker', ['all', isMarker, ['!', isHeightSign]]),
+    ...createClusterLayers(FLEET_SOURCE_ID),
+  ],
 };
 
 const TRIP_SOURCE = {
-  id: 'trip-structures',
-  layers: createMarkerLayers('trip-structures', ['!=', ['get', 'status'], 'open'], 0),
+  id: TRIP_SOURCE_ID,
+  layers: [
+    createNameLayer(TRIP_SOURCE_ID, needsAttention, 0),
+    ...createStatusLayers(TRIP_SOURCE_ID, 'marker', isMarker),
+  ],
 };
+
+/** A long label would cover the route beside it. */
+function truncateLabel(name: string): string {
+  return name.length > MAX_LABEL_LENGTH
+    ? `${name.slice(0, MAX_LABEL_LENGTH - 1).trimEnd()}…`
+    : name;
+}
 
 function createMarkerData(markers: readonly StructureMarker[]) {
   return createFeatureCollection(
     markers.map(marker =>
       createPointFeature(marker, {
         structureId: marker.id,
-        name: marker.name,
+        name: truncateLabel(marker.name),
         status: marker.status,
+        ...(marker.figure && { figure: marker.figure }),
       }),
     ),
   );

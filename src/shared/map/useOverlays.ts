@@ -1,4 +1,4 @@
-import type { BoundingBox } from '@spanwise/core';
+import type { BoundingBox, Network } from '@spanwise/core';
 import { useMemo, useState } from 'react';
 import { useIsOnline, useRecords, useServices, useSettings } from '../../store/hooks';
 import { useDebouncedRequest } from '../hooks/useDebouncedRequest';
@@ -13,22 +13,21 @@ function clampLongitudes(box: BoundingBox): BoundingBox {
   return { ...box, west: clampLongitude(box.west), east: clampLongitude(box.east) };
 }
 
-/** Loads the enabled overlays for the viewport. Pass `onIdle` to the map. */
-export function useOverlays() {
+/**
+ * Loads the enabled overlays for the viewport. Pass `onIdle` to the map. A memoized `networks`
+ * hides the lines of every other network.
+ */
+export function useOverlays(networks?: readonly Network[]) {
   const { api } = useServices();
   const region = useSettings(settings => settings.region);
   const units = useSettings(settings => settings.units);
   const visibility = useSettings(settings => settings.overlays);
-  const structures = useRecords('structures');
   const segments = useRecords('networkSegments');
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const isEnabled = useIsOnline() && OVERLAY_NAMES.some(name => visibility[name]);
 
-  // The overlays include the fleet's own records, so a change to those is a new query too.
-  const query = useMemo(
-    () => ({ region, viewport, structures, segments }),
-    [region, viewport, structures, segments],
-  );
+  // The overlays include the fleet's corridors, so a change to those is a new query too.
+  const query = useMemo(() => ({ region, viewport, segments }), [region, viewport, segments]);
   const request = useMemo(() => {
     if (!isEnabled || !query.viewport) {
       return null;
@@ -38,10 +37,13 @@ export function useOverlays() {
   }, [api, isEnabled, query]);
   const { data, error } = useDebouncedRequest(request, REQUEST_DELAY_MS);
 
-  const source = useMemo(
-    () => createOverlaySource(data?.features ?? [], visibility, units),
-    [data, visibility, units],
-  );
+  const source = useMemo(() => {
+    const features = (data?.features ?? []).filter(({ properties: { overlay, network } }) => {
+      const belongsToNetwork = overlay === 'network' || overlay === 'network_ban';
+      return !belongsToNetwork || !network || !networks || networks.includes(network);
+    });
+    return createOverlaySource(features, visibility, units);
+  }, [data, networks, visibility, units]);
   return {
     source,
     onIdle: setViewport,

@@ -1,5 +1,5 @@
 export { formatError } from './errors';
 export { formatCondition, formatHazard, formatRouteNotice } from './hazards';
 export * from './labels';
-export { getLimitSign, getStructureSigns } from './limits';
+export { getLimitSign, getSignText, getStructureSigns } from './limits';
 export { describeViolation } from './violations';

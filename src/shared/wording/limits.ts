@@ -40,17 +40,25 @@ export function formatRuleValue(
   return isMassRule(rule) ? formatMass(value, units, role) : formatDimension(value, units, role);
 }
 
-export function getLimitSign(rule: MeasuredRule, value: number, units: UnitSystem): LimitSign {
-  const valueText = formatRuleValue(rule, value, units, 'limit');
-  const accessibilityLabel = `${i18n.t(`wording:limits.${rule}`)} ${valueText}`;
+export function getSignText(
+  rule: MeasuredRule,
+  value: number,
+  units: UnitSystem,
+): Pick<LimitSign, 'figure' | 'unit'> {
   if (isMassRule(rule) && units === 'imperial') {
     // Pounds do not fit a roundel, and US bridge signs are posted in short tons.
     const pounds = toDisplayMass(value, units, 'limit').amount;
     const shortTons = Math.floor((pounds * 10) / POUNDS_PER_SHORT_TON) / 10;
-    return { figure: String(shortTons), unit: i18n.t('wording:shortTons'), accessibilityLabel };
+    return { figure: String(shortTons), unit: i18n.t('wording:shortTons') };
   }
-  const [figure, unit] = valueText.split(' ');
-  return { figure, unit, accessibilityLabel };
+  const [figure, unit] = formatRuleValue(rule, value, units, 'limit').split(' ');
+  return { figure, unit };
+}
+
+export function getLimitSign(rule: MeasuredRule, value: number, units: UnitSystem): LimitSign {
+  const valueText = formatRuleValue(rule, value, units, 'limit');
+  const accessibilityLabel = `${i18n.t(`wording:limits.${rule}`)} ${valueText}`;
+  return { ...getSignText(rule, value, units), accessibilityLabel };
 }
 
 /** The clearance first, then the mass limit. */

@@ -143,6 +143,27 @@ describe('overlays', () => {
     expect(getSourceProperties('overlays')).toEqual([]);
   });
 
+  test('show only the networks of the active permit', async () => {
+    const app = await renderApp({ email: DRIVER_EMAIL });
+    const geometry = {
+      type: 'LineString',
+      coordinates: [
+        [175, -38],
+        [176, -37],
+      ],
+    };
+    const features = ['HPMV', '50MAX'].map(network => ({
+      type: 'Feature',
+      geometry,
+      properties: { overlay: 'network', network },
+    }));
+    app.api.setHandler('getOverlays', () => ({ features, isTruncated: false }));
+    await runAndFlush(() => getMapProps().onIdle(VIEWPORT));
+    await waitFor(() =>
+      expect(getSourceProperties('overlays')).toMatchObject([{ network: 'HPMV' }]),
+    );
+  });
+
   test('say when they failed to load', async () => {
     const app = await renderApp();
     app.api.failNext('getOverlays', 'server');

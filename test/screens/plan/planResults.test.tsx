@@ -37,8 +37,12 @@ async function calculateWithoutRoute(cause, violations, email = DRIVER_EMAIL) {
 describe('routes', () => {
   test('each card has the time, distance, warned structures and networks', async () => {
     await calculateRoutes(await renderDriverApp());
-    expect(screen.getByLabelText('Route 1, 8 min, 6 km, 2 warnings, Heavy Haul')).toBeChecked();
-    expect(screen.getByLabelText('Route 2, 10 min, 6 km, No warnings, HPMV')).not.toBeChecked();
+    expect(
+      screen.getByLabelText('Route 1, via River Road, 8 min, 6 km, 2 warnings, Heavy Haul'),
+    ).toBeChecked();
+    expect(
+      screen.getByLabelText('Route 2, via Hill Road, 10 min, 6 km, No warnings, HPMV'),
+    ).not.toBeChecked();
   });
 
   test('a tap on a line selects its route', async () => {

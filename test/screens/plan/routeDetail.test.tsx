@@ -66,6 +66,21 @@ test('a route that ends short of the destination says so', async () => {
   expect(screen.getByText(/The route ends 240 m from the destination/)).toBeOnTheScreen();
 });
 
+test('a long list of structures leads to its warnings alone', async () => {
+  const culverts = [1, 2].map(number => ({
+    ...route.structures[0],
+    id: `map-${number}`,
+    name: `Culvert ${number}`,
+    source: 'map',
+    restricted: false,
+    condition: null,
+  }));
+  await openRouteDetail({ structures: [...culverts, ...route.structures] });
+  await pressControl('Show warnings only');
+  expect(screen.getByText('River Bridge')).toBeOnTheScreen();
+  expect(screen.queryByText('Culvert 1')).toBeNull();
+});
+
 test('the date of the road data is shown', async () => {
   await openRouteDetail();
   expect(screen.getByText(/Road data from 1 Jan 2027/)).toBeOnTheScreen();

@@ -11,11 +11,11 @@ import {
   Text,
   ViolationRow,
 } from '../../../shared/components';
+import type { StructureAssessor } from '../../../shared/map';
 import { useAppNavigation } from '../../../shared/navigation/stack';
 import { formatHazard, formatStructureKind, getStructureSigns } from '../../../shared/wording';
 import { useIsManager, useSettings } from '../../../store/hooks';
 import { useActiveSelection } from '../../plan/hooks/useActiveSelection';
-import type { StructureAssessor } from '../utils/assessStructure';
 
 const STATUS_TONES = { open: 'good', warned: 'caution', closed: 'danger' } as const;
 
@@ -88,7 +88,7 @@ export function StructureSheet({ structure, assessor, onClose }: StructureSheetP
         </Row>
       )}
       {violations.map(violation => (
-        <ViolationRow key={violation.rule} violation={violation} units={units} />
+        <ViolationRow key={violation.rule} violation={violation} units={units} omitsSubject />
       ))}
       {getStructureSigns(otherLimits, units).map(sign => (
         <ListRow

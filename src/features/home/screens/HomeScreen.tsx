@@ -16,6 +16,7 @@ import {
   OverlayControls,
   useMapPadding,
   useOverlays,
+  useStructureMarkers,
 } from '../../../shared/map';
 import type { ScreenProps } from '../../../shared/navigation/stack';
 import { useRecord } from '../../../store/hooks';
@@ -27,22 +28,21 @@ import { RegionSelector } from '../components/RegionSelector';
 import { SelectionChip } from '../components/SelectionChip';
 import { StructureSheet } from '../components/StructureSheet';
 import { useHomeCamera } from '../hooks/useHomeCamera';
-import { useStructureMarkers } from '../hooks/useStructureMarkers';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation('home');
   const position = useDevicePosition({ promptsOnMount: true });
   const layout = useMapPadding();
   const { camera, showPosition, releaseCamera } = useHomeCamera(position, layout.padding);
-  const overlays = useOverlays();
-  const markers = useStructureMarkers();
+  const { vehicles, permit } = useActiveSelection();
+  const overlays = useOverlays(permit?.networks);
+  const markers = useStructureMarkers(vehicle, permit);
   const sources = useMemo(
     () => [overlays.source, markers.source],
     [overlays.source, markers.source],
   );
   const [structureId, setStructureId] = useState<string | null>(null);
   const structure = useRecord('structures', structureId);
-  const hasVehicles = useActiveSelection().vehicles.length > 0;
   const hasLocationAccess = position.permission === 'granted';
 
   const top = (
@@ -73,7 +73,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       <HomeCards />
       <Row style={passThroughStyle}>
         <HomeMenu />
-        {hasVehicles && (
+        {vehicles.length > 0 && (
           <Column $fill>
             <Button
               label={t('planRoute')}

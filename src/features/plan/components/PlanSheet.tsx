@@ -13,7 +13,7 @@ export function PlanSheet({ header, footer, children }: PlanSheetProps) {
   return (
     <MapSheet>
       {header}
-      <FullWidthScroll>
+      <FullWidthScroll keyboardShouldPersistTaps="handled">
         <Content>{children}</Content>
       </FullWidthScroll>
       {footer}

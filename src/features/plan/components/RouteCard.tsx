@@ -6,23 +6,27 @@ import { radii, spacing } from '../../../shared/constants/theme';
 import { getRouteColor } from '../../../shared/map';
 import { formatDuration, formatNetworks } from '../../../shared/wording';
 import { useSettings } from '../../../store/hooks';
+import { findMainRoad } from '../utils/findMainRoad';
 import { countWarnedStructures } from '../utils/response';
 
 interface RouteCardProps {
-  route: Route;
+  routes: readonly Route[];
   routeIndex: number;
   selectedIndex: number;
   onPress: () => void;
 }
 
-export function RouteCard({ route, routeIndex, selectedIndex, onPress }: RouteCardProps) {
+export function RouteCard({ routes, routeIndex, selectedIndex, onPress }: RouteCardProps) {
   const { t } = useTranslation('plan');
   const units = useSettings(settings => settings.units);
+  const route = routes[routeIndex];
   const isSelected = routeIndex === selectedIndex;
   const count = countWarnedStructures(route);
   const warningTone = count > 0 ? 'caution' : 'good';
 
   const name = t('results.routeName', { number: routeIndex + 1 });
+  const road = findMainRoad(route, routes);
+  const viaRoad = road && t('results.viaRoad', { road });
   const duration = formatDuration(route.durationS);
   const distance = formatDistance(route.distanceM, units);
   const warnings = count > 0 ? t('results.warnings', { count }) : t('results.noWarnings');
@@ -32,14 +36,21 @@ export function RouteCard({ route, routeIndex, selectedIndex, onPress }: RouteCa
     <Container
       role="radio"
       aria-checked={isSelected}
-      accessibilityLabel={[name, duration, distance, warnings, networks].join(', ')}
+      accessibilityLabel={[name, viaRoad, duration, distance, warnings, networks]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress}
       $isSelected={isSelected}
     >
       <Row>
         <Swatch style={{ backgroundColor: getRouteColor(routeIndex, selectedIndex) }} />
-        <Text variant="label" color={isSelected ? 'text' : 'secondary'}>
-          {routeIndex === 0 ? t('results.best') : name}
+        <Text
+          variant="label"
+          color={isSelected ? 'text' : 'secondary'}
+          numberOfLines={1}
+          style={roadNameStyle}
+        >
+          {viaRoad ?? name}
         </Text>
       </Row>
       <Row $align="baseline">
@@ -63,6 +74,9 @@ export function RouteCard({ route, routeIndex, selectedIndex, onPress }: RouteCa
     </Container>
   );
 }
+
+/** A long name must not widen its card so far that the next card is out of view. */
+const roadNameStyle = { maxWidth: 170 };
 
 const Container = styled(PressableCard)<{ $isSelected: boolean }>`
   flex-grow: 1;

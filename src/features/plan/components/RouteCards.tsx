@@ -38,7 +38,7 @@ export function RouteCards({ routes, selectedIndex, onSelect }: RouteCardsProps)
           }}
         >
           <RouteCard
-            route={route}
+            routes={routes}
             routeIndex={routeIndex}
             selectedIndex={selectedIndex}
             onPress={() => onSelect(routeIndex)}

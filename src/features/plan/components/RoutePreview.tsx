@@ -1,6 +1,7 @@
 import { decodePolyline, type Route } from '@spanwise/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { radii } from '../../../shared/constants/theme';
 import {
@@ -12,8 +13,11 @@ import {
   getWarnedMarkers,
 } from '../../../shared/map';
 
+const HEIGHT_FRACTION = 0.24;
+
 export function RoutePreview({ route }: { route: Route }) {
   const { t } = useTranslation('routeDetail');
+  const { height: screenHeight } = useSafeAreaFrame();
   const camera = useMemo(() => createFitCamera(decodePolyline(route.polyline)), [route.polyline]);
   const sources = useMemo(
     () => [
@@ -24,7 +28,7 @@ export function RoutePreview({ route }: { route: Route }) {
     [route],
   );
   return (
-    <Frame>
+    <Frame style={{ height: screenHeight * HEIGHT_FRACTION }}>
       <AppMap accessibilityLabel={t('map')} sources={sources} camera={camera} />
     </Frame>
   );
@@ -32,7 +36,7 @@ export function RoutePreview({ route }: { route: Route }) {
 
 /** Ignores touches, so that a drag on it scrolls the page. */
 const Frame = styled.View`
-  aspect-ratio: 1.7;
+  min-height: 140px;
   overflow: hidden;
   border-radius: ${radii.card}px;
   pointer-events: none;

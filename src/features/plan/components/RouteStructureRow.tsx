@@ -1,7 +1,17 @@
 import { formatDistance, type Hazard, type RouteStructure } from '@spanwise/core';
 import { useTranslation } from 'react-i18next';
-import { LimitRoundel, Column, MenuRow, RowCard, Text } from '../../../shared/components';
+import styled from 'styled-components/native';
+import {
+  Column,
+  Icon,
+  LimitRoundel,
+  ListRow,
+  PressableCard,
+  Row,
+  Text,
+} from '../../../shared/components';
 import { STRUCTURE_ICONS } from '../../../shared/constants/icons';
+import { spacing, themeColor } from '../../../shared/constants/theme';
 import { formatHazard, formatStructureKind, getStructureSigns } from '../../../shared/wording';
 import { useSettings } from '../../../store/hooks';
 
@@ -21,30 +31,48 @@ export function RouteStructureRow({ structure, hazards, onPress }: RouteStructur
     distance: formatDistance(startM, units),
   });
   const hazardTexts = hazards.map(hazard => formatHazard(hazard, units, kind));
-  const signs = (
-    <Column $gap="xs">
-      {getStructureSigns(structure, units).map(sign => (
-        <LimitRoundel key={sign.accessibilityLabel} {...sign} />
-      ))}
-    </Column>
-  );
+  const signs = getStructureSigns(structure, units);
+  const details = [position, ...hazardTexts, ...signs.map(sign => sign.accessibilityLabel)];
   return (
-    <RowCard>
-      <MenuRow
+    <Container accessibilityLabel={name} accessibilityHint={details.join('. ')} onPress={onPress}>
+      <ListRow
         icon={STRUCTURE_ICONS[kind]}
         tone={hazards.length > 0 ? 'caution' : 'secondary'}
         title={name}
         subtitle={position}
-        accessibilityHint={[position, ...hazardTexts].join('. ')}
-        trailing={signs}
-        onPress={onPress}
-      >
-        {hazardTexts.map(hazardText => (
-          <Text key={hazardText} variant="captionStrong" color="caution">
-            {hazardText}
-          </Text>
-        ))}
-      </MenuRow>
-    </RowCard>
+        trailing={<Icon name="chevron-right" color="secondary" />}
+      />
+      {(signs.length > 0 || hazards.length > 0) && (
+        <Terms>
+          {signs.map(sign => (
+            <LimitRoundel key={sign.accessibilityLabel} {...sign} />
+          ))}
+          <HazardList $gap="xs">
+            {hazardTexts.map(hazardText => (
+              <Text key={hazardText} variant="captionStrong" color="caution">
+                {hazardText}
+              </Text>
+            ))}
+          </HazardList>
+        </Terms>
+      )}
+    </Container>
   );
 }
+
+const Container = styled(PressableCard)`
+  gap: 0px;
+  padding: ${spacing.xs}px ${spacing.md}px;
+`;
+
+/** Long hazard text wraps below the signs instead of narrowing beside them. */
+const Terms = styled(Row)`
+  flex-wrap: wrap;
+  padding: ${spacing.sm}px 0px;
+  border-top-width: 1px;
+  border-top-color: ${themeColor('border')};
+`;
+
+const HazardList = styled(Column)`
+  max-width: 100%;
+`;

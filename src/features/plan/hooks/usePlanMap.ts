@@ -7,10 +7,12 @@ import {
   createTripStructureSource,
   getWarnedMarkers,
   useIdleCamera,
+  useStructureMarkers,
 } from '../../../shared/map';
 import type { MapCamera, MapPadding, MapSource } from '../../../shared/services/map';
 import { getClosedMarkers, listViolations } from '../utils/response';
 import type { Stops } from '../utils/stops';
+import { useActiveSelection } from './useActiveSelection';
 import type { StopEditor } from './useStops';
 
 const SINGLE_STOP_ZOOM = 13;
@@ -68,15 +70,17 @@ export function usePlanMap({
 }: PlanMapInput) {
   const { selectedIndex, focusPoint, selectRoute, showPoint } = useResultView(response);
   const idleCamera = useIdleCamera(position, padding);
+  const { vehicle, permit } = useActiveSelection();
+  const fleetSource = useStructureMarkers(vehicle, permit).source;
 
-  const resultSources = useMemo(
-    () => (response ? createResultSources(response, selectedIndex) : []),
-    [response, selectedIndex],
+  const contentSources = useMemo(
+    () => (response ? createResultSources(response, selectedIndex) : [fleetSource]),
+    [response, selectedIndex, fleetSource],
   );
   const sources = useMemo(() => {
     const drawnStops = editor?.pin ? { ...stops, [editor.stopRole]: editor.pin } : stops;
-    return [overlaySource, ...resultSources, createEndpointSource(drawnStops)];
-  }, [overlaySource, resultSources, stops, editor]);
+    return [overlaySource, ...contentSources, createEndpointSource(drawnStops)];
+  }, [overlaySource, contentSources, stops, editor]);
 
   const tripCamera = useMemo((): MapCamera | null => {
     if (focusPoint) {

@@ -45,5 +45,5 @@ export function useTripPlan(params: StackParams['Plan']) {
     }
   }
 
-  return { ...stopsState, position, networks, calculation, submitPlan, clearCalculation };
+  return { ...stopsState, position, permit, networks, calculation, submitPlan, clearCalculation };
 }

@@ -22,7 +22,7 @@ export function PlanScreen({ route: { params } }: ScreenProps<'Plan'>) {
   const { t } = useTranslation('plan');
   const plan = useTripPlan(params);
   const { stops, editor, position, calculation } = plan;
-  const overlays = useOverlays();
+  const overlays = useOverlays(plan.permit?.networks);
   const layout = useMapPadding();
   const map = usePlanMap({
     stops,

@@ -14,14 +14,18 @@ import { spacing } from '../../../shared/constants/theme';
 import type { ScreenProps } from '../../../shared/navigation/stack';
 import { useSettings } from '../../../store/hooks';
 import { useRouteVerification } from '../../../store/useRouteVerification';
-import { DownloadControl } from '../../offline/components/DownloadControl';
 import { LastCheckNotice } from '../../offline/components/LastCheckNotice';
+import { usePlanAgain } from '../../offline/hooks/usePlanAgain';
+import { RouteActions } from '../components/RouteActions';
 import { OffNetworkSection, RoadDataNote } from '../components/RouteFootnotes';
 import { RouteNotices } from '../components/RouteNotices';
 import { RoutePreview } from '../components/RoutePreview';
 import { RouteStructureRow } from '../components/RouteStructureRow';
 import { RouteSummary } from '../components/RouteSummary';
 import { getViolationKey } from '../utils/response';
+
+/** The warnings in a list this short need no list of their own. */
+const SHORT_LIST_LENGTH = 3;
 
 /** A structure that is passed twice has a warning for each pass. */
 function getHazards({ warnings }: Route, { id, endM }: RouteStructure): Hazard[] {
@@ -44,20 +48,13 @@ function FailureCard({ violations }: { violations: readonly Violation[] }) {
 }
 
 export function RouteDetailScreen({ navigation, route: { params } }: ScreenProps<'RouteDetail'>) {
-  const { t } = useTranslation(['routeDetail', 'plan']);
+  const { t } = useTranslation('routeDetail');
   const { destinationName } = params;
   const verification = useRouteVerification(params.route);
   const { route, violations } = verification;
   const { structures, offNetworkSpans } = route;
   const isCompliant = violations.length === 0;
-  const startTrip = () => navigation.navigate('StartTrip', params);
-
-  function planAgain() {
-    navigation.popTo('Plan', {
-      destination: { ...route.destination, name: destinationName },
-      via: route.via ? { ...route.via, name: t('plan:stops.via.label') } : undefined,
-    });
-  }
+  const planAgain = usePlanAgain(route, destinationName);
 
   const header = (
     <Column $gap="lg">
@@ -71,7 +68,7 @@ export function RouteDetailScreen({ navigation, route: { params } }: ScreenProps
         title={t('structures.title', { count: structures.length })}
         description={structures.length === 0 ? t('structures.none') : undefined}
       >
-        {route.warnings.length > 0 && (
+        {route.warnings.length > 0 && structures.length > SHORT_LIST_LENGTH && (
           <Button
             label={t('structures.showWarnings')}
             icon="alert-outline"
@@ -84,10 +81,7 @@ export function RouteDetailScreen({ navigation, route: { params } }: ScreenProps
   );
 
   const actions = isCompliant ? (
-    <>
-      <DownloadControl route={params.route} destinationName={destinationName} onStart={startTrip} />
-      <Button label={t('start')} icon="navigation-variant" isLarge onPress={startTrip} />
-    </>
+    <RouteActions {...params} />
   ) : (
     <Button label={t('failed.action')} icon="directions" isLarge onPress={planAgain} />
   );

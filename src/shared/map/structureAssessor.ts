@@ -11,7 +11,7 @@ import {
   type Structure,
   type Violation,
 } from '@spanwise/core';
-import type { StructureStatus } from '../../../shared/map';
+import type { StructureStatus } from './structureSource';
 
 const NO_PERMIT: CheckedPermit = { excludedStructureIds: [], conditions: [] };
 const EMPTY_FACTS = {
