@@ -1,11 +1,6 @@
 import { getCalendarDay, getDistanceM, type RouteNotice } from '@spanwise/core';
-import {
-  getEdge,
-  getPointOnEdge,
-  toEdgeOffsetM,
-  type RoadGraph,
-  type RoadPath,
-} from '../roads/index.ts';
+import type { RoadGraph, RoadPath } from '../roads/index.ts';
+import { getPointAlongEdge } from '../routing/index.ts';
 import type { CheckedPath, PlanningContext } from './planningContext.ts';
 import type { SnappedTrip, TripPoints } from './snapTrip.ts';
 
@@ -20,8 +15,7 @@ interface PlannedTrip {
 
 function getEndPoint(graph: RoadGraph, path: RoadPath) {
   const { edges, endM } = path[path.length - 1];
-  const directedEdge = edges[edges.length - 1];
-  return getPointOnEdge(graph, getEdge(directedEdge), toEdgeOffsetM(graph, directedEdge, endM));
+  return getPointAlongEdge(graph, edges[edges.length - 1], endM);
 }
 
 function isAfterPermit({ permit, timeZone }: PlanningContext, timeMs: number): boolean {

@@ -8,7 +8,12 @@ export { getUnrestrictedRules } from './costs/roadRules.ts';
 export { ZERO_POTENTIAL } from './metrics/HierarchyPotential.ts';
 export { Router, type RouterOptions } from './Router.ts';
 export type { FoundRoute } from './search/foundRoute.ts';
-export { reversePosition, type StopPosition, type TripStops } from './search/stops.ts';
+export {
+  getPointAlongEdge,
+  reversePosition,
+  type StopPosition,
+  type TripStops,
+} from './search/stops.ts';
 export type { TripSearch } from './search/TripSearch.ts';
 export {
   findSnapCandidates,

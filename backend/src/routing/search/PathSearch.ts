@@ -42,15 +42,19 @@ export class PathSearch {
     labels.startSearch();
   }
 
-  addOrigin({ directedEdge, offsetM, snapCost }: StopPosition, positionIndex: number): void {
+  /** `drivenM` is the length of the trip before these positions. */
+  addOrigins(positions: readonly StopPosition[], drivenM: number): void {
     const { labels } = this;
-    const label = labels.append(NO_LABEL, directedEdge, directedEdge);
-    labels.positionIndex[label] = positionIndex;
-    labels.goalIndex[label] = 0;
-    labels.accessPhase[label] = AccessPhase.Leaving;
-    labels.cost[label] = snapCost;
-    labels.distanceM[label] = 0;
-    this.driveEdge(label, directedEdge, directedEdge, offsetM, 0);
+    positions.forEach(({ directedEdge, offsetM, snapCost }, positionIndex) => {
+      const label = labels.append(NO_LABEL, directedEdge, directedEdge);
+      labels.positionIndex[label] = positionIndex;
+      labels.goalIndex[label] = 0;
+      labels.accessPhase[label] = AccessPhase.Leaving;
+      labels.cost[label] = snapCost;
+      labels.distanceM[label] = drivenM;
+      this.driveEdge(label, directedEdge, directedEdge, offsetM, 0);
+      this.enqueueFrom(label + 1);
+    });
   }
 
   /** Continues from a label of an earlier search that had not yet reached its first goal. */

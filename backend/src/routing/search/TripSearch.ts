@@ -8,6 +8,7 @@ import { NO_POSITION } from './LabelStore.ts';
 import { PathSearch } from './PathSearch.ts';
 import type { SearchBuffers } from './SearchBuffers.ts';
 import {
+  getLeastDistanceM,
   reversePosition,
   toGoalPosition,
   type GoalPosition,
@@ -20,10 +21,13 @@ import {
  * arrival zone, which knows those rules, each time that it reaches the label limit.
  */
 const SEARCH_ATTEMPTS = [
-  { zoneEdgeCount: 48, maxLabelCount: 30_000 },
+  { zoneEdgeCount: 32, maxLabelCount: 30_000 },
   { zoneEdgeCount: 10_000, maxLabelCount: 200_000 },
   { zoneEdgeCount: 100_000, maxLabelCount: Infinity },
 ];
+
+const DESTINATION_BUFFER_INDEX = 0;
+const VIA_BUFFER_INDEX = 1;
 
 /** A route passes a waypoint by reaching `node` on any of `directedEdges`. */
 export interface Waypoint {
@@ -42,6 +46,7 @@ export class TripSearch {
   /** The best search's labels whose edge begins inside the first allowance, parents first. */
   departureLabels: number[] = [];
   private readonly stops: TripStops;
+  private destination: { goal: Goal; zoneEdgeCount: number } | null = null;
 
   constructor(stops: TripStops, costModel: CostModel, metric: Metric, buffers: SearchBuffers) {
     this.stops = stops;
@@ -52,7 +57,15 @@ export class TripSearch {
 
   findBestRoute(): FoundRoute | null {
     const { origin, via } = this.stops;
-    return this.findRoute(origin, via && via.flatMap(position => this.measureOnwardLeg(position)));
+    this.destination = null;
+    if (origin.length === 0) {
+      return null;
+    }
+    return this.findRoute(
+      origin,
+      0,
+      via && via.flatMap(position => this.measureOnwardLeg(position)),
+    );
   }
 
   /** The cheapest route through `waypoints`, which are in driving order. Follows `findBestRoute`. */
@@ -77,7 +90,7 @@ export class TripSearch {
         .filter(label => this.isAffordableExit(label, maxCost))
         .forEach(label => search.addEarlierLabel(label));
     } else {
-      this.stops.origin.forEach((position, index) => search.addOrigin(position, index));
+      search.addOrigins(this.stops.origin, 0);
     }
     const outcome = search.run(maxCost, maxLabelCount);
     return typeof outcome === 'string'
@@ -85,16 +98,21 @@ export class TripSearch {
       : readFoundRoute(this.costModel.graph, labels, outcome.label, this.stops.origin, goals);
   }
 
-  private findRoute(origin: StopPosition[], via: GoalPosition[] | null): FoundRoute | null {
+  /** `drivenM` is the length of the trip before `origin`. */
+  private findRoute(
+    origin: StopPosition[],
+    drivenM: number,
+    via: GoalPosition[] | null,
+  ): FoundRoute | null {
     const { labels } = this.buffers;
-    const destination = this.stops.destination.map(position => toGoalPosition(position, 0, 0));
     for (const { zoneEdgeCount, maxLabelCount } of SEARCH_ATTEMPTS) {
-      this.stopGoals = (via ? [via, destination] : [destination]).map((positions, legIndex) =>
-        this.createStopGoal(positions, legIndex, zoneEdgeCount),
-      );
+      const destinationGoal = this.getDestinationGoal(zoneEdgeCount);
+      this.stopGoals = via
+        ? [this.createStopGoal(via, VIA_BUFFER_INDEX, zoneEdgeCount), destinationGoal]
+        : [destinationGoal];
       labels.clear();
       const search = new PathSearch(this.costModel, this.stopGoals, this.buffers);
-      origin.forEach((position, index) => search.addOrigin(position, index));
+      search.addOrigins(origin, drivenM);
       const outcome = search.run(Infinity, maxLabelCount);
       if (outcome === 'no_route') {
         break;
@@ -112,18 +130,37 @@ export class TripSearch {
     const departures = this.stops.allowsViaTurnBack
       ? [position, reversePosition(this.costModel.graph, position)]
       : [position];
-    const route = this.findRoute(departures, null);
+    const route = this.findRoute(
+      departures,
+      getLeastDistanceM(this.costModel.graph, this.stops.origin, position),
+      null,
+    );
     return route ? [toGoalPosition(position, route.cost - position.snapCost, route.distanceM)] : [];
   }
 
-  private createStopGoal(positions: GoalPosition[], legIndex: number, zoneEdgeCount: number): Goal {
+  private getDestinationGoal(zoneEdgeCount: number): Goal {
+    if (!this.destination || this.destination.zoneEdgeCount < zoneEdgeCount) {
+      const positions = this.stops.destination.map(position => toGoalPosition(position, 0, 0));
+      this.destination = {
+        goal: this.createStopGoal(positions, DESTINATION_BUFFER_INDEX, zoneEdgeCount),
+        zoneEdgeCount,
+      };
+    }
+    return this.destination.goal;
+  }
+
+  private createStopGoal(
+    positions: GoalPosition[],
+    bufferIndex: number,
+    zoneEdgeCount: number,
+  ): Goal {
     const zone = new ArrivalZone(
       this.costModel,
-      this.buffers.getZoneBuffer(legIndex),
+      this.buffers.getZoneBuffer(bufferIndex),
       this.buffers.queue,
     );
     zone.build(positions, zoneEdgeCount);
-    const potential = this.buffers.getGoalPotential(legIndex);
+    const potential = this.buffers.getGoalPotential(bufferIndex);
     potential.setSeeds(this.metric, zone.frontier, 'to_seeds');
     return {
       isStop: true,

@@ -44,7 +44,8 @@ export function readFoundRoute(
   const legs: FoundLeg[] = [];
   let legStart = origin;
   let steps: PathStep[] = [];
-  let distanceM = 0;
+  const startM = labels.distanceM[chain[0]];
+  let distanceM = startM;
   let snapCost = origin.snapCost;
   for (const label of chain.slice(1)) {
     const directedEdge = labels.directedEdge[label];
@@ -69,7 +70,7 @@ export function readFoundRoute(
       steps = [];
     }
   }
-  return { origin, legs, cost: labels.cost[lastLabel], snapCost, distanceM };
+  return { origin, legs, cost: labels.cost[lastLabel], snapCost, distanceM: distanceM - startM };
 }
 
 function createLeg(

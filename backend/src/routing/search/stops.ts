@@ -1,4 +1,11 @@
-import { getEdge, reverseDirectedEdge, type RoadGraph } from '../../roads/index.ts';
+import { getDistanceM, type LatLon } from '@spanwise/core';
+import {
+  getEdge,
+  getPointOnEdge,
+  reverseDirectedEdge,
+  toEdgeOffsetM,
+  type RoadGraph,
+} from '../../roads/index.ts';
 
 /** One way of being at a stop: a point on a road and a direction of travel. */
 export interface StopPosition {
@@ -41,4 +48,20 @@ export function reversePosition(
     offsetM: graph.lengthM[getEdge(directedEdge)] - offsetM,
     snapCost,
   };
+}
+
+export function getPointAlongEdge(graph: RoadGraph, directedEdge: number, offsetM: number): LatLon {
+  return getPointOnEdge(graph, getEdge(directedEdge), toEdgeOffsetM(graph, directedEdge, offsetM));
+}
+
+/** In a straight line, from the nearest of `sources`. */
+export function getLeastDistanceM(
+  graph: RoadGraph,
+  sources: readonly StopPosition[],
+  target: StopPosition,
+): number {
+  const [targetPoint, ...sourcePoints] = [target, ...sources].map(({ directedEdge, offsetM }) =>
+    getPointAlongEdge(graph, directedEdge, offsetM),
+  );
+  return Math.min(...sourcePoints.map(point => getDistanceM(point, targetPoint)));
 }
