@@ -53,7 +53,6 @@ export class PathSearch {
       labels.cost[label] = snapCost;
       labels.distanceM[label] = drivenM;
       this.driveEdge(label, directedEdge, directedEdge, offsetM, 0);
-      this.enqueueFrom(label + 1);
     });
   }
 
