@@ -6,6 +6,9 @@ import { RECORD_TABLES, selectRecords } from './recordStore.ts';
 import { fleets, tombstones } from './schema/fleets.ts';
 import { networkSources } from './schema/regions.ts';
 
+/** After a restore from backup, the operator adds more than this, so every reader starts again. */
+const MAX_REVISION_GAP = 1_000_000;
+
 export async function selectFleet(queryable: Queryable, fleetId: string) {
   const row = (await queryable.select().from(fleets).where(eq(fleets.id, fleetId))).at(0);
   if (!row) {
@@ -32,9 +35,9 @@ export function createChangeReader(
   fleetId: string,
   { sinceRevision, revision }: { sinceRevision: number; revision: number },
 ) {
-  // A reader is ahead of the database after a restore from backup.
-  const isFullSnapshot = sinceRevision === 0 || sinceRevision > revision;
-  const isCurrent = sinceRevision === revision;
+  const revisionGap = revision - sinceRevision;
+  const isFullSnapshot = sinceRevision === 0 || revisionGap < 0 || revisionGap > MAX_REVISION_GAP;
+  const isCurrent = revisionGap === 0;
   return {
     isFullSnapshot,
     async selectChanged<C extends Collection>(collection: C) {

@@ -1,5 +1,6 @@
 import type { Collection, Fleet, RecordByCollection } from '@spanwise/core';
 import { and, eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import { createFieldError } from '../errors.ts';
 import type { Queryable } from './connection.ts';
 import {
   fleets,
@@ -13,6 +14,14 @@ import {
 
 export const RECORD_TABLES = { vehicles, permits, structures, networkSegments, members };
 type RecordTable = (typeof RECORD_TABLES)[Collection];
+
+const MAX_RECORDS_PER_FLEET: Record<Collection, number> = {
+  vehicles: 10_000,
+  permits: 50_000,
+  structures: 200_000,
+  networkSegments: 200_000,
+  members: 10_000,
+};
 
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
 const INSERT_BATCH_SIZE = 1000;
@@ -100,11 +109,23 @@ export async function findMissingIds(
   return [...new Set(ids)].filter(id => !storedIds.has(id));
 }
 
+async function assertCapacity(write: FleetWrite, collection: Collection, addedCount: number) {
+  const table = RECORD_TABLES[collection];
+  const limit = MAX_RECORDS_PER_FLEET[collection];
+  const storedCount = await write.transaction.$count(table, eq(table.fleetId, write.fleet.id));
+  if (storedCount + addedCount > limit) {
+    const message = `A fleet can have up to ${limit.toLocaleString('en-NZ')} records of this kind.`;
+    throw createFieldError('body', 'record_limit', message);
+  }
+}
+
 export async function insertRecords<C extends Collection>(
-  { transaction, fleet, revision, timestamp }: FleetWrite,
+  write: FleetWrite,
   collection: C,
   records: readonly (RecordValues<C> & { id: string })[],
 ): Promise<RecordByCollection[C][]> {
+  await assertCapacity(write, collection, records.length);
+  const { transaction, fleet, revision, timestamp } = write;
   const table: RecordTable = RECORD_TABLES[collection];
   const metadata = { fleetId: fleet.id, version: 1, createdAt: timestamp, updatedAt: timestamp };
   const inserted = records.map(record => ({ ...record, ...metadata }) as RecordByCollection[C]);

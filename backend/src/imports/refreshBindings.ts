@@ -56,5 +56,8 @@ export async function refreshBindings(
       sections.push(`Fleet ${JSON.stringify(fleet.name)}:\n${formatBindingReport(report)}`);
     }
   }
+  if (!previousGraph) {
+    return "There are no previous roads to compare the fleets' structures and corridors with.";
+  }
   return sections.join('\n') || "No fleet's structure or corridor moved or was lost.";
 }

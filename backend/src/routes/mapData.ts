@@ -43,7 +43,7 @@ const overlaysRoute = createRoute({
     query: z.object({
       region: regionSchema,
       bbox: boxSchema,
-      zoom: z.coerce.number().min(0).max(24),
+      zoom: z.string().transform(Number).pipe(z.number().min(0).max(24)),
     }),
   },
   responses: { 200: describeResponse(overlayCollectionSchema, 'GeoJSON.'), ...ERROR_RESPONSES },

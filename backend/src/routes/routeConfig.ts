@@ -45,7 +45,9 @@ export function restrictAccess(
   const middleware: MiddlewareHandler<AppEnvironment> = async (context, next) => {
     authorize(context);
     await checkOwnership?.(context);
-    return limitBody(context, next);
+    // `limitBody` wraps the body in a web stream, which a declared length makes unnecessary.
+    const isWithinLimit = Number(context.req.header('Content-Length')) <= maxBodyBytes;
+    return isWithinLimit ? next() : limitBody(context, next);
   };
   return { description, middleware, security: level === 'public' ? [] : [{ accessToken: [] }] };
 }

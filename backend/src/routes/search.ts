@@ -1,25 +1,26 @@
 import { createRoute } from '@hono/zod-openapi';
-import { placeSchema, regionSchema, STORABLE_TEXT } from '@spanwise/core';
+import { placeSchema, regionSchema, isStorableText, type Region } from '@spanwise/core';
 import { z } from 'zod';
+import { selectFleet } from '../db/fleetChanges.ts';
 import { searchPlaces } from '../search/searchPlaces.ts';
-import type { App } from './context.ts';
+import { requireMember, type App, type AppContext } from './context.ts';
 import { describeResponse, ERROR_RESPONSES, restrictAccess } from './routeConfig.ts';
 
 export const searchTextSchema = z
   .string()
   .trim()
   .max(200, 'Search for up to 200 characters.')
-  .regex(STORABLE_TEXT, 'The search has a character that cannot be read.');
+  .refine(isStorableText, 'The search has a character that cannot be read.');
 
 const searchRoute = createRoute({
   method: 'get',
   path: '/search',
   summary: 'Find a destination by name, address or coordinates',
-  ...restrictAccess('member'),
+  ...restrictAccess('user'),
   request: {
     query: z.object({
       q: searchTextSchema,
-      region: regionSchema,
+      region: regionSchema.optional().describe("Defaults to the fleet's first region."),
       lat: z.coerce.number().min(-90).max(90).optional(),
       lon: z.coerce.number().min(-180).max(180).optional(),
     }),
@@ -30,11 +31,18 @@ const searchRoute = createRoute({
   },
 });
 
+async function getDefaultRegion(context: AppContext): Promise<Region> {
+  const { database } = context.get('services');
+  const { fleet } = await selectFleet(database, requireMember(context).fleetId);
+  return fleet.regionsEnabled[0];
+}
+
 export function addSearchRoutes(app: App): void {
   app.openapi(searchRoute, async context => {
-    const { q: query, region, lat, lon } = context.req.valid('query');
+    const { q: query, region: requestedRegion, lat, lon } = context.req.valid('query');
     const near = lat === undefined || lon === undefined ? undefined : { lat, lon };
     const { database } = context.get('services');
+    const region = requestedRegion ?? (await getDefaultRegion(context));
     return context.json(await searchPlaces(database, { region, near }, query), 200);
   });
 }

@@ -23,12 +23,12 @@ const USER_CALLS = [
   'POST /fleets',
   'POST /fleets/join',
   'GET /regions/flags',
+  'GET /search',
 ];
 const MEMBER_CALLS = [
   ...RESOURCES.flatMap(name => [`GET /${name}`, `GET /${name}/:id`]),
   'GET /fleets/:id',
   'GET /changes',
-  'GET /search',
   'GET /overlays',
   'GET /map-structures',
   'POST /structures/bind',

@@ -40,12 +40,34 @@ describe('a bad request gets a JSON error', () => {
     expect(errorResponseSchema.parse(response.body)).toEqual(response.body);
   });
 
+  it('a chunked body that is too large: 413', async () => {
+    const response = await fetch(`${server.url}/auth/code`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: new Blob([' '.repeat(70_000)]).stream(),
+      duplex: 'half',
+    });
+    expect([response.status, (await response.json()).code]).toEqual([413, 'body_too_large']);
+  });
+
   it('another content type: 415', async () => {
     const response = await manager.send('POST', '/vehicles', '{}', {
       'content-type': 'text/plain',
     });
     expect([response.status, response.body.code]).toEqual([415, 'unsupported_media_type']);
   });
+});
+
+it('refuses a record beyond the limit for a fleet', async () => {
+  const { fleet, send } = await server.createFleet();
+  await server.database.query(
+    `insert into members (id, fleet_id, version, revision, created_at, updated_at, role, display_name, status)
+     select number, $1, 1, 1, now(), now(), 'driver', 'Driver', 'invited'
+     from generate_series(2, 10000) number`,
+    [fleet.id],
+  );
+  const { status, body } = await send('POST', '/members', { role: 'driver', displayName: 'Extra' });
+  expect([status, body.code]).toEqual([422, 'record_limit']);
 });
 
 describe('the rate limit', () => {

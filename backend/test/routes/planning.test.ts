@@ -199,6 +199,10 @@ describe('road data', () => {
     expect(await getCrossedBridges()).toEqual(['far']);
   });
 
+  it("is searched in the fleet's first region by default", async () => {
+    expect(await manager.get('/search?q=wharepapa+rd')).toMatchObject([{ name: 'Wharepapa Road' }]);
+  });
+
   it('lists the structures in a box', async () => {
     const structures = await manager.get('/map-structures?region=NZ&bbox=175,-39,176,-38');
     expect(structures.map(({ name }) => name).sort()).toEqual(['Far Bridge', 'Near Bridge']);

@@ -60,6 +60,12 @@ describe('GET /changes', () => {
     expect((await manager.get(`/changes?since=${revision}`)).revision).toBe(revision);
   });
 
+  it('returns every record after the revision step of a restore from backup', async () => {
+    await server.database.query('update fleets set revision = revision + 1000000000');
+    const changes = await manager.get(`/changes?since=${revision + 5}`);
+    expect(changes).toMatchObject({ isFullSnapshot: true, vehicles: [vehicle] });
+  });
+
   it('returns every record to a client that is ahead of the database', async () => {
     const changes = await manager.get(`/changes?since=${revision + 1}`);
     expect(changes).toMatchObject({ isFullSnapshot: true, vehicles: [vehicle] });

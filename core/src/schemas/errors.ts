@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, STORABLE_TEXT } from './primitives.ts';
+import { idSchema, isStorableText } from './primitives.ts';
 
 export const errorResponseSchema = z
   .object({
@@ -14,7 +14,7 @@ export const errorResponseSchema = z
   .meta({ id: 'Error' });
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
-const crashTextSchema = z.string().regex(STORABLE_TEXT);
+const crashTextSchema = z.string().refine(isStorableText);
 
 /** Has no error message, because a message can quote the user's data. */
 export const crashReportSchema = z.object({

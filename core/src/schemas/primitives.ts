@@ -5,7 +5,9 @@ export const idSchema = z
   .regex(/^[\w-]{1,64}$/, 'Use 1 to 64 letters, digits, hyphens or underscores.');
 
 /** PostgreSQL cannot store NUL or an unpaired surrogate. */
-export const STORABLE_TEXT = /^[^\0\uD800-\uDFFF]*$/u;
+export function isStorableText(text: string): boolean {
+  return /^[^\0\uD800-\uDFFF]*$/u.test(text);
+}
 
 export function createTextSchema(label: string, maxLength: number) {
   return z
@@ -13,7 +15,7 @@ export function createTextSchema(label: string, maxLength: number) {
     .trim()
     .min(1, `${label} is required.`)
     .max(maxLength, `${label} can have up to ${maxLength} characters.`)
-    .regex(STORABLE_TEXT, `${label} has a character that cannot be saved.`);
+    .refine(isStorableText, `${label} has a character that cannot be saved.`);
 }
 
 export interface NumberRange {
