@@ -34,7 +34,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const position = useDevicePosition({ promptsOnMount: true });
   const layout = useMapPadding();
   const { camera, showPosition, releaseCamera } = useHomeCamera(position, layout.padding);
-  const { vehicles, permit } = useActiveSelection();
+  const { vehicles, vehicle, permit } = useActiveSelection();
   const overlays = useOverlays(permit?.networks);
   const markers = useStructureMarkers(vehicle, permit);
   const sources = useMemo(
