@@ -7,6 +7,7 @@ import { permitScreens } from './features/permits/permitScreens';
 import { planScreens } from './features/plan/planScreens';
 import { settingsScreens } from './features/settings/settingsScreens';
 import { fleetSetupScreens, signInScreens } from './features/sign-in/signInScreens';
+import { structureScreens } from './features/structures/structureScreens';
 import { userScreens } from './features/users/userScreens';
 import { vehicleScreens } from './features/vehicles/vehicleScreens';
 import { LoadingState, Screen } from './shared/components';
@@ -20,6 +21,7 @@ const memberScreens = (
     {planScreens}
     {vehicleScreens}
     {permitScreens}
+    {structureScreens}
     {corridorScreens}
     {userScreens}
     {settingsScreens}

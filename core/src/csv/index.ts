@@ -6,10 +6,9 @@ export { parseCsvFile } from './parseCsvFile.ts';
 export {
   planImport,
   type ImportPlan,
+  type PlannedAddition,
   type PlannedDuplicate,
-  type PlannedStructure,
   type PlannedUpdate,
 } from './planImport.ts';
 export { readRows, type RowReading } from './readRows.ts';
 export { resolveImport } from './resolveImport.ts';
-export { compareFields, type ComparedField, type FieldChanges } from './structureChanges.ts';

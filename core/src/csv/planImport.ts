@@ -6,7 +6,7 @@ import { DuplicateGrid } from './duplicateGrid.ts';
 import { matchAgencyIds } from './matchAgencyIds.ts';
 import { applyRowValues, type ImportedStructure } from './rowValues.ts';
 import {
-  compareFields,
+  getFieldChanges,
   isRelaxation,
   isStricterThan,
   type FieldChanges,
@@ -18,6 +18,10 @@ export interface PlannedStructure extends Pick<StructureFields, 'kind' | 'lat' |
   stored: Structure | null;
   /** The row that adds or updates it. */
   row: number | null;
+}
+
+export interface PlannedAddition extends PlannedStructure {
+  row: number;
 }
 
 export interface PlannedUpdate extends FieldChanges {
@@ -35,18 +39,18 @@ export interface PlannedDuplicate extends FieldChanges {
 }
 
 export interface ImportPlan {
-  additions: PlannedStructure[];
+  additions: PlannedAddition[];
   updates: PlannedUpdate[];
   /** The number of rows with a known agency id that change nothing. */
   unchangedCount: number;
   duplicates: PlannedDuplicate[];
 }
 
-function createPlannedStructure(
+function createPlannedStructure<Row extends number | null>(
   fields: StructureFields,
   stored: Structure | null,
-  row: number | null,
-): PlannedStructure {
+  row: Row,
+) {
   return { kind: fields.kind, lat: fields.lat, lon: fields.lon, fields, stored, row };
 }
 
@@ -82,7 +86,7 @@ function planDuplicates(
   return pairs.map(({ row, target }) => {
     const fields = getMergeFields(row, target.fields);
     const isStricter = isStricterThan(fields, target.fields);
-    const changes = compareFields(target.fields, mergeStructures(target.fields, fields));
+    const changes = getFieldChanges(target.fields, mergeStructures(target.fields, fields));
     return { row: row.row, fields, target, isStricter, ...changes };
   });
 }
@@ -90,7 +94,7 @@ function planDuplicates(
 function planUpdates(targets: PlannedStructure[]): PlannedUpdate[] {
   const updates = targets.flatMap(target => {
     const { stored, row, fields } = target;
-    const changes = stored && row !== null && compareFields(stored, fields);
+    const changes = stored && row !== null && getFieldChanges(stored, fields);
     return changes && changes.changedFields.length > 0
       ? [{ row, target, isRelaxation: isRelaxation(changes), ...changes }]
       : [];
@@ -113,7 +117,7 @@ export function planImport(
   existing.forEach(structure => grid.addItem(structure));
 
   const matchedRows = new Set(matches.values());
-  const additions: PlannedStructure[] = [];
+  const additions: PlannedAddition[] = [];
   const duplicateRows: ImportedStructure[] = [];
   for (const row of imported.filter(candidate => !matchedRows.has(candidate))) {
     if (grid.findDuplicate(row.fields)) {

@@ -12,7 +12,7 @@ const RESTRICTION_FIELDS = [
 ] as const;
 const COMPARED_FIELDS = [...RESTRICTION_FIELDS, 'kind', 'name', 'externalId'] as const;
 
-export type ComparedField = (typeof COMPARED_FIELDS)[number] | 'position';
+type ComparedField = (typeof COMPARED_FIELDS)[number] | 'position';
 
 export interface FieldChanges {
   before: StructureFields;
@@ -20,7 +20,7 @@ export interface FieldChanges {
   changedFields: ComparedField[];
 }
 
-export function compareFields(before: StructureFields, after: StructureFields): FieldChanges {
+export function getFieldChanges(before: StructureFields, after: StructureFields): FieldChanges {
   const changedFields: ComparedField[] = COMPARED_FIELDS.filter(
     field => before[field] !== after[field],
   );

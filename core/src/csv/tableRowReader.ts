@@ -21,6 +21,27 @@ interface FilledCell {
 /** The non-empty cells of one row. A role without any has no entry. */
 type CellsByRole = Partial<Record<ColumnRole, FilledCell[]>>;
 
+const NUMERIC_ROLES: ColumnRole[] = ['lat', 'lon', 'easting', 'northing', 'maxHeightM', 'maxMassT'];
+const GROUPED_NUMBER_ROLES: ColumnRole[] = ['easting', 'northing', 'maxHeightM', 'maxMassT'];
+/** A comma before exactly three digits may group thousands, so it proves nothing. */
+const DECIMAL_COMMA = /\d,(\d{1,2}|\d{4,})$/;
+const PERIOD_GROUPED_INTEGER = /^[1-9]\d{0,2}(\.\d{3})+$/;
+
+function detectDecimalCommas({ columns, samples }: TableLayout): boolean {
+  return samples
+    .filter((_, index) => NUMERIC_ROLES.includes(columns[index].role))
+    .some(({ values }) => values.some(value => DECIMAL_COMMA.test(value)));
+}
+
+/** In a file with decimal commas, "3.500" is 3500. */
+function removeThousandsPeriods(row: CellsByRole): void {
+  for (const cell of GROUPED_NUMBER_ROLES.flatMap(role => row[role] ?? [])) {
+    if (PERIOD_GROUPED_INTEGER.test(cell.text)) {
+      cell.text = cell.text.replaceAll('.', '');
+    }
+  }
+}
+
 function groupCells(cells: Cells, { columns, samples }: TableLayout): CellsByRole {
   const row: CellsByRole = {};
   cells.forEach((cell, index) => {
@@ -51,14 +72,16 @@ function assertNoUnclearLimit(row: CellsByRole): void {
 
 function readPoint(row: CellsByRole): LatLon {
   const getText = (role: ColumnRole) => row[role]?.[0].text ?? '';
-  const hasDegrees = row.lat ?? row.lon;
-  if (!hasDegrees && row.coordinates) {
+  if (row.lat || row.lon) {
+    return readDegrees(getText('lat'), getText('lon'));
+  }
+  if (row.coordinates) {
     return readDegreePair(getText('coordinates'));
   }
-  if (!hasDegrees && (row.easting ?? row.northing)) {
+  if (row.easting || row.northing) {
     return readNztm(getText('easting'), getText('northing'));
   }
-  return readDegrees(getText('lat'), getText('lon'));
+  throw new RowError('The row has no position. Give its latitude and longitude.');
 }
 
 function readUnit(text: string, region: Region): ColumnUnit {
@@ -102,5 +125,12 @@ function readValues(row: CellsByRole, region: Region): RowValues {
 }
 
 export function createTableRowReader(layout: TableLayout, region: Region): RowReader {
-  return cells => [readValues(groupCells(cells, layout), region)];
+  const hasDecimalCommas = detectDecimalCommas(layout);
+  return cells => {
+    const row = groupCells(cells, layout);
+    if (hasDecimalCommas) {
+      removeThousandsPeriods(row);
+    }
+    return [readValues(row, region)];
+  };
 }

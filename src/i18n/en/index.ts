@@ -17,3 +17,5 @@ export { permits } from './permits';
 export { corridors } from './corridors';
 export { users } from './users';
 export { settings } from './settings';
+export { structures } from './structures';
+export { structureImport } from './structureImport';

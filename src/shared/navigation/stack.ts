@@ -19,6 +19,8 @@ export interface PickedStructures {
   terms: ConditionTerms | null;
 }
 
+export type StructureFilter = 'all' | 'restricted' | 'highRisk' | 'unbound';
+
 export type StackParams = {
   SignIn: undefined;
   SignInCode: { email: string };
@@ -56,6 +58,9 @@ export type StackParams = {
   About: undefined;
 
   Structures: undefined;
+  StructureMap: { filter: StructureFilter; query: string };
+  StructureDetail: { structureId: string };
+  StructureImport: undefined;
   StructureForm: { structureId?: string } | undefined;
 };
 

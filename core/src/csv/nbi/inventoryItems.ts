@@ -24,7 +24,7 @@ export type InventoryItem = keyof typeof ITEM_HEADERS;
 export type ItemGetter = (item: InventoryItem) => string;
 
 function normalizeHeaders(cells: Cells): string[] {
-  return cells.map(cell => cell.trim().toUpperCase());
+  return cells.map(cell => cell.trim().toUpperCase().replaceAll(' ', '_'));
 }
 
 export function isInventoryHeader(cells: Cells): boolean {
@@ -60,7 +60,9 @@ export function createItemReader(header: Cells): (cells: Cells) => ItemGetter {
   return row => {
     const cells = row.length > header.length ? joinSplitText(row) : row;
     if (cells.length <= lastItemIndex || cells.slice(header.length).some(cleanCell)) {
-      throw new RowError(`The row has ${cells.length} cells, but the header has ${header.length}.`);
+      throw new RowError(
+        `The header has ${header.length} cells, but this row has ${cells.length}.`,
+      );
     }
     return item => {
       const text = cleanCell(cells[getIndex(ITEM_HEADERS[item])]);

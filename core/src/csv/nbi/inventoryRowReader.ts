@@ -15,6 +15,8 @@ const UNLIMITED_CLEARANCE_M = 30;
 
 /** Degrees, minutes and hundredths of a second. A spreadsheet drops the leading zero. */
 const PACKED_ANGLE = /^(\d{2,3})(\d{2})(\d{4})$/;
+/** A sign, a zero fraction and thousands separators, which a spreadsheet can add. */
+const NUMBER_FORMATTING = /^-|[.,]0{1,2}$|[., ](?=\d{3}\b)/g;
 
 /** Item 41. */
 const STATUS_BY_CODE = new Map<string, 'open' | 'caution' | 'posted' | 'closed'>([
@@ -38,7 +40,7 @@ function readPackedAngle(cell: string, name: string): number {
   if (isMissing(cell)) {
     throw new RowError(`The ${name} is missing.`);
   }
-  const parts = PACKED_ANGLE.exec(cell)?.slice(1).map(Number);
+  const parts = PACKED_ANGLE.exec(cell.replace(NUMBER_FORMATTING, ''))?.slice(1).map(Number);
   const angle = parts ? toDecimalDegrees(parts[0], parts[1], parts[2] / 100) : null;
   if (angle === null) {
     throw new RowError(`The ${name} ${quoteText(cell)} is not degrees, minutes and seconds.`);
@@ -49,7 +51,7 @@ function readPackedAngle(cell: string, name: string): number {
 function readPoint(getItem: ItemGetter, region: Region): LatLon {
   const point = roundPoint({
     lat: readPackedAngle(getItem('latitude'), 'latitude'),
-    lon: -readPackedAngle(getItem('longitude').replace(/^-/, ''), 'longitude'),
+    lon: -readPackedAngle(getItem('longitude'), 'longitude'),
   });
   assertInState(point, getItem('stateCode'));
   assertInRegion(point, region);

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { spacing } from '../../../shared/constants/theme';
+import type { StructureFilter } from '../../../shared/navigation/stack';
+import { FilterChips } from '../../../shared/records';
+import type { StructureList } from '../hooks/useStructureList';
+
+const FILTERS: StructureFilter[] = ['all', 'unbound', 'restricted', 'highRisk'];
+
+/** Offers only the filters that have a match. */
+export function StructureFilters({ list }: { list: StructureList }) {
+  const { t } = useTranslation('structures');
+  const { filter, matchesByFilter } = list;
+  const options = FILTERS.filter(
+    value => value === 'all' || value === filter || matchesByFilter[value].length > 0,
+  ).map(value => ({
+    value,
+    label: t(`filters.${value}`, { count: matchesByFilter[value].length }),
+  }));
+  if (options.length === 1) {
+    return null;
+  }
+  return (
+    <FullWidthScroll
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      <Content>
+        <FilterChips options={options} value={filter} onChange={list.setFilter} />
+      </Content>
+    </FullWidthScroll>
+  );
+}
+
+const FullWidthScroll = styled.ScrollView`
+  margin: 0px -${spacing.md}px;
+`;
+
+const Content = styled.View`
+  padding: 0px ${spacing.md}px;
+`;
