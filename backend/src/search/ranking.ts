@@ -2,10 +2,11 @@ import { getDistanceM, type LatLon, type Place } from '@spanwise/core';
 import type { SearchTerm } from './searchTerms.ts';
 import { toSearchWords } from './searchWords.ts';
 
-const MATCH_SCORES = { equivalent: 1, prefix: 0.8, correction: 0.6 };
+const MATCH_SCORES = { equivalent: 1, prefix: 0.8, joined: 0.7, correction: 0.6 };
 const LOCALITY_MATCH_FACTOR = 0.7;
 /** For each word of a name that the query lacks. */
 const EXTRA_WORD_PENALTY = 0.06;
+const MAX_PENALIZED_WORDS = 5;
 const FIRST_WORD_BONUS = 0.05;
 const LOCALITY_KIND_BONUS = 0.12;
 /** For each tenfold increase in distance. Small, so that distance orders only similar matches. */
@@ -25,28 +26,54 @@ function scoreTerm(term: SearchTerm, words: string[]): number {
   return Math.max(0, ...words.map(word => scoreWord(term, word)));
 }
 
-/** Null when the terms match only the place's locality. */
-function scorePlace(place: Place, terms: SearchTerm[], near?: LatLon): number | null {
-  const nameWords = toSearchWords(place.name);
-  const localityWords = toSearchWords(place.locality ?? '');
+/** 0 when the terms match only the place's locality. */
+function scoreSeparateWords(nameWords: string[], locality: string, terms: SearchTerm[]): number {
   const extraWords = nameWords.filter(word => terms.every(term => scoreWord(term, word) === 0));
   if (extraWords.length === nameWords.length) {
-    return null;
+    return 0;
   }
-  let score = -EXTRA_WORD_PENALTY * extraWords.length;
+  const localityWords = toSearchWords(locality);
+  let score = FIRST_WORD_BONUS * scoreWord(terms[0], nameWords[0]);
   for (const term of terms) {
     const localityScore = LOCALITY_MATCH_FACTOR * scoreTerm(term, localityWords);
     score += Math.max(scoreTerm(term, nameWords), localityScore);
   }
-  score += FIRST_WORD_BONUS * scoreWord(terms[0], nameWords[0]);
-  score += place.kind === 'locality' ? LOCALITY_KIND_BONUS : 0;
-  score -= near ? DISTANCE_PENALTY * Math.log10(1 + getDistanceM(near, place) / 1000) : 0;
+  return score - EXTRA_WORD_PENALTY * Math.min(extraWords.length, MAX_PENALIZED_WORDS);
+}
+
+/** Scores the leading terms that spell the start of the name when spaces are ignored. */
+function scoreJoinedWords(nameWords: string[], terms: SearchTerm[]): number {
+  let remainder = nameWords.join('');
+  let score = 0;
+  for (const { equivalents } of terms) {
+    const lengths = equivalents.filter(word => remainder.startsWith(word)).map(word => word.length);
+    if (lengths.length === 0) {
+      break;
+    }
+    remainder = remainder.slice(Math.max(...lengths));
+    score += MATCH_SCORES.joined;
+  }
   return score;
 }
 
-/** Returns the candidates that match by name, best first. */
+/** Null when the terms do not match the place's name. */
+function scorePlace(place: Place, terms: SearchTerm[], near?: LatLon): number | null {
+  const nameWords = toSearchWords(place.name);
+  const textScore = Math.max(
+    scoreSeparateWords(nameWords, place.locality ?? '', terms),
+    scoreJoinedWords(nameWords, terms),
+  );
+  if (textScore === 0) {
+    return null;
+  }
+  const kindBonus = place.kind === 'locality' ? LOCALITY_KIND_BONUS : 0;
+  const distanceKm = near ? getDistanceM(near, place) / 1000 : 0;
+  return textScore + kindBonus - DISTANCE_PENALTY * Math.log10(1 + distanceKm);
+}
+
+/** Returns the distinct candidates that match by name, best first. */
 export function rankPlaces(candidates: Place[], terms: SearchTerm[], near?: LatLon): Place[] {
-  return candidates
+  return [...new Map(candidates.map(place => [JSON.stringify(place), place])).values()]
     .flatMap(place => {
       const score = scorePlace(place, terms, near);
       return score === null ? [] : { place, score };

@@ -38,7 +38,7 @@ function* generatePlaceRows(
       placeCounts.set(word, (placeCounts.get(word) ?? 0) + 1);
     }
     const tokens = [...nameWords, ...localityWords.map(toLocalityToken)];
-    yield { ...place, region, search_name: nameWords.join(' '), tokens };
+    yield { ...place, region, search_name: nameWords.join(''), tokens };
   }
 }
 

@@ -4,11 +4,12 @@ import { readSnapshot, type Database, type Queryable } from '../db/connection.ts
 import { selectCandidates, type SearchScope } from './candidates.ts';
 import { parseCoordinates } from './coordinates.ts';
 import { rankPlaces } from './ranking.ts';
-import { resolveSearchTerm, type SearchTerm } from './searchTerms.ts';
+import { getAllWords, resolveSearchTerm, type SearchTerm } from './searchTerms.ts';
 import { toSearchWords } from './searchWords.ts';
 
 const MAX_RESULTS = 10;
 const MAX_TERMS = 8;
+const MIN_RELAXED_QUERY_LENGTH = 4;
 const POSTCODE_AND_COUNTRY = /(,\D*[a-z]),? \d{4,5}(,\D*)?$/i;
 const HOUSE_NUMBER_PART = /^(\d+[a-z]?|unit|flat|lot)$/;
 
@@ -43,21 +44,35 @@ async function findCandidates(snapshot: Queryable, scope: SearchScope, terms: Se
   return candidates;
 }
 
+function isInLocality(place: Place, term: SearchTerm): boolean {
+  const termWords = getAllWords(term);
+  return toSearchWords(place.locality ?? '').some(word => termWords.includes(word));
+}
+
+/** A full address ends with a city or state that a place may lack, so last terms are dropped. */
+async function findRelaxedCandidates(
+  snapshot: Queryable,
+  scope: SearchScope,
+  terms: SearchTerm[],
+): Promise<Place[]> {
+  const candidates = await findCandidates(snapshot, scope, terms);
+  const leadingTerms = terms.slice(0, -1);
+  const isLastTermInName = candidates.some(place => !isInLocality(place, terms[terms.length - 1]));
+  const leadingLength = leadingTerms.map(term => term.word).join('').length;
+  if (isLastTermInName || leadingLength < MIN_RELAXED_QUERY_LENGTH) {
+    return candidates;
+  }
+  return [...candidates, ...(await findRelaxedCandidates(snapshot, scope, leadingTerms))];
+}
+
 async function searchGazetteer(snapshot: Queryable, scope: SearchScope, words: string[]) {
   await snapshot.execute(SEARCH_SETTINGS);
   const terms: SearchTerm[] = [];
   for (const [index, word] of words.entries()) {
     terms.push(await resolveSearchTerm(snapshot, scope.region, word, index === words.length - 1));
   }
-  // A full address ends with a city or state that the gazetteer may not have.
-  for (let termCount = terms.length; termCount > 0; termCount--) {
-    const candidates = await findCandidates(snapshot, scope, terms.slice(0, termCount));
-    const results = rankPlaces(candidates, terms, scope.near);
-    if (results.length > 0) {
-      return results.slice(0, MAX_RESULTS);
-    }
-  }
-  return [];
+  const candidates = await findRelaxedCandidates(snapshot, scope, terms);
+  return rankPlaces(candidates, terms, scope.near).slice(0, MAX_RESULTS);
 }
 
 export async function searchPlaces(
@@ -70,5 +85,8 @@ export async function searchPlaces(
     return [createCoordinatePlace(point)];
   }
   const words = toSearchWords(query.replace(POSTCODE_AND_COUNTRY, '$1')).slice(0, MAX_TERMS);
+  if (words.length === 0) {
+    return [];
+  }
   return readSnapshot(database, snapshot => searchGazetteer(snapshot, scope, words));
 }

@@ -22,6 +22,10 @@ export interface SearchTerm {
   corrections: string[];
 }
 
+export function getAllWords(term: SearchTerm): string[] {
+  return [...new Set([...term.equivalents, ...term.completions, ...term.corrections])];
+}
+
 async function selectWords(
   queryable: Queryable,
   region: Region,

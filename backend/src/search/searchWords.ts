@@ -37,6 +37,7 @@ const ABBREVIATIONS = [
   'west w',
 ].map(line => line.split(' '));
 
+const MAX_JOINED_NAMES = 60;
 /** Māori long vowels are written doubled as well as with a macron. */
 const DOUBLED_VOWEL = /([aiu])\1/g;
 const LETTER_BEFORE_DIGIT = /([a-z])(\d)/g;
@@ -50,6 +51,15 @@ export function toSearchWords(text: string): string[] {
     .replace(STATE_HIGHWAY, 'state highway')
     .split(' ')
     .filter(word => word !== '');
+}
+
+/** Returns the names, without spaces, that take one word from each list, the likeliest first. */
+export function joinWords(wordLists: string[][]): string[] {
+  let names = [''];
+  for (const words of wordLists) {
+    names = names.flatMap(name => words.map(word => name + word)).slice(0, MAX_JOINED_NAMES);
+  }
+  return names;
 }
 
 /** Distinguishes a word of a place's locality from a word of its name in the index. */

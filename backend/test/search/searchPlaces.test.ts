@@ -25,6 +25,10 @@ const PLACES = [
   createPlace('120 Victoria Street', 'address', 'Whitiora'),
   createPlace("Saint Mary's Terrace", 'street', 'Whitiora'),
   createPlace('Mt Eden Quarry', 'site', null),
+  createPlace('Te Rapa Road', 'street', null),
+  createPlace('Peachgrove Road', 'street', null),
+  createPlace('Peach Grove Orchard', 'site', null),
+  createPlace('Mill Street Bakery', 'site', 'Hillcrest'),
   createPlace('High Street', 'street', null),
   createPlace('Hill Street', 'street', null),
   createPlace('Mill Street', 'street', null),
@@ -65,6 +69,9 @@ describe('the first result', () => {
     ['mill st', 'Mill Street'],
     ['st marys tce', "Saint Mary's Terrace"],
     ['mount eden', 'Mt Eden Quarry'],
+    ['terapa rd', 'Te Rapa Road'],
+    ['terapa', 'Te Rapa Road'],
+    ['peach grove road', 'Peachgrove Road'],
     ['SH23', 'State Highway 23'],
     ['12 victoria st', '12 Victoria Street'],
     ['Unit 3/120 Victoria Street', '120 Victoria Street'],
@@ -100,6 +107,11 @@ describe('coordinates', () => {
 });
 
 describe('the results', () => {
+  it('keep a street of unknown locality when a site matches the locality', async () => {
+    const names = (await runSearch('mill street hillcrest')).map(place => place.name);
+    expect(names).toContain('Mill Street');
+  });
+
   it('have no address without a house number', async () => {
     const kinds = (await runSearch('victoria')).map(place => place.kind);
     expect(new Set(kinds)).toEqual(new Set(['street']));

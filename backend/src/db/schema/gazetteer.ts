@@ -11,7 +11,7 @@ export const places = pgTable(
     locality: text(),
     lat: doublePrecision().notNull(),
     lon: doublePrecision().notNull(),
-    /** The search words of `name`, separated by spaces. */
+    /** The search words of `name` without spaces, so that "Terapa" matches "Te Rapa". */
     searchName: text().notNull(),
     /** The search words of `name`, and the locality tokens of `locality`. */
     tokens: text().array().notNull(),
