@@ -19,6 +19,14 @@ test('offers the three cheapest of the roads between two junctions, best first',
   expect((await planTrip(FOUR_ROADS)).paths).toEqual(['QR', 'QUR', 'QVR']);
 });
 
+test.each([{}, { oneway: 'yes' }])(
+  'offers each road with %o when the trip starts and ends on their junctions',
+  async tags => {
+    const map = { ...FOUR_ROADS, ways: { QR: tags, QUR: tags, QVR: tags } };
+    expect((await planTrip(map, { from: 'Q', to: 'R' })).paths).toEqual(['QR', 'QUR', 'QVR']);
+  },
+);
+
 test('offers alternatives on a short trip that is wholly off the network', async () => {
   const { paths } = await planTrip({ ...FOUR_ROADS, cellM: [100, 100] }, { segments: [] });
   expect(paths).toEqual(['QR', 'QUR', 'QVR']);
@@ -55,6 +63,28 @@ describe('short detours', () => {
   test.each([null, 3])('make one route together, with the via point %s', async via => {
     expect((await planTrip(MAP, { via })).paths).toEqual(['QRST', 'QURSVT']);
   });
+});
+
+test('offers both ways round a block when the best ends with a turn', async () => {
+  const map = {
+    drawing: `
+      P1Q---------R
+        U-------S-2-T`,
+    ways: { PQ: {}, QR: {}, RS: {}, QU: {}, US: { maxspeed: '45' }, ST: {} },
+    cellM: [50, 300],
+  };
+  expect((await planTrip(map)).paths.toSorted()).toEqual(['QRS', 'QUS']);
+});
+
+test('offers a route that crosses from one earlier route to another', async () => {
+  const map = {
+    drawing: `
+      P1Q---------U---------R2S
+                  V`,
+    cellM: [500, 400],
+    ways: { PQURS: {}, QVR: {}, UV: { oneway: 'yes' } },
+  };
+  expect((await planTrip(map)).paths).toEqual(['QUR', 'QVR', 'QUVR']);
 });
 
 test('does not offer a near copy of the second route', async () => {

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { planTrip } from '../support/drawnTrip.ts';
 import { DECK } from '../support/restrictedMap.ts';
-import { DIRECT_PATH, drawBypass } from './maps.ts';
+import { BYPASS_PATH, DIRECT_PATH, drawBypass } from './maps.ts';
 
 function approveRoads(...lines) {
   return lines.map(along => ({ along }));
@@ -10,6 +10,14 @@ function approveRoads(...lines) {
 test('takes the direct way off the network when the whole trip is local access', async () => {
   const { paths } = await planTrip(drawBypass(), { segments: approveRoads('OPUVST') });
   expect(paths[0]).toBe(DIRECT_PATH);
+});
+
+test('prefers an approved road that is nearly as good, even as local access', async () => {
+  const map = { ...drawBypass(), cellM: [200, 60] };
+  expect((await planTrip(map, { segments: approveRoads('OPUVST') })).paths).toEqual([
+    BYPASS_PATH,
+    DIRECT_PATH,
+  ]);
 });
 
 test.each([

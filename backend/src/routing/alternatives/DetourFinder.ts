@@ -111,7 +111,8 @@ export class DetourFinder {
     if (cost > this.maxCost) {
       return false;
     }
-    if (rejoin.distanceM - fork.distanceM >= MIN_BYPASSED_SHARE * end.distanceM) {
+    const isCrossover = fork.routeIndex !== rejoin.routeIndex;
+    if (isCrossover || rejoin.distanceM - fork.distanceM >= MIN_BYPASSED_SHARE * end.distanceM) {
       this.recordDetour(fork, rejoin, cost, directedEdge, headRank);
     }
     return true;

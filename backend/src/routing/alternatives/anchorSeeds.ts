@@ -4,7 +4,7 @@
  * leg are seeded too, because the metric overstates the cost of local access.
  */
 import { LOCAL_ACCESS_ALLOWANCE_M } from '@spanwise/core';
-import { getEdge } from '../../roads/index.ts';
+import { getEdge, reverseDirectedEdge } from '../../roads/index.ts';
 import type { Seeds } from '../metrics/HierarchyPotential.ts';
 import { NO_ENTRY } from '../search/ArrivalZone.ts';
 import { NO_LABEL, NO_POSITION } from '../search/LabelStore.ts';
@@ -70,15 +70,14 @@ function isOverstated({ search }: LegContext, directedEdge: number): boolean {
   );
 }
 
-/**
- * Whether the junction between two edges of a search tree needs a seed. On a long trip it does only
- * where the tree joins the network, because from there the metric holds.
- */
+/** A small leg seeds its whole search trees. A large one seeds only where they join the network. */
+function isSmallLeg({ known, anchors, legIndex }: LegContext): boolean {
+  return known.routes[0].distanceM < SHORT_TRIP_M || anchors[0].legs[legIndex].spacingM === 0;
+}
+
+/** Whether the junction between two edges of a search tree needs a seed. */
 function needsSeed(leg: LegContext, innerEdge: number, outerEdge: number): boolean {
-  return (
-    isOverstated(leg, innerEdge) &&
-    (leg.known.routes[0].distanceM < SHORT_TRIP_M || !isOverstated(leg, outerEdge))
-  );
+  return isOverstated(leg, innerEdge) && (isSmallLeg(leg) || !isOverstated(leg, outerEdge));
 }
 
 function selectDepartureLabels(leg: LegContext): Set<number> {
@@ -88,7 +87,10 @@ function selectDepartureLabels(leg: LegContext): Set<number> {
     if (goalIndex[label] !== leg.legIndex) {
       continue;
     }
-    if (positionIndex[parent[label]] !== NO_POSITION) {
+    if (
+      positionIndex[parent[label]] !== NO_POSITION ||
+      (isSmallLeg(leg) && isOverstated(leg, directedEdge[label]))
+    ) {
       selected.add(label);
     } else if (needsSeed(leg, directedEdge[parent[label]], directedEdge[label])) {
       selected.add(parent[label]);
@@ -113,25 +115,35 @@ export function createForkSeeds(leg: LegContext): AnchorSeeds {
 }
 
 export function createRejoinSeeds(leg: LegContext): AnchorSeeds {
-  const { directedEdges, nextEntries, remainingCosts } = leg.search.stopGoals[leg.legIndex].zone;
+  const { zone } = leg.search.stopGoals[leg.legIndex];
+  const { directedEdges, nextEntries, remainingCosts } = zone;
   const [best] = leg.anchors;
   const legEnd = best.legs[leg.legIndex + 1]?.start ?? best.end;
   const seeds = new AnchorSeeds(
     leg,
     anchor => leg.anchors[anchor.routeIndex].end.seedCost - anchor.seedCost,
   );
+  /** Seeds the head of `directedEdge`, from which the way to the stop passes `entry`. */
+  const addSeed = (directedEdge: number, entry: number, remainingCost: number) => {
+    let ancestor = entry;
+    while (!seeds.findAnchor(directedEdges[ancestor]) && nextEntries[ancestor] !== NO_ENTRY) {
+      ancestor = nextEntries[ancestor];
+    }
+    const anchor = seeds.findAnchor(directedEdges[ancestor]) ?? legEnd;
+    const { end } = leg.anchors[anchor.routeIndex];
+    const costToAnchor = Math.max(0, remainingCost - (end.cost - anchor.cost));
+    seeds.addSeed(directedEdge, end.seedCost - anchor.seedCost + costToAnchor, anchor);
+  };
   for (let entry = 0; entry < directedEdges.length; entry++) {
     const next = nextEntries[entry];
     if (next === NO_ENTRY || needsSeed(leg, directedEdges[next], directedEdges[entry])) {
-      let ancestor = entry;
-      while (!seeds.findAnchor(directedEdges[ancestor]) && nextEntries[ancestor] !== NO_ENTRY) {
-        ancestor = nextEntries[ancestor];
-      }
-      const anchor = seeds.findAnchor(directedEdges[ancestor]) ?? legEnd;
-      const { end } = leg.anchors[anchor.routeIndex];
-      const costToAnchor = Math.max(0, remainingCosts[entry] - (end.cost - anchor.cost));
-      seeds.addSeed(directedEdges[entry], end.seedCost - anchor.seedCost + costToAnchor, anchor);
+      addSeed(directedEdges[entry], entry, remainingCosts[entry]);
     }
+  }
+  if (isSmallLeg(leg)) {
+    zone.frontierEntries.forEach((entry, index) =>
+      addSeed(reverseDirectedEdge(directedEdges[entry]), entry, zone.frontier.costs[index]),
+    );
   }
   return seeds;
 }

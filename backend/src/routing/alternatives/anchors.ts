@@ -1,5 +1,5 @@
-import { reverseDirectedEdge } from '../../roads/index.ts';
-import type { FoundLeg, FoundRoute } from '../search/foundRoute.ts';
+import { getEdge, reverseDirectedEdge, type RoadGraph } from '../../roads/index.ts';
+import type { FoundLeg, FoundRoute, PathStep } from '../search/foundRoute.ts';
 import type { TripSearch } from '../search/TripSearch.ts';
 import type { KnownRoutes } from './KnownRoutes.ts';
 
@@ -7,6 +7,7 @@ import type { KnownRoutes } from './KnownRoutes.ts';
 const ANCHOR_COUNT = 32;
 /** Breaks the tie between the anchors along a route in favor of the one nearest a detour. */
 const SEED_COST_DISCOUNT = 0.96;
+const ON_JUNCTION_TOLERANCE_M = 2;
 
 /** A point of a known route at which a detour can fork or rejoin, with totals from the origin. */
 export interface Anchor {
@@ -65,8 +66,29 @@ function selectAnchorSteps(
   return isSelected;
 }
 
+function getMetricStepCost({ metric, costModel }: TripSearch, step: PathStep): number {
+  const edgeLengthM = costModel.graph.lengthM[getEdge(step.directedEdge)];
+  return step.lengthM > 0 ? (metric.edgeCosts[step.directedEdge] * step.lengthM) / edgeLengthM : 0;
+}
+
 function copyAnchor({ routeIndex, cost, seedCost, distanceM, sharedM }: Anchor): Anchor {
   return { routeIndex, cost, seedCost, distanceM, sharedM: sharedM.slice() };
+}
+
+/** A stop on a junction is an anchor too, though no step of the leg ends there. */
+function addStopJunctions(
+  graph: RoadGraph,
+  { edges, startM, endM }: FoundLeg,
+  anchors: LegAnchors,
+  end: Anchor,
+): void {
+  const lastEdge = edges[edges.length - 1];
+  if (startM <= ON_JUNCTION_TOLERANCE_M) {
+    anchors.junctions.set(reverseDirectedEdge(edges[0]), anchors.start);
+  }
+  if (graph.lengthM[getEdge(lastEdge)] - endM <= ON_JUNCTION_TOLERANCE_M) {
+    anchors.junctions.set(lastEdge, end);
+  }
 }
 
 /** Advances `totals` from the start of the leg to its end. */
@@ -88,7 +110,7 @@ function measureLegAnchors(
   let stretchCost = 0;
   for (let index = 0; index < steps.length; index++) {
     const { directedEdge, lengthM, totalCost } = steps[index];
-    stretchCost += Math.min(totalCost - totals.cost, metric.edgeCosts[directedEdge]);
+    stretchCost += Math.min(totalCost - totals.cost, getMetricStepCost(search, steps[index]));
     totals.cost = totalCost;
     totals.distanceM += lengthM;
     known.addSharedLength(totals.sharedM, directedEdge, lengthM);
@@ -103,7 +125,8 @@ function measureLegAnchors(
       stretchCost = 0;
     }
   }
-  totals.seedCost += stretchCost;
+  totals.seedCost += SEED_COST_DISCOUNT * stretchCost;
+  addStopJunctions(search.costModel.graph, leg, anchors, copyAnchor(totals));
   return anchors;
 }
 

@@ -1,4 +1,4 @@
-import { getOutgoingEdges, reverseDirectedEdge, type RoadGraph } from '../../roads/index.ts';
+import { getOutgoingEdges, reverseDirectedEdge } from '../../roads/index.ts';
 import type { TripSearch, Waypoint } from '../search/TripSearch.ts';
 import { measureAnchors, type Anchor } from './anchors.ts';
 import { ANY_EDGE, DetourFinder, type Detour } from './DetourFinder.ts';
@@ -57,11 +57,18 @@ function combineDetours(detours: Detour[], bestEnd: Anchor, known: KnownRoutes):
   return combined;
 }
 
-function toWaypoint(graph: RoadGraph, { legIndex, node, directedEdge }: Detour): Waypoint {
-  const directedEdges =
-    directedEdge === ANY_EDGE
-      ? Array.from(getOutgoingEdges(graph, node), reverseDirectedEdge)
-      : [directedEdge];
+function toWaypoint(
+  { costModel, stopGoals }: TripSearch,
+  { legIndex, node, directedEdge }: Detour,
+): Waypoint {
+  if (directedEdge !== ANY_EDGE) {
+    return { legIndex, node, directedEdges: [directedEdge] };
+  }
+  // A route on the stop's own edge would end before it reaches the node.
+  const directedEdges = Array.from(
+    getOutgoingEdges(costModel.graph, node),
+    reverseDirectedEdge,
+  ).filter(edge => !stopGoals[legIndex].positions.some(position => position.directedEdge === edge));
   return { legIndex, node, directedEdges };
 }
 
@@ -84,6 +91,6 @@ export function* findCandidateWaypoints(
   const getScore = (candidate: Candidate) =>
     candidate.cost / best.cost + OVERLAP_WEIGHT * getOverlap(candidate, known);
   for (const candidate of candidates.sort((first, second) => getScore(first) - getScore(second))) {
-    yield candidate.detours.map(detour => toWaypoint(search.costModel.graph, detour));
+    yield candidate.detours.map(detour => toWaypoint(search, detour));
   }
 }

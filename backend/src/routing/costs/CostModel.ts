@@ -9,6 +9,8 @@ import { getTurnCost } from './turnCosts.ts';
 
 /** A detour of up to ten minutes is a fair way round one unknown clearance, limit or rating. */
 const UNKNOWN_PENALTY = 600;
+/** Local access is allowed off the network, but an approved road that is nearly as good is better. */
+const ACCESS_OFF_NETWORK_FACTOR = 1.4;
 /** Far below the cost of any driving, so that it only ranks ways that are otherwise free. */
 const SHORTEST_ACCESS_COST_PER_M = 1e-4;
 
@@ -24,7 +26,7 @@ export class CostModel {
   readonly graph: RoadGraph;
   readonly terms: SearchTerms;
   readonly objective: Objective;
-  /** The length at each end of a trip in which off-network road costs nothing extra. */
+  /** The length at each end of a trip that does not count toward the network share. */
   readonly allowanceM: number;
   /** Closed directed edges that stay impassable when the objective has a finite `closureCost`. */
   readonly impassableEdges = new Set<number>();
@@ -77,12 +79,15 @@ export class CostModel {
     }
     const countedFromM = fromM + Math.max(0, this.allowanceM - drivenM);
     const countedToM = toM - Math.max(0, this.allowanceM - remainingM);
-    if (countedFromM < countedToM) {
-      return cost + this.getOffNetworkCost(directedEdge, countedFromM, countedToM);
+    if (countedFromM >= countedToM && this.objective.hasShortestAccess) {
+      return closureCost + SHORTEST_ACCESS_COST_PER_M * (toM - fromM);
     }
-    return this.objective.hasShortestAccess
-      ? closureCost + SHORTEST_ACCESS_COST_PER_M * (toM - fromM)
-      : cost;
+    const offNetworkM = this.getOffNetworkM(directedEdge, fromM, toM);
+    if (offNetworkM === 0) {
+      return cost;
+    }
+    const countedM = this.getOffNetworkM(directedEdge, countedFromM, countedToM);
+    return cost + this.getOffNetworkCost(baseCost / lengthM, countedM, offNetworkM - countedM);
   }
 
   /** `endDistanceM` is the distance along the trip from the turn to its nearer end. */
@@ -113,19 +118,23 @@ export class CostModel {
     return costs;
   }
 
-  private getOffNetworkCost(directedEdge: number, fromM: number, toM: number): number {
+  private getOffNetworkM(directedEdge: number, fromM: number, toM: number): number {
     const lengthM = this.graph.lengthM[getEdge(directedEdge)];
     const edgeOffNetworkM = this.offNetworkM[getEdge(directedEdge)];
-    if (edgeOffNetworkM === 0) {
+    if (edgeOffNetworkM === 0 || fromM >= toM) {
       return 0;
     }
     const isPartOfMixedEdge = edgeOffNetworkM < lengthM && toM - fromM < lengthM;
-    const offNetworkM = isPartOfMixedEdge
+    return isPartOfMixedEdge
       ? this.terms.rules.getOffNetworkM(directedEdge, fromM, toM)
       : Math.min(edgeOffNetworkM, toM - fromM);
+  }
+
+  /** `countedM` counts toward the network share, and `accessM` is inside an allowance. */
+  private getOffNetworkCost(baseCostPerM: number, countedM: number, accessM: number): number {
     const { offNetworkFactor, offNetworkCostPerM } = this.objective;
-    const baseCostPerM = this.baseCosts[directedEdge] / lengthM;
-    return offNetworkM * ((offNetworkFactor - 1) * baseCostPerM + offNetworkCostPerM);
+    const countedCost = countedM * ((offNetworkFactor - 1) * baseCostPerM + offNetworkCostPerM);
+    return countedCost + accessM * (ACCESS_OFF_NETWORK_FACTOR - 1) * baseCostPerM;
   }
 
   /** A structure counts for less than a ban or barrier, because a permit can often open it. */

@@ -16,12 +16,13 @@ export const NO_ENTRY = -1;
 
 /**
  * The roads that lead to a stop, searched backward with turns. Here the metric does not hold:
- * local-access roads are open, and off-network road costs nothing extra. Every route from outside
+ * local-access roads are open, and off-network road costs little extra. Every route from outside
  * enters through the frontier, so a stop that turn rules cut off has an infinite potential.
  */
 export class ArrivalZone {
   /** The tails of the outermost edges, with the cost of the trip from them. */
   readonly frontier: Seeds = { nodes: [], costs: [] };
+  readonly frontierEntries: number[] = [];
   /** By entry: a directed edge, the entry after it, and the cost and length from its head. */
   readonly directedEdges: number[] = [];
   readonly nextEntries: number[] = [];
@@ -93,6 +94,7 @@ export class ArrivalZone {
     } else {
       this.frontier.nodes.push(getTailNode(costModel.graph, directedEdge));
       this.frontier.costs.push(cost);
+      this.frontierEntries.push(entry);
     }
   }
 

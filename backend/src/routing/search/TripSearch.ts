@@ -1,9 +1,8 @@
-import { getEdge } from '../../roads/index.ts';
 import type { CostModel } from '../costs/CostModel.ts';
 import type { Metric } from '../metrics/metric.ts';
 import { ArrivalZone } from './ArrivalZone.ts';
 import { readFoundRoute, type FoundRoute } from './foundRoute.ts';
-import { estimateRemainingCost, type Goal } from './goal.ts';
+import { createWaypointPosition, estimateRemainingCost, type Goal } from './goal.ts';
 import { NO_POSITION } from './LabelStore.ts';
 import { PathSearch } from './PathSearch.ts';
 import type { SearchBuffers } from './SearchBuffers.ts';
@@ -176,15 +175,9 @@ export class TripSearch {
     next: Goal,
     potentialIndex: number,
   ): Goal {
-    const positions = directedEdges.map(directedEdge => {
-      const offsetM = this.costModel.graph.lengthM[getEdge(directedEdge)];
-      const onwardCost = estimateRemainingCost(next, directedEdge, node);
-      return toGoalPosition(
-        { directedEdge, offsetM, snapCost: 0 },
-        onwardCost,
-        next.zone.getRemainingM(directedEdge),
-      );
-    });
+    const positions = directedEdges.map(directedEdge =>
+      createWaypointPosition(this.costModel.graph, directedEdge, next),
+    );
     const potential = this.buffers.getGoalPotential(potentialIndex);
     const cost = Math.min(...positions.map(position => position.onwardCost));
     potential.setSeeds(this.metric, { nodes: [node], costs: [cost] }, 'to_seeds');
