@@ -30,3 +30,6 @@ textarea {
   bottom: var(--attribution-inset);
   z-index: 0;
 }
+#phone .maplibregl-ctrl-attrib {
+  color: #1a1a2e;
+}
