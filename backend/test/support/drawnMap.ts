@@ -42,6 +42,8 @@ export interface DrawnMap {
   ways: Record<string, DrawnTags>;
   nodes?: Record<string, OsmTags>;
   turnRestrictions?: DrawnTurnRestriction[];
+  /** The tags of a route relation, by the name of its one way. */
+  routeRelations?: Record<string, OsmTags>;
   region?: Region;
 }
 
@@ -104,6 +106,18 @@ function toOsmData(map: DrawnMap, points: Record<string, LatLon>): OsmData {
     name.length === 1
       ? { type: 'node', ref: getId(nodeNames, name), role }
       : { type: 'way', ref: getId(wayNames, name), role };
+  const restrictions = (map.turnRestrictions ?? []).map(({ from, via, to, tags }) => ({
+    members: [
+      toMember(from, 'from'),
+      ...[via].flat().map(name => toMember(name, 'via')),
+      toMember(to, 'to'),
+    ],
+    tags: { type: 'restriction', ...tags },
+  }));
+  const routes = Object.entries(map.routeRelations ?? {}).map(([name, tags]) => ({
+    members: [toMember(name, '')],
+    tags: { type: 'route', ...tags },
+  }));
   return {
     nodes: nodeNames.map(name => ({
       id: getId(nodeNames, name),
@@ -115,14 +129,9 @@ function toOsmData(map: DrawnMap, points: Record<string, LatLon>): OsmData {
       nodeIds: [...name].map(nodeName => getId(nodeNames, nodeName)),
       tags: getWayTags(name, map.ways[name]),
     })),
-    relations: map.turnRestrictions?.map(({ from, via, to, tags }, index) => ({
+    relations: [...restrictions, ...routes].map((relation, index) => ({
       id: index + 1,
-      members: [
-        toMember(from, 'from'),
-        ...[via].flat().map(name => toMember(name, 'via')),
-        toMember(to, 'to'),
-      ],
-      tags: { type: 'restriction', ...tags },
+      ...relation,
     })),
   };
 }

@@ -109,7 +109,12 @@ function findUnderpassesAtPoint(search: Search, deckDistanceM: number): Site[] {
       ? Infinity
       : search.vicinity.roads[0].distanceM + NON_ROAD_DECK_TOLERANCE_M,
   );
-  return selectByType(search, ['underpass']).filter(site => site.distanceM <= maxDistanceM);
+  const bores = selectByType(search, ['tunnel']).filter(
+    site => findAllSitesAbove(search, [site]).length > 0,
+  );
+  return [...selectByType(search, ['underpass']), ...bores].filter(
+    site => site.distanceM <= maxDistanceM,
+  );
 }
 
 function locateDeck(search: Search): Levels {
@@ -127,7 +132,10 @@ function locateDeck(search: Search): Levels {
     return { on: [], under: underpasses };
   }
   if (decks.length === 0) {
-    return { on: roadsAbove.length > 0 ? roadsAbove : selectRoads(search), under: underpasses };
+    const roads = selectRoads(search).filter(
+      road => roadsAbove.length === 0 || !isJoinedToAny(search.graph, road, underpasses),
+    );
+    return { on: [...roadsAbove, ...roads], under: underpasses };
   }
   const under = [...underpasses, ...findRoadsBeneathDecks(search, decks)];
   return applyRoadPreference(search, { on: decks, under }, 'on');

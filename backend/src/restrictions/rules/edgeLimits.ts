@@ -39,6 +39,8 @@ const RULE_BY_MEASURE: Partial<Record<VehicleMeasure, LimitRule>> = {
 
 /** Assumed for a vehicle whose axle groups are not recorded. */
 const DEFAULT_GROUP_AXLE_COUNT = 2;
+/** One millimeter or one kilogram. */
+const MEASURE_RESOLUTION = 0.001;
 
 export function createLimitTerms(
   rule: LimitRule,
@@ -66,9 +68,12 @@ function toThresholdTerms(limit: RoadLimit): LimitTerms | null {
     return null;
   }
   const rule = RULE_BY_MEASURE[condition.property];
-  return rule && condition.operator === '>'
-    ? createLimitTerms(rule, condition.value, limit.exemptsDestination)
-    : null;
+  if (!rule || !condition.operator.startsWith('>')) {
+    return null;
+  }
+  const resolution = rule === 'axle_count' ? 1 : MEASURE_RESOLUTION;
+  const maxValue = condition.operator === '>=' ? condition.value - resolution : condition.value;
+  return createLimitTerms(rule, maxValue, limit.exemptsDestination);
 }
 
 /** Returns null when the limit is aimed at other vehicles. */

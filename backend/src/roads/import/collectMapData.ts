@@ -6,11 +6,13 @@ import { parseRoadProfile, type RoadProfile } from '../tags/roadProfile.ts';
 import { getText } from '../tags/tags.ts';
 import { parseTurnRules, type TurnRule } from '../tags/turnRestriction.ts';
 import { NumberList } from './columns.ts';
+import { FerryCollector } from './ferryCollector.ts';
 import { NO_NODE, NodeStore } from './nodeStore.ts';
 import { PlaceCollector, type PlaceTable } from './gazetteer/placeCollector.ts';
 import {
   ExtractError,
   readExtract,
+  type ExtractElement,
   type ExtractHeader,
   type ExtractNode,
   type ExtractRelation,
@@ -140,25 +142,60 @@ class MapDataCollector {
   }
 }
 
+function isLine(item: ExtractElement | ExtractHeader): item is ExtractWay {
+  return item.type === 'way' && item.refs.length >= 2;
+}
+
+async function collectFerryMembers(
+  extractPath: string,
+  ferries: FerryCollector,
+  reportProgress: ReportProgress,
+): Promise<void> {
+  await readExtract(extractPath, {
+    withTags: { node: false, relation: false },
+    onProgress: createPercentReporter('Reading ferry routes', reportProgress),
+    onItem: item => {
+      if (isLine(item)) {
+        ferries.addIfMember(item);
+      }
+    },
+  });
+}
+
+async function collectWays(
+  extractPath: string,
+  collector: MapDataCollector,
+  reportProgress: ReportProgress,
+): Promise<void> {
+  const ferries = new FerryCollector();
+  await readExtract(extractPath, {
+    withTags: { node: false },
+    onProgress: createPercentReporter('Reading ways', reportProgress),
+    onItem: item => {
+      if (isLine(item)) {
+        const receiver = item.tags?.route === 'ferry' ? ferries : collector;
+        receiver.addWay(item);
+      } else if (item.type === 'relation') {
+        collector.addRelation(item);
+        ferries.addRelation(item);
+      } else if (item.type === undefined) {
+        collector.sourceDate = parseSourceDate(item);
+      }
+    },
+  });
+  if (ferries.hasUnreadMembers()) {
+    await collectFerryMembers(extractPath, ferries, reportProgress);
+  }
+  ferries.listWays().forEach(way => collector.addWay(way));
+}
+
 export async function collectMapData(
   extractPath: string,
   region: Region,
   reportProgress: ReportProgress,
 ): Promise<MapData> {
   const collector = new MapDataCollector(region);
-  await readExtract(extractPath, {
-    withTags: { node: false },
-    onProgress: createPercentReporter('Reading ways', reportProgress),
-    onItem: item => {
-      if (item.type === 'way' && item.refs.length >= 2) {
-        collector.addWay(item);
-      } else if (item.type === 'relation') {
-        collector.addRelation(item);
-      } else if (item.type === undefined) {
-        collector.sourceDate = parseSourceDate(item);
-      }
-    },
-  });
+  await collectWays(extractPath, collector, reportProgress);
   const nodes = collector.createNodeStore();
   await readExtract(extractPath, {
     withTags: { way: false, relation: false },

@@ -23,12 +23,14 @@ export interface BannedSequence {
 
 export interface ResolvedTurnRestrictions {
   sequences: BannedSequence[];
-  /** Relations whose members are missing, are not roads, or do not connect. */
+  /** Relations that identify no turn, by their members or by its name. */
   unresolvedCount: number;
 }
 
 /** Bounds the search through a malformed relation with many via ways. */
 const MAX_PARTIAL_PATHS = 2000;
+const MAX_STRAIGHT_ANGLE_DEG = 40;
+const MIN_U_TURN_ANGLE_DEG = 160;
 
 const ANGLE_TESTS = new Map<string, (angleDeg: number) => boolean>([
   ['left_turn', angleDeg => angleDeg < -10 && angleDeg > -170],
@@ -50,12 +52,16 @@ function getHeadOsmId({ map, sources }: ImportContext, directedEdge: number): nu
   return map.nodes.osmIds[sources.pointMapNode[point]];
 }
 
-/** Every drive from a `from` way, through the via node or along all via ways, onto a `to` way. */
-function findPaths(context: ImportContext, restriction: TurnRestriction, fromEdges: number[]) {
+/** Every drive from a `from` way, through the via node or along all via ways, onto an exit way. */
+function findPaths(
+  context: ImportContext,
+  restriction: TurnRestriction,
+  fromEdges: number[],
+  isExitWay: (wayId: number) => boolean,
+) {
   const { network } = context;
   const viaNodeIds = getMemberIds(restriction, 'via', 'node');
   const viaWayIds = getMemberIds(restriction, 'via', 'way');
-  const toWayIds = getMemberIds(restriction, 'to', 'way');
   const getWayId = (directedEdge: number) => network.osmWayId[getEdge(directedEdge)];
   const isThroughNode = viaWayIds.length === 0 && viaNodeIds.length > 0;
 
@@ -70,7 +76,7 @@ function findPaths(context: ImportContext, restriction: TurnRestriction, fromEdg
     for (const next of getOutgoingEdges(network, network.headNode[path[path.length - 1]])) {
       const isUnusedVia =
         viaWayIds.includes(getWayId(next)) && !path.map(getEdge).includes(getEdge(next));
-      if (isViaComplete && toWayIds.includes(getWayId(next))) {
+      if (isViaComplete && isExitWay(getWayId(next))) {
         paths.push([...path, next]);
       } else if (isUnusedVia && partialPaths.length < MAX_PARTIAL_PATHS) {
         partialPaths.push([...path, next]);
@@ -80,15 +86,41 @@ function findPaths(context: ImportContext, restriction: TurnRestriction, fromEdg
   return paths;
 }
 
+function getPathAngleDeg({ network }: ImportContext, path: number[]): number {
+  const exitBearingDeg = network.startBearingDeg[path[path.length - 1]];
+  return getTurnAngleDeg(getEndBearingDeg(network, path[0]), exitBearingDeg);
+}
+
 /** A member way that is not split at the junction gives several paths. The named turn decides. */
-function selectPaths({ network }: ImportContext, paths: number[][], rule: TurnRule): number[][] {
+function selectPaths(context: ImportContext, paths: number[][], rule: TurnRule): number[][] {
   const isNamedAngle = ANGLE_TESTS.get(rule.turn) ?? (() => true);
-  const isNamedTurn = (path: number[]) => {
-    const exitBearingDeg = network.startBearingDeg[path[path.length - 1]];
-    return isNamedAngle(getTurnAngleDeg(getEndBearingDeg(network, path[0]), exitBearingDeg));
-  };
-  const namedPaths = paths.filter(isNamedTurn);
+  const namedPaths = paths.filter(path => isNamedAngle(getPathAngleDeg(context, path)));
   return namedPaths.length > 0 ? namedPaths : paths;
+}
+
+/** Unlike `ANGLE_TESTS`, gives each angle exactly one name. */
+function getTurnName(angleDeg: number): string {
+  if (Math.abs(angleDeg) <= MAX_STRAIGHT_ANGLE_DEG) {
+    return 'straight_on';
+  }
+  if (Math.abs(angleDeg) >= MIN_U_TURN_ANGLE_DEG) {
+    return 'u_turn';
+  }
+  return angleDeg < 0 ? 'left_turn' : 'right_turn';
+}
+
+/** The paths of each rule. Without a usable `to` way, the name of the turn identifies them. */
+function findRulePaths(context: ImportContext, restriction: TurnRestriction, fromEdges: number[]) {
+  const toWayIds = getMemberIds(restriction, 'to', 'way');
+  const paths = findPaths(context, restriction, fromEdges, wayId => toWayIds.includes(wayId));
+  if (paths.length > 0 || !restriction.members.some(({ role }) => role === 'via')) {
+    return restriction.rules.map(rule => ({ rule, paths: selectPaths(context, paths, rule) }));
+  }
+  const exitPaths = findPaths(context, restriction, fromEdges, () => true);
+  return restriction.rules.map(rule => ({
+    rule,
+    paths: exitPaths.filter(path => getTurnName(getPathAngleDeg(context, path)) === rule.turn),
+  }));
 }
 
 /** Every way of leaving the mandatory paths part-way. */
@@ -122,12 +154,11 @@ export function resolveTurnRestrictions(context: ImportContext): ResolvedTurnRes
     const fromEdges = getMemberIds(restriction, 'from', 'way').flatMap(
       wayId => edgesByWayId.get(wayId) ?? [],
     );
-    const allPaths = findPaths(context, restriction, fromEdges);
-    if (allPaths.length === 0) {
+    const rulePaths = findRulePaths(context, restriction, fromEdges);
+    if (rulePaths.every(({ paths }) => paths.length === 0)) {
       unresolvedCount++;
     }
-    for (const rule of restriction.rules) {
-      const paths = selectPaths(context, allPaths, rule);
+    for (const { rule, paths } of rulePaths) {
       for (const directedEdges of rule.isMandatory ? findDeviations(context, paths) : paths) {
         sequences.push({ directedEdges, conditions: rule.conditions });
       }

@@ -2,8 +2,8 @@ import { BACKWARD, DirectionMask, FORWARD } from '../graph/edges.ts';
 import type { RoadLimit } from '../graph/limits.ts';
 import { EdgeFlag, RoadClass } from '../graph/roadGraph.ts';
 import { isClosedToMotorVehicles } from './access.ts';
-import { createBan, parseAccessLevel } from './accessValue.ts';
-import { isVehicleFerry, parseFerryDurationS } from './ferry.ts';
+import { createBan, createUnreadableBan, parseAccessLevel } from './accessValue.ts';
+import { isUnspecifiedFerry, isVehicleFerry, parseFerryDurationS } from './ferry.ts';
 import { parseLevel } from './level.ts';
 import { isFord, parseLimits, type DirectedLimit } from './limits.ts';
 import { isRoundabout, parseOpenDirections } from './oneWay.ts';
@@ -66,7 +66,7 @@ const UNSIGNED_DIRECTION: DirectionProfile = { speedLimitKmh: null, turnLanes: n
 
 function parseRoadClass(tags: Tags): number | undefined {
   if (tags.route === 'ferry') {
-    return isVehicleFerry(tags) ? RoadClass.Ferry : undefined;
+    return isVehicleFerry(tags) || isUnspecifiedFerry(tags) ? RoadClass.Ferry : undefined;
   }
   if (tags.highway === undefined || tags.area === 'yes') {
     return undefined;
@@ -102,6 +102,9 @@ function parseFlags(tags: Tags): number {
 }
 
 function getDefaultLimits(tags: Tags): RoadLimit[] {
+  if (tags.route === 'ferry' && isUnspecifiedFerry(tags)) {
+    return [createUnreadableBan('truck_ban', [])];
+  }
   if (tags.service === 'emergency_access') {
     return [createBan('no_access')];
   }

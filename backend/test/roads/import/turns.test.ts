@@ -82,7 +82,7 @@ describe('turn bans through a node', () => {
 
   it('counts a restriction whose ways do not meet', async () => {
     const turnRestrictions = [
-      { from: 'AB', via: 'B', to: 'DR', tags: { restriction: 'no_left_turn' } },
+      { from: 'AB', via: 'D', to: 'DR', tags: { restriction: 'no_left_turn' } },
     ];
     const { summary } = await importDrawnMap({ drawing, ways: SPLIT_WAYS, turnRestrictions });
     expect(summary).toMatchObject({ turnRestrictionCount: 0, unresolvedTurnRestrictionCount: 1 });
