@@ -19,9 +19,9 @@ async function changeVehicleHeight(phone, label, heightText) {
   await phone.pressButton('Menu');
   await phone.pressButton('Vehicles');
   await phone.getByRole('button', { name: label }).click();
-  await phone.pressButton('Edit vehicle');
+  await phone.pressButton('Edit');
   await phone.getByRole('textbox', { name: 'Height' }).fill(heightText);
-  await phone.pressButton(/^Save/);
+  await phone.pressButton('Save');
   await expect(phone.getByText('Waiting to send')).toBeVisible();
 }
 

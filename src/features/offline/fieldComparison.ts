@@ -99,7 +99,7 @@ function formatList(items: unknown[], otherItems: unknown[], formatItem: Formatt
   if (items.length > lines.length) {
     lines.push(i18n.t('offline:values.more', { count: items.length - lines.length }));
   }
-  return lines.join('\n');
+  return lines.join(';\n');
 }
 
 function formatValue(value: unknown, otherValue: unknown, formatItem: Formatter): string {

@@ -15,7 +15,7 @@ export const offline = {
   lastCheck: {
     title: 'Last checked {{age}}',
     message:
-      'Your permit’s dates and the edits on this phone were checked just now. Newer changes by others need a connection.',
+      'Changes that others make can’t reach this phone without a connection. Your permit’s dates and your own edits are still checked.',
   },
   download: {
     start: 'Download for offline',
@@ -64,7 +64,7 @@ export const offline = {
     planAgain: 'Plan again',
     open: 'Open route to {{name}}',
     ready: 'Ready offline',
-    checked: 'Checked {{age}}',
+    checked: '{{size}} · checked {{age}}',
     delete: 'Delete download to {{name}}',
     deleteTitle: 'Delete this download?',
     deleteMessage: 'You’ll need a connection to plan the route to {{name}} again.',

@@ -10,6 +10,7 @@ import {
   type RouteLimit,
 } from '@spanwise/core';
 import type { LineProjection } from '../../features/navigate/guidance/segmentIndex';
+import type { EditOperation } from '../edits/edit';
 import type { EditedRecords } from '../fleetData/fleetDataState';
 import { groupByOffset, type FindNearRoute } from './routeProximity';
 
@@ -76,18 +77,29 @@ export function findCorridorLimits(
   return limits;
 }
 
-/** The spans that count as off the network because the deletion of their corridor is waiting. */
-export function findDeletedCorridorSpans(
+function approvesRoute(corridor: NetworkSegmentFields, route: Route): boolean {
+  return countsForRoute(corridor, route) && !corridor.prohibited;
+}
+
+/** Returns the corridor as it was, when `operation` deletes it, moves it or ends its approval. */
+function findWithdrawnCorridor(operation: EditOperation, route: Route, view: EditedRecords) {
+  if (operation.collection !== 'networkSegments' || !('baseFields' in operation)) {
+    return null;
+  }
+  const current = view.recordsById.networkSegments.get(operation.recordId);
+  const previous = { ...current, ...operation.baseFields } as NetworkSegmentFields;
+  const isStillApproved = current?.polyline === previous.polyline && approvesRoute(current, route);
+  return approvesRoute(previous, route) && !isStillApproved ? previous : null;
+}
+
+/** The spans that an unsent edit of their corridor takes off the network. */
+export function findWithdrawnSpans(
   route: Route,
-  { edits }: EditedRecords,
+  view: EditedRecords,
   findNearRoute: FindNearRoute,
 ): RoadSpan[] {
-  return edits.flatMap(({ status, operation }) => {
-    if (status !== 'waiting' || operation.type !== 'delete' || operation.collection !== 'networkSegments') {
-      return [];
-    }
-    const corridor = operation.baseFields as NetworkSegmentFields;
-    const wasApproved = countsForRoute(corridor, route) && !corridor.prohibited;
-    return wasApproved ? findSharedSpans(corridor, findNearRoute) : [];
+  return view.edits.flatMap(({ operation }) => {
+    const corridor = findWithdrawnCorridor(operation, route, view);
+    return corridor ? findSharedSpans(corridor, findNearRoute) : [];
   });
 }

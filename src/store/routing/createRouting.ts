@@ -53,6 +53,8 @@ export function createRouting(
   fleetData: FleetDataStore,
 ): Routing {
   const lastChecks: Routing['lastChecks'] = createStore(() => ({}));
+  const storedRequestNumbers = new Map<string, number>();
+  let requestCount = 0;
   let currentScope: AccountScope | null = null;
 
   function verifyRouteLocally(route: Route): RouteVerification {
@@ -104,10 +106,13 @@ export function createRouting(
   async function updateLastCheck(route: Route): Promise<void> {
     const scope = currentScope;
     await sendEditsFirst();
+    requestCount += 1;
+    const requestNumber = requestCount;
     const [check] = await Promise.all([requestCheck(route), fleetData.getState().synchronize()]);
     // Responses to overlapping checks can arrive out of order.
-    const isNewest = check.checkedAt >= (lastChecks.getState()[route.id]?.checkedAt ?? '');
+    const isNewest = requestNumber > (storedRequestNumbers.get(route.id) ?? 0);
     if (scope?.isOpen() && isNewest) {
+      storedRequestNumbers.set(route.id, requestNumber);
       lastChecks.setState({ [route.id]: check });
     }
   }

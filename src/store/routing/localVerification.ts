@@ -10,7 +10,7 @@ import {
   type Violation,
 } from '@spanwise/core';
 import type { EditedRecords } from '../fleetData/fleetDataState';
-import { findCorridorLimits, findDeletedCorridorSpans } from './corridorChanges';
+import { findCorridorLimits, findWithdrawnSpans } from './corridorChanges';
 import { createRouteSearch } from './routeProximity';
 import { applyStructureChanges } from './structureChanges';
 
@@ -35,7 +35,7 @@ function applyUncheckedChanges(route: Route, checkedAt: string, view: EditedReco
     structures,
     structureIds: [...new Set(structures.map(structure => structure.id))],
     limits: [...route.limits, ...findCorridorLimits(route, checkedAt, view, findNearRoute)],
-    offNetworkSpans: [...route.offNetworkSpans, ...findDeletedCorridorSpans(route, view, findNearRoute)],
+    offNetworkSpans: [...route.offNetworkSpans, ...findWithdrawnSpans(route, view, findNearRoute)],
   };
 }
 
@@ -49,8 +49,24 @@ function applyPermitTerms(route: Route, permit: Permit): Route {
   return { ...route, structures, permitSpeedLimitKmh: permit.speedLimitKmh };
 }
 
-function checkPermit(route: Route, permit: Permit, today: string): Violation[] {
+/** A route does not record which operator sources it uses, so any change may remove one. */
+function hasEditedNetworkSources(permit: Permit, { edits }: EditedRecords): boolean {
+  return edits.some(
+    ({ operation }) =>
+      operation.type === 'update' &&
+      operation.recordId === permit.id &&
+      'networkSources' in operation.fields,
+  );
+}
+
+function checkPermit(
+  route: Route,
+  permit: Permit,
+  view: EditedRecords,
+  today: string,
+): Violation[] {
   const coversRoute =
+    !hasEditedNetworkSources(permit, view) &&
     permit.vehicleId === route.vehicleId &&
     permit.region === route.region &&
     route.networksUsed.every(network => permit.networks.includes(network));
@@ -77,7 +93,10 @@ function checkAgainstFleetData(
   const facts = applyPermitTerms(applyUncheckedChanges(route, checkedAt, view), permit);
   return {
     route: { ...facts, warnings: getWarnings(facts, vehicle, route.region) },
-    violations: [...checkPermit(route, permit, today), ...checkCompliance(facts, vehicle, permit)],
+    violations: [
+      ...checkPermit(route, permit, view, today),
+      ...checkCompliance(facts, vehicle, permit),
+    ],
   };
 }
 

@@ -31,7 +31,7 @@ test('a shortened list starts with the items that differ', () => {
     'metric',
     { structures },
   );
-  expect(texts).toEqual(['G\nA\nB\nC\nD\nand 2 more', 'A\nB\nC\nD\nE\nand 1 more']);
+  expect(texts).toEqual(['G;\nA;\nB;\nC;\nD;\nand 2 more', 'A;\nB;\nC;\nD;\nE;\nand 1 more']);
 });
 
 test('a removed limit reads as None', () => {

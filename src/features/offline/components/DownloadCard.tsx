@@ -43,9 +43,8 @@ function CompletedDownloadStatus({ download }: { download: RouteDownload }) {
             icon="alert-circle-outline"
           />
         )}
-        <Badge label={formatSize(sizeBytes)} tone="secondary" />
         <Text variant="label" color="secondary">
-          {t('downloads.checked', { age })}
+          {t('downloads.checked', { size: formatSize(sizeBytes), age })}
         </Text>
       </Row>
       {!hasBaseMap && (

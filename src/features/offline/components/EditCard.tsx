@@ -31,7 +31,7 @@ export function EditCard({ edit, isBlocked, onDiscard }: EditCardProps) {
     <Container $hasDetails={hasDetails}>
       <ListRow
         title={operation.recordName}
-        subtitle={`${t(`edits.types.${operation.type}`, { noun })} · ${age}`}
+        subtitle={`${t(`edits.types.${operation.type}`, { noun })}\n${age}`}
         icon={OPERATION_ICONS[operation.type]}
         tone={edit.status === 'refused' ? 'danger' : 'caution'}
         trailing={

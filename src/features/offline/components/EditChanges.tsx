@@ -28,29 +28,30 @@ export function EditChanges({ operation, isConflict }: EditChangesProps) {
   const ownTitle = t(isConflict ? 'edits.columns.mine' : 'edits.columns.after');
   return (
     <Column>
-      <Row aria-hidden>
-        <Cell />
-        <Cell variant="label" color="secondary">
+      <Row aria-hidden $gap="md">
+        <Cell variant="label" color="accent">
           {otherTitle}
         </Cell>
-        <Cell variant="label" color="secondary">
+        <Cell variant="label" color="accent">
           {ownTitle}
         </Cell>
       </Row>
       <Divider />
       {comparisons.map(({ name, label, texts: [otherText, ownText] }) => (
-        <Row
+        <Column
           key={name}
-          $align="flex-start"
+          $gap="none"
           accessible
           aria-label={`${label}. ${otherTitle}: ${otherText}. ${ownTitle}: ${ownText}`}
         >
-          <Cell variant="caption" color="secondary">
+          <Text variant="label" color="secondary">
             {label}
-          </Cell>
-          <Cell variant="caption">{otherText}</Cell>
-          <Cell variant="captionStrong">{ownText}</Cell>
-        </Row>
+          </Text>
+          <Row $gap="md" $align="flex-start">
+            <Cell variant="caption">{otherText}</Cell>
+            <Cell variant="captionStrong">{ownText}</Cell>
+          </Row>
+        </Column>
       ))}
     </Column>
   );
