@@ -30,16 +30,21 @@ export function getCalendarDay(timeMs: number, timeZone: string): string {
   return moment.utc(usDate, 'MM/DD/YYYY').format(DAY_FORMAT);
 }
 
+/** `Date.parse` reads a date-only string as UTC, and is much faster than moment's format parser. */
+function parseDay(day: string): moment.Moment {
+  return moment.utc(Date.parse(day));
+}
+
 export function addDays(day: string, dayCount: number): string {
-  return moment.utc(day, DAY_FORMAT).add(dayCount, 'days').format(DAY_FORMAT);
+  return parseDay(day).add(dayCount, 'days').format(DAY_FORMAT);
 }
 
 /** Negative when `toDay` is before `fromDay`. */
 export function countDaysBetween(fromDay: string, toDay: string): number {
-  return moment.utc(toDay, DAY_FORMAT).diff(moment.utc(fromDay, DAY_FORMAT), 'days');
+  return parseDay(toDay).diff(parseDay(fromDay), 'days');
 }
 
 /** Returns text such as "8 Jan 2027", which is unambiguous in every region. */
 export function formatCalendarDay(day: string): string {
-  return moment.utc(day, DAY_FORMAT).format('D MMM YYYY');
+  return parseDay(day).format('D MMM YYYY');
 }

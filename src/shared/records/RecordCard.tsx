@@ -1,5 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import styled from 'styled-components/native';
 import { Column, Icon, PressableCard, Row, Text } from '../components';
+import { spacing } from '../constants/theme';
+import { keepUnitsTogether } from '../wording';
 
 interface RecordCardProps extends PropsWithChildren {
   title: string;
@@ -12,7 +15,7 @@ interface RecordCardProps extends PropsWithChildren {
 export function RecordCard({ title, subtitle, leading, onPress, children }: RecordCardProps) {
   return (
     <PressableCard accessibilityLabel={title} accessibilityHint={subtitle} onPress={onPress}>
-      <Row $gap="md">
+      <Content>
         {leading}
         <Column $fill $gap="xs">
           <Column $gap="none">
@@ -20,7 +23,7 @@ export function RecordCard({ title, subtitle, leading, onPress, children }: Reco
               {title}
             </Text>
             <Text variant="caption" color="secondary" numberOfLines={3}>
-              {subtitle}
+              {keepUnitsTogether(subtitle)}
             </Text>
           </Column>
           <Row $wrap $gap="xs" $align="flex-start">
@@ -28,7 +31,12 @@ export function RecordCard({ title, subtitle, leading, onPress, children }: Reco
           </Row>
         </Column>
         <Icon name="chevron-right" color="secondary" />
-      </Row>
+      </Content>
     </PressableCard>
   );
 }
+
+const Content = styled(Row)`
+  gap: ${spacing.sm + spacing.xs}px;
+  margin-right: -${spacing.sm}px;
+`;

@@ -5,6 +5,12 @@ import { EmptyState, ErrorState, LoadingState, Screen } from '../components';
 import { useAppNavigation } from '../navigation/stack';
 import { formatError } from '../wording';
 
+function useBackAction() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return { label: t('back'), onPress: () => navigation.goBack() };
+}
+
 function RequireFleetData({ children }: PropsWithChildren) {
   const { t } = useTranslation('forms');
   const isLoaded = useFleetData(state => state.isLoaded);
@@ -30,6 +36,7 @@ function RequireFleetData({ children }: PropsWithChildren) {
 
 function RequireManager({ children }: PropsWithChildren) {
   const { t } = useTranslation(['forms', 'wording']);
+  const backAction = useBackAction();
   const isManager = useIsManager();
   if (isManager) {
     return children;
@@ -40,6 +47,7 @@ function RequireManager({ children }: PropsWithChildren) {
         icon="lock-outline"
         title={t('managersOnly')}
         message={t('wording:errors.forbidden')}
+        action={backAction}
       />
     </Screen>
   );
@@ -60,15 +68,15 @@ export function renderManagerLayout({ children }: { children: ReactElement }) {
 }
 
 export function MissingRecordScreen() {
-  const { t } = useTranslation(['forms', 'common']);
-  const navigation = useAppNavigation();
+  const { t } = useTranslation('forms');
+  const backAction = useBackAction();
   return (
     <Screen>
       <EmptyState
         icon="file-question-outline"
         title={t('missing.title')}
         message={t('missing.message')}
-        action={{ label: t('common:back'), onPress: () => navigation.goBack() }}
+        action={backAction}
       />
     </Screen>
   );

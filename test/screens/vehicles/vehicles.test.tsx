@@ -58,7 +58,7 @@ test('a manager who is demoted loses the open form', async () => {
   await runAndFlush(() => app.context.fleetData.getState().synchronize());
 
   expect(screen.getByText('Only a fleet manager can do this.')).toBeOnTheScreen();
-  expect(getButtonNames()).toEqual([]);
+  expect(getButtonNames()).toEqual(['Back']);
 });
 
 describe('with 500 vehicles', () => {

@@ -16,6 +16,7 @@ import { useSettings } from '../../../store/hooks';
 import { FailureNotice } from '../../plan/components/FailureNotice';
 import { PlanSheet } from '../../plan/components/PlanSheet';
 import type { Trace } from '../hooks/useTrace';
+import { listRoads } from '../utils/listRoads';
 
 function RoadRow({ road, number }: { road: RoadSpan; number: number }) {
   const { t } = useTranslation('wording');
@@ -86,9 +87,10 @@ export function TraceSheet({ trace, onConfirm }: { trace: Trace; onConfirm: () =
       </PlanSheet>
     );
   }
+  const roads = listRoads(corridor.roads);
   const summary = t('roads', {
     length: formatDistance(corridor.distanceM, units),
-    count: corridor.roads.length,
+    count: roads.length,
   });
   return (
     <PlanSheet
@@ -109,7 +111,7 @@ export function TraceSheet({ trace, onConfirm }: { trace: Trace; onConfirm: () =
       <Text variant="caption" color="secondary">
         {t('adjustHint')}
       </Text>
-      {corridor.roads.map((road, index) => (
+      {roads.map((road, index) => (
         <RoadRow key={index} road={road} number={index + 1} />
       ))}
     </PlanSheet>

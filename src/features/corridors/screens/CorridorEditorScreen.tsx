@@ -102,7 +102,6 @@ function CorridorEditor({
   return (
     <Column $fill onLayout={layout.onMapLayout}>
       <AppMap
-        ref={position.mapRef}
         accessibilityLabel={t('map')}
         sources={map.sources}
         camera={map.camera}

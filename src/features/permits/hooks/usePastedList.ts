@@ -1,28 +1,35 @@
-import type { MapStructure, Region } from '@spanwise/core';
 import { useState } from 'react';
-import { useServices } from '../../../store/hooks';
 import { resolveList, type ResolvedList } from '../utils/resolveList';
+import type { ListEntry } from '../utils/structureList';
+import type { RegionStructures } from './useRegionStructures';
 import type { StructureSelection } from './useStructureSelection';
+
+/** Unmatched lines come first, then ambiguous ones. */
+function getSortRank({ candidates, isCertain }: ListEntry): number {
+  if (candidates.length === 0) {
+    return 0;
+  }
+  return isCertain ? 2 : 1;
+}
 
 /** Resolves a pasted list, and selects each structure that a line identifies with certainty. */
 export function usePastedList(
-  region: Region,
-  fleetStructures: readonly MapStructure[],
+  { fleetStructures, searchMap }: RegionStructures,
   selection: StructureSelection,
 ) {
-  const { api } = useServices();
   const [text, setText] = useState('');
   const [isResolving, setIsResolving] = useState(false);
   const [result, setResult] = useState<ResolvedList | null>(null);
 
   async function resolveText(): Promise<void> {
     setIsResolving(true);
-    const searchMap = (query: string) => api.findMapStructures(region, { query });
-    const { entries, isComplete } = await resolveList(text, fleetStructures, searchMap);
+    const { entries, isComplete } = await resolveList(text, fleetStructures, query =>
+      searchMap({ query }),
+    );
     const certainEntries = entries.filter(entry => entry.isCertain);
-    const uncertainEntries = entries.filter(entry => !entry.isCertain);
     selection.addStructures(certainEntries.flatMap(entry => entry.candidates));
-    setResult({ entries: [...uncertainEntries, ...certainEntries], isComplete });
+    entries.sort((first, second) => getSortRank(first) - getSortRank(second));
+    setResult({ entries, isComplete });
     setIsResolving(false);
   }
 

@@ -1,10 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen } from '../../../shared/components';
 import { useLeaveGuard } from '../../../shared/forms';
 import type { ConditionTerms, ScreenProps } from '../../../shared/navigation/stack';
 import { FilterChips } from '../../../shared/records';
-import { useRecords } from '../../../store/hooks';
 import { ConditionSheet } from '../components/ConditionSheet';
 import { MapPicker } from '../components/picker/MapPicker';
 import { PastePicker } from '../components/picker/PastePicker';
@@ -12,6 +11,7 @@ import { SearchPicker } from '../components/picker/SearchPicker';
 import { UnresolvedLinesNotice } from '../components/picker/UnresolvedLinesNotice';
 import { useActivateRegion } from '../hooks/useActivateRegion';
 import { usePastedList } from '../hooks/usePastedList';
+import { useRegionStructures } from '../hooks/useRegionStructures';
 import { useStructureSelection } from '../hooks/useStructureSelection';
 
 const METHODS = ['search', 'map', 'paste'] as const;
@@ -20,14 +20,10 @@ const SELECTED_STATUSES = { exclusions: 'closed', conditions: 'warned' } as cons
 export function StructurePickerScreen({ navigation, route }: ScreenProps<'StructurePicker'>) {
   const { t } = useTranslation('permits');
   const { region, listName, listedIds } = route.params;
-  const allStructures = useRecords('structures');
-  const fleetStructures = useMemo(
-    () => allStructures.filter(structure => structure.region === region),
-    [allStructures, region],
-  );
+  const regionStructures = useRegionStructures(region);
   const selection = useStructureSelection(listedIds);
   const { structures } = selection;
-  const list = usePastedList(region, fleetStructures, selection);
+  const list = usePastedList(regionStructures, selection);
   const [method, setMethod] = useState<(typeof METHODS)[number]>('search');
   const [step, setStep] = useState<'selecting' | 'confirming' | 'condition'>('selecting');
   const { leaveDialog, allowLeaving } = useLeaveGuard(structures.length > 0 || list.text !== '');
@@ -88,7 +84,7 @@ export function StructurePickerScreen({ navigation, route }: ScreenProps<'Struct
   }
 
   const methodOptions = METHODS.map(value => ({ value, label: t(`picker.methods.${value}`) }));
-  const pickerProps = { region, fleetStructures, selection };
+  const pickerProps = { ...regionStructures, selection };
   return (
     <Screen
       header={<FilterChips options={methodOptions} value={method} onChange={setMethod} />}

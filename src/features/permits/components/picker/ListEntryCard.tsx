@@ -26,15 +26,18 @@ export function ListEntryCard({ entry, selection }: ListEntryCardProps) {
     <Card>
       <Row $align="flex-start">
         <Column $fill>
-          <Text color="secondary" numberOfLines={3}>
-            {t('line', { text: entry.text })}
-          </Text>
+          <Text numberOfLines={3}>{t('line', { text: entry.text })}</Text>
         </Column>
         <Badge label={t(`status.${status}`)} {...STATUS_BADGES[status]} />
       </Row>
       {entry.candidates.slice(0, MAX_LISTED_CANDIDATES).map(structure => (
         <StructureOption key={structure.id} structure={structure} selection={selection} />
       ))}
+      {status === 'unmatched' && (
+        <Text variant="caption" color="secondary">
+          {t('unmatchedHint')}
+        </Text>
+      )}
       {unlistedCount > 0 && (
         <Text variant="caption" color="secondary">
           {t('moreCandidates', { count: unlistedCount })}

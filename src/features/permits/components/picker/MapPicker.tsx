@@ -17,7 +17,6 @@ import {
 } from '../../../../shared/map';
 import { DEFAULT_MAP_PADDING } from '../../../../shared/map/cameras';
 import type { MapCamera, MapPress, MapViewport } from '../../../../shared/services/map';
-import { useServices } from '../../../../store/hooks';
 import { MapFailureNotice } from './MapFailureNotice';
 import { MAP_REQUEST_DELAY_MS, type PickerProps } from './pickerProps';
 import { StructureOption } from './StructureOption';
@@ -33,13 +32,12 @@ function toMarkers(
 }
 
 export function MapPicker({
-  region,
   fleetStructures,
+  searchMap,
   selection,
   selectedStatus,
 }: PickerProps & { selectedStatus: StructureStatus }) {
   const { t } = useTranslation('permits', { keyPrefix: 'picker' });
-  const { api } = useServices();
   const position = useDevicePosition();
   const idleCamera = useIdleCamera(position.firstFix, DEFAULT_MAP_PADDING);
   const [hasPanned, setHasPanned] = useState(false);
@@ -47,10 +45,7 @@ export function MapPicker({
   const [pressedStructure, setPressedStructure] = useState<MapStructure | null>(null);
 
   const box = viewport && viewport.zoom >= MIN_MAP_STRUCTURE_ZOOM ? viewport.box : null;
-  const request = useMemo(
-    () => box && (() => api.findMapStructures(region, { box })),
-    [api, region, box],
-  );
+  const request = useMemo(() => box && (() => searchMap({ box })), [searchMap, box]);
   const {
     data: mapStructures,
     error,

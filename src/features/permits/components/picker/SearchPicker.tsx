@@ -4,7 +4,6 @@ import { Column, EmptyState, SearchField } from '../../../../shared/components';
 import { useDebouncedRequest } from '../../../../shared/hooks/useDebouncedRequest';
 import { useAppNavigation } from '../../../../shared/navigation/stack';
 import { useSearch } from '../../../../shared/search/useSearch';
-import { useServices } from '../../../../store/hooks';
 import { getStructureText } from '../../utils/describeStructure';
 import { removeDuplicates } from '../../utils/resolveList';
 import { MapFailureNotice } from './MapFailureNotice';
@@ -14,21 +13,17 @@ import { StructureOption } from './StructureOption';
 
 const MIN_MAP_QUERY_LENGTH = 2;
 
-export function SearchPicker({ region, fleetStructures, selection }: PickerProps) {
+export function SearchPicker({ fleetStructures, searchMap, selection }: PickerProps) {
   const { t } = useTranslation(['permits', 'forms']);
   const navigation = useAppNavigation();
-  const { api } = useServices();
   const [query, setQuery] = useState('');
   // Structures chosen on the map or from a list come first, and stay in position when unticked.
   const [initiallySelected] = useState(selection.structures);
   const mapQuery = query.trim();
 
   const request = useMemo(
-    () =>
-      mapQuery.length >= MIN_MAP_QUERY_LENGTH
-        ? () => api.findMapStructures(region, { query: mapQuery })
-        : null,
-    [api, region, mapQuery],
+    () => (mapQuery.length >= MIN_MAP_QUERY_LENGTH ? () => searchMap({ query: mapQuery }) : null),
+    [searchMap, mapQuery],
   );
   const { data, error, isLoading, retryRequest } = useDebouncedRequest(
     request,
