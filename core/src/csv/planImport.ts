@@ -1,10 +1,11 @@
 // Decides what an import adds, updates and finds duplicated. The app's preview and the backend
 // both call this, so the preview shows what the backend then does.
+import { getDistanceM } from '../geometry/distance.ts';
 import type { Structure, StructureFields } from '../schemas/structure.ts';
 import { mergeStructures } from '../structures/merge.ts';
 import { DuplicateGrid } from './duplicateGrid.ts';
 import { matchAgencyIds } from './matchAgencyIds.ts';
-import { applyRowValues, type ImportedStructure } from './rowValues.ts';
+import { applyRowValues, type ImportedStructure, type RowValues } from './rowValues.ts';
 import {
   getFieldChanges,
   isRelaxation,
@@ -44,6 +45,18 @@ export interface ImportPlan {
   /** The number of rows with a known agency id that change nothing. */
   unchangedCount: number;
   duplicates: PlannedDuplicate[];
+}
+
+/** Files round their coordinates, so a smaller difference is not a move. */
+const MIN_MOVE_M = 1;
+/** Selecting a road in the app moves a structure up to this far, and sets `appliesTo`. */
+const MAX_ROAD_SELECTION_M = 50;
+
+function getUpdatedFields(stored: Structure, values: RowValues): StructureFields {
+  const hasSelectedRoad = stored.appliesTo !== null && values.appliesTo === undefined;
+  const isMoved =
+    getDistanceM(stored, values) > (hasSelectedRoad ? MAX_ROAD_SELECTION_M : MIN_MOVE_M);
+  return applyRowValues(stored, isMoved ? values : { ...values, lat: stored.lat, lon: stored.lon });
 }
 
 function createPlannedStructure<Row extends number | null>(
@@ -110,7 +123,7 @@ export function planImport(
   const matches = matchAgencyIds(imported, storedStructures);
   const existing = storedStructures.map(stored => {
     const match = matches.get(stored);
-    const fields = match ? applyRowValues(stored, match.values) : stored;
+    const fields = match ? getUpdatedFields(stored, match.values) : stored;
     return createPlannedStructure(fields, stored, match?.row ?? null);
   });
   const grid = new DuplicateGrid<PlannedStructure>();

@@ -24,6 +24,8 @@ export const structureImport = {
   row: 'Row {{row}}',
   rowTitle: 'Row {{row}} · {{name}}',
   totals: { added: 'New', updated: 'Changed', duplicates: 'Duplicate', rejected: 'Rejected' },
+  unchanged_one: '{{count, number}} structure is already in your fleet, unchanged.',
+  unchanged_other: '{{count, number}} structures are already in your fleet, unchanged.',
   inventory: {
     title: 'National Bridge Inventory',
     needsRegion: 'Enable the United States in Settings, and then import this file.',
@@ -104,7 +106,7 @@ export const structureImport = {
     description:
       'Each is within {{distance}} of a structure of the same kind. Tick a row to merge it, which keeps the stricter of each limit.',
     search: 'Search duplicates',
-    ofStored: 'Same as {{name}} in your fleet',
+    ofStored: 'Same as {{name}}',
     ofRow: 'Same as row {{row}}, {{name}}',
     stricter: 'Stricter',
     covered: 'Nothing more to merge',

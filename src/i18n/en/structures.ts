@@ -51,7 +51,7 @@ export const structures = {
     details: 'Details',
   },
   appliesTo: {
-    automatic: 'Automatically',
+    automatic: 'Auto',
     on: 'Over',
     under: 'Under',
     both: 'Both',

@@ -50,6 +50,7 @@ export function ImportPreview({ file, onChange, onPickFile, onImported }: Import
           <ImportTotals
             added={outcome.plan.additions.length}
             updated={outcome.plan.updates.length}
+            unchanged={outcome.plan.unchangedCount}
             duplicates={outcome.plan.duplicates.length}
             rejected={outcome.rejected.length}
           />

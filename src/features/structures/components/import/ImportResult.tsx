@@ -36,6 +36,7 @@ export function ImportResult({ file, result }: { file: CsvFile; result: Structur
         <ImportTotals
           added={result.imported}
           updated={result.updated}
+          unchanged={result.unchanged}
           duplicates={duplicates.length}
           rejected={result.rejected.length}
         />

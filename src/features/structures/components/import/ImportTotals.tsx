@@ -9,8 +9,10 @@ const TOTALS = [
   { name: 'rejected', color: 'danger' },
 ] as const;
 
-export function ImportTotals(counts: Record<(typeof TOTALS)[number]['name'], number>) {
-  const { t } = useTranslation('structureImport', { keyPrefix: 'totals' });
+type ImportTotalsProps = Record<(typeof TOTALS)[number]['name'] | 'unchanged', number>;
+
+export function ImportTotals(counts: ImportTotalsProps) {
+  const { t } = useTranslation('structureImport');
   return (
     <Card>
       <Row $wrap $justify="space-between">
@@ -20,17 +22,22 @@ export function ImportTotals(counts: Record<(typeof TOTALS)[number]['name'], num
             $gap="none"
             $align="center"
             accessible
-            aria-label={`${t(name)}: ${counts[name]}`}
+            aria-label={`${t(`totals.${name}`)}: ${counts[name]}`}
           >
             <Text variant="title" color={counts[name] > 0 ? color : 'secondary'}>
               {formatNumber(counts[name])}
             </Text>
             <Text variant="label" color="secondary">
-              {t(name)}
+              {t(`totals.${name}`)}
             </Text>
           </Column>
         ))}
       </Row>
+      {counts.unchanged > 0 && (
+        <Text variant="caption" color="secondary">
+          {t('unchanged', { count: counts.unchanged })}
+        </Text>
+      )}
     </Card>
   );
 }
