@@ -50,6 +50,8 @@ export function visitBlockedRoutes(
         }
       }
       updateMetric(metric, costsByEdge);
+      // One more way round is not worth flooding the graph for.
+      search.limitEffort();
     }
   } finally {
     // The metric is cached, and copying it would cost far more than these few changes.

@@ -1,6 +1,7 @@
 import { memoizeByObject } from '../../restrictions/memoize.ts';
 import type { Hierarchy } from '../../roads/hierarchy/hierarchy.ts';
 import { getEdge } from '../../roads/index.ts';
+import { ANY_EDGE } from '../search/SearchBuffers.ts';
 import type { Anchor } from './anchors.ts';
 import {
   createForkSeeds,
@@ -9,7 +10,6 @@ import {
   type LegContext,
 } from './anchorSeeds.ts';
 
-export const ANY_EDGE = -1;
 /** How many nodes beyond the known routes have their edges tried. */
 const SIDE_NODE_COUNT = 32;
 /** A detour that bypasses less of the best route than this is no use, even combined with others. */

@@ -1,7 +1,8 @@
 import { getOutgoingEdges, reverseDirectedEdge } from '../../roads/index.ts';
 import type { TripSearch, Waypoint } from '../search/TripSearch.ts';
 import { measureAnchors, type Anchor } from './anchors.ts';
-import { ANY_EDGE, DetourFinder, type Detour } from './DetourFinder.ts';
+import { ANY_EDGE } from '../search/SearchBuffers.ts';
+import { DetourFinder, type Detour } from './DetourFinder.ts';
 import type { KnownRoutes } from './KnownRoutes.ts';
 
 export const MAX_OVERLAP = 0.75;
@@ -57,7 +58,7 @@ function combineDetours(detours: Detour[], bestEnd: Anchor, known: KnownRoutes):
   return combined;
 }
 
-function toWaypoint(
+export function toWaypoint(
   { costModel, stopGoals }: TripSearch,
   { legIndex, node, directedEdge }: Detour,
 ): Waypoint {
@@ -72,12 +73,12 @@ function toWaypoint(
   return { legIndex, node, directedEdges };
 }
 
-/** Yields the waypoints of routes that promise to differ enough from the known ones, best first. */
-export function* findCandidateWaypoints(
+/** The detours of routes that promise to differ enough from the known ones, best first. */
+export function findCandidates(
   search: TripSearch,
   known: KnownRoutes,
   maxCost: number,
-): Generator<Waypoint[]> {
+): Detour[][] {
   const [best] = known.routes;
   const anchors = known.routes.map((_, routeIndex) => measureAnchors(search, known, routeIndex));
   const detours = best.legs.flatMap((_, legIndex) =>
@@ -90,7 +91,7 @@ export function* findCandidateWaypoints(
     .filter(candidate => candidate.cost <= maxCost && getOverlap(candidate, known) <= MAX_OVERLAP);
   const getScore = (candidate: Candidate) =>
     candidate.cost / best.cost + OVERLAP_WEIGHT * getOverlap(candidate, known);
-  for (const candidate of candidates.sort((first, second) => getScore(first) - getScore(second))) {
-    yield candidate.detours.map(detour => toWaypoint(search, detour));
-  }
+  return candidates
+    .sort((first, second) => getScore(first) - getScore(second))
+    .map(candidate => candidate.detours);
 }

@@ -2,7 +2,8 @@ import { getPathDurationS } from '../costs/pathDuration.ts';
 import type { FoundRoute } from '../search/foundRoute.ts';
 import type { TripSearch, Waypoint } from '../search/TripSearch.ts';
 import { seedProgressPotentials } from './anchors.ts';
-import { findCandidateWaypoints, MAX_OVERLAP } from './candidates.ts';
+import { findCandidates, MAX_OVERLAP, toWaypoint } from './candidates.ts';
+import { followKnownRoutes } from './followKnownRoutes.ts';
 import { KnownRoutes } from './KnownRoutes.ts';
 import { hasLoop, hasPointlessDetour } from './routeShape.ts';
 
@@ -55,11 +56,14 @@ function findNextRoute(
     LABEL_BUDGET_PER_EDGE * edgeCount +
     2 * search.departureLabels.length;
   const seenRoutes = [...known.routes];
-  for (const waypoints of findCandidateWaypoints(search, known, maxCost)) {
+  for (const detours of findCandidates(search, known, maxCost)) {
+    const waypoints = detours.map(detour => toWaypoint(search, detour));
     if (seenRoutes.some(route => waypoints.every(waypoint => passesWaypoint(route, waypoint)))) {
       continue;
     }
-    const route = search.findRouteThrough(waypoints, maxCost, endLabelCount - labels.count);
+    const route = followKnownRoutes(search, known, detours, () =>
+      search.findRouteThrough(waypoints, maxCost, endLabelCount - labels.count),
+    );
     if (route) {
       if (
         route.cost <= maxCost &&

@@ -104,18 +104,20 @@ export class CostModel {
     return cost + (potentialWeight - 1) * drivingCost;
   }
 
-  /** By directed edge: its cost in the middle of a trip, where local-access roads are closed. */
-  computeThroughCosts(): Float32Array {
-    const { graph, flags } = this;
-    const costs = new Float32Array(flags.length);
-    for (let directedEdge = 0; directedEdge < costs.length; directedEdge++) {
-      const lengthM = graph.lengthM[getEdge(directedEdge)];
-      costs[directedEdge] =
-        flags[directedEdge] & RuleFlag.LocalAccess
-          ? Infinity
-          : this.getSpanCost(directedEdge, 0, lengthM, Infinity, Infinity);
+  /** The cost of a whole edge in the middle of a trip, where local-access roads are closed. */
+  getThroughCost(directedEdge: number): number {
+    const edge = getEdge(directedEdge);
+    const flags = this.flags[directedEdge];
+    if (flags & RuleFlag.LocalAccess) {
+      return Infinity;
     }
-    return costs;
+    const isPlain =
+      flags === 0 &&
+      (this.allowanceM === 0 || this.offNetworkM[edge] === 0) &&
+      !this.hairpins?.has(edge);
+    return isPlain
+      ? this.baseCosts[directedEdge]
+      : this.getSpanCost(directedEdge, 0, this.graph.lengthM[edge], Infinity, Infinity);
   }
 
   private getOffNetworkM(directedEdge: number, fromM: number, toM: number): number {

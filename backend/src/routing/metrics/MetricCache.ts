@@ -1,7 +1,9 @@
 import { LRUCache } from 'lru-cache';
+import { getEdge } from '../../roads/index.ts';
 import type { CostModel } from '../costs/CostModel.ts';
 import { getProfileKey } from '../costs/drivingProfile.ts';
 import { countsNetwork } from '../costs/objectives.ts';
+import type { RoadRules } from '../costs/roadRules.ts';
 import {
   copyMetric,
   customizeMetric,
@@ -12,29 +14,52 @@ import {
 
 /** Above this share of changed edges, a full customization is the faster. */
 const MAX_UPDATED_EDGE_SHARE = 0.01;
+/** Keeps the metrics that edits leave behind from filling the byte limit on a small graph. */
+const MAX_METRIC_COUNT = 128;
 
-interface CacheEntry {
+interface CacheEntry extends Pick<RoadRules, 'flags' | 'offNetworkM'> {
   /** Metrics of one family differ only in their closed and off-network edges. */
   familyKey: string;
   metric: Metric;
 }
 
-/** Returns null when more than `maxCount` costs differ. */
-function findChangedCosts(
-  previous: Float32Array,
-  next: Float32Array,
-  maxCount: number,
-): Map<number, number> | null {
-  const costsByEdge = new Map<number, number>();
-  for (let directedEdge = 0; directedEdge < next.length; directedEdge++) {
-    if (previous[directedEdge] !== next[directedEdge]) {
-      costsByEdge.set(directedEdge, next[directedEdge]);
-      if (costsByEdge.size > maxCount) {
+/** The directed edges whose rules differ, or null when there are too many for a partial update. */
+function findChangedEdges(
+  previous: CacheEntry,
+  { flags, offNetworkM }: RoadRules,
+): number[] | null {
+  const changedEdges: number[] = [];
+  for (let directedEdge = 0; directedEdge < flags.length; directedEdge++) {
+    const edge = getEdge(directedEdge);
+    if (
+      previous.flags[directedEdge] !== flags[directedEdge] ||
+      previous.offNetworkM[edge] !== offNetworkM[edge]
+    ) {
+      changedEdges.push(directedEdge);
+      if (changedEdges.length > MAX_UPDATED_EDGE_SHARE * flags.length) {
         return null;
       }
     }
   }
-  return costsByEdge;
+  return changedEdges;
+}
+
+function buildMetric(costModel: CostModel): Metric {
+  const edgeCosts = new Float32Array(2 * costModel.graph.edgeCount);
+  for (let directedEdge = 0; directedEdge < edgeCosts.length; directedEdge++) {
+    edgeCosts[directedEdge] = costModel.getThroughCost(directedEdge);
+  }
+  return customizeMetric(costModel.graph, edgeCosts);
+}
+
+function deriveMetric(costModel: CostModel, similar: CacheEntry): Metric {
+  const changedEdges = findChangedEdges(similar, costModel.terms.rules);
+  if (!changedEdges) {
+    return buildMetric(costModel);
+  }
+  const metric = copyMetric(similar.metric);
+  updateMetric(metric, new Map(changedEdges.map(edge => [edge, costModel.getThroughCost(edge)])));
+  return metric;
 }
 
 /** Keyed on content, so vehicles and permits that close the same edges share a metric. */
@@ -43,6 +68,7 @@ export class MetricCache {
 
   constructor(maxBytes: number) {
     this.entries = new LRUCache({
+      max: MAX_METRIC_COUNT,
       maxSize: maxBytes,
       sizeCalculation: entry => getMetricByteLength(entry.metric),
     });
@@ -61,23 +87,11 @@ export class MetricCache {
     const key = [familyKey, terms.rules.flagsKey, networkKey].join();
     let entry = this.entries.get(key);
     if (!entry) {
-      entry = { familyKey, metric: this.buildMetric(costModel, familyKey) };
+      const similar = this.entries.find(other => other.familyKey === familyKey);
+      const metric = similar ? deriveMetric(costModel, similar) : buildMetric(costModel);
+      entry = { familyKey, metric, flags: terms.rules.flags, offNetworkM: terms.rules.offNetworkM };
       this.entries.set(key, entry);
     }
     return entry.metric;
-  }
-
-  private buildMetric(costModel: CostModel, familyKey: string): Metric {
-    const edgeCosts = costModel.computeThroughCosts();
-    const similar = this.entries.find(entry => entry.familyKey === familyKey)?.metric;
-    const changes =
-      similar &&
-      findChangedCosts(similar.edgeCosts, edgeCosts, MAX_UPDATED_EDGE_SHARE * edgeCosts.length);
-    if (!similar || !changes) {
-      return customizeMetric(costModel.graph, edgeCosts);
-    }
-    const metric = copyMetric(similar);
-    updateMetric(metric, changes);
-    return metric;
   }
 }

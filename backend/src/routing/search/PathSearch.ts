@@ -13,7 +13,7 @@ import { ACCESS_PHASE_COUNT, AccessPhase, getNextAccessPhase } from './accessPha
 import { estimateRemainingCost, type Goal } from './goal.ts';
 import { NO_LABEL, NO_POSITION, type LabelStore } from './LabelStore.ts';
 import { getRecentTurnDeg } from './recentTurn.ts';
-import type { SearchBuffers } from './SearchBuffers.ts';
+import { ANY_EDGE, type SearchBuffers } from './SearchBuffers.ts';
 import type { StopPosition } from './stops.ts';
 
 /** A long vehicle's labels compete only if their recent turns round to the same multiple of this. */
@@ -31,12 +31,18 @@ export class PathSearch {
   private readonly costModel: CostModel;
   private readonly goals: readonly Goal[];
   private readonly labels: LabelStore;
+  private readonly forcedSuccessors: Int32Array;
 
-  constructor(costModel: CostModel, goals: readonly Goal[], { labels, queue }: SearchBuffers) {
+  constructor(
+    costModel: CostModel,
+    goals: readonly Goal[],
+    { labels, queue, forcedSuccessors }: SearchBuffers,
+  ) {
     this.graph = costModel.graph;
     this.costModel = costModel;
     this.goals = goals;
     this.labels = labels;
+    this.forcedSuccessors = forcedSuccessors;
     this.queue = queue;
     queue.clear();
     labels.startSearch();
@@ -100,10 +106,15 @@ export class PathSearch {
     const node = graph.headNode[from];
     const recentTurnDeg = getRecentTurnDeg(graph, labels, label);
     const remainingM = this.goals[labels.goalIndex[label]].zone.getRemainingM(from);
+    const forcedEdge = this.forcedSuccessors[from];
     const endDistanceM = Math.min(labels.distanceM[label], remainingM);
     for (let slot = graph.firstOutgoing[node]; slot < graph.firstOutgoing[node + 1]; slot++) {
       const to = graph.outgoing[slot];
-      if (to === reverseDirectedEdge(from) || !graph.isDirectionOpen[to]) {
+      const isAllowed =
+        forcedEdge === ANY_EDGE
+          ? to !== reverseDirectedEdge(from) && graph.isDirectionOpen[to] === 1
+          : to === forcedEdge;
+      if (!isAllowed) {
         continue;
       }
       const turnState = getNextTurnState(
@@ -203,12 +214,16 @@ export class PathSearch {
     );
   }
 
-  /** The metric overstates costs inside the first allowance and on local-access roads. */
+  /**
+   * Zero where the metric would overstate the cost, which is inside the first allowance and on
+   * local-access roads, and after a forced move, which leaves nothing to choose.
+   */
   private estimateCostFrom(label: number): number {
     const { labels } = this;
     if (
       labels.distanceM[label] < this.costModel.allowanceM ||
-      labels.accessPhase[labels.parent[label]] === AccessPhase.Leaving
+      labels.accessPhase[labels.parent[label]] === AccessPhase.Leaving ||
+      this.forcedSuccessors[labels.directedEdge[labels.parent[label]]] !== ANY_EDGE
     ) {
       return 0;
     }

@@ -3,6 +3,8 @@ import type { RoadGraph } from '../../roads/index.ts';
 import { HierarchyPotential, type Potential } from '../metrics/HierarchyPotential.ts';
 import { LabelStore } from './LabelStore.ts';
 
+export const ANY_EDGE = -1;
+
 /** Everything of the graph's size that a search writes to. It is allocated once, not for each trip. */
 export class SearchBuffers {
   readonly labels: LabelStore;
@@ -12,6 +14,8 @@ export class SearchBuffers {
   readonly rejoinPotential: HierarchyPotential;
   /** By directed edge: a bit for each of those routes that uses it. */
   readonly routeMasks: Uint8Array;
+  /** By directed edge: the only edge that a search may take after it, or ANY_EDGE. */
+  readonly forcedSuccessors: Int32Array;
   private readonly graph: RoadGraph;
   private readonly createPotential: () => Potential;
   private readonly goalPotentials: Potential[] = [];
@@ -22,6 +26,7 @@ export class SearchBuffers {
     this.graph = graph;
     this.createPotential = createPotential;
     this.labels = new LabelStore(graph.turns.stateCount);
+    this.forcedSuccessors = new Int32Array(2 * graph.edgeCount).fill(ANY_EDGE);
     this.routeMasks = new Uint8Array(2 * graph.edgeCount);
     this.forkPotential = new HierarchyPotential(graph.hierarchy);
     this.rejoinPotential = new HierarchyPotential(graph.hierarchy);

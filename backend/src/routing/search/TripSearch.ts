@@ -45,6 +45,7 @@ export class TripSearch {
   /** The best search's labels whose edge begins inside the first allowance, parents first. */
   departureLabels: number[] = [];
   private readonly stops: TripStops;
+  private attempts = SEARCH_ATTEMPTS;
   private destination: { goal: Goal; zoneEdgeCount: number } | null = null;
 
   constructor(stops: TripStops, costModel: CostModel, metric: Metric, buffers: SearchBuffers) {
@@ -52,6 +53,11 @@ export class TripSearch {
     this.costModel = costModel;
     this.metric = metric;
     this.buffers = buffers;
+  }
+
+  /** From now on, a search that reaches the first label limit gives up instead of restarting. */
+  limitEffort(): void {
+    this.attempts = SEARCH_ATTEMPTS.slice(0, 1);
   }
 
   findBestRoute(): FoundRoute | null {
@@ -104,7 +110,7 @@ export class TripSearch {
     via: GoalPosition[] | null,
   ): FoundRoute | null {
     const { labels } = this.buffers;
-    for (const { zoneEdgeCount, maxLabelCount } of SEARCH_ATTEMPTS) {
+    for (const { zoneEdgeCount, maxLabelCount } of this.attempts) {
       const destinationGoal = this.getDestinationGoal(zoneEdgeCount);
       this.stopGoals = via
         ? [this.createStopGoal(via, VIA_BUFFER_INDEX, zoneEdgeCount), destinationGoal]
