@@ -1,18 +1,19 @@
-import { addDays } from '@spanwise/core';
 import { expect, test } from './support/journeyTest';
 import {
-  chooseDate,
+  addCrane,
   fillFields,
-  openMenuItem,
-  pressHeaderBack,
+  fillPermit,
+  inviteDriver,
+  joinFleet,
   pressOption,
+  searchForPoint,
+  signOut,
 } from './support/managing';
 import {
   calculateRoutes,
   chooseDestination,
   createFleet,
   FLEET_MANAGER_EMAIL,
-  getToday,
   planRoute,
 } from './support/planning';
 
@@ -20,27 +21,6 @@ const DESTINATION = 'Southgate Substation';
 const CONFIRM_ROADS = 'These roads match the permit';
 
 test.override({ hasDemoData: false });
-
-async function addCrane(phone) {
-  await phone.pressButton('Add vehicle');
-  await phone.pressButton('Start from a preset');
-  await phone.pressButton('3-axle all-terrain crane');
-  await fillFields(phone, { Name: 'Crane 1' });
-  await pressOption(phone, 'checkbox', 'I have checked these figures');
-  await phone.pressButton('Save');
-}
-
-async function fillPermit(phone) {
-  await fillFields(phone, { Reference: 'OW-1' });
-  await chooseDate(phone, 'Valid to', addDays(getToday(), 90));
-  await pressOption(phone, 'checkbox', 'Heavy Haul');
-}
-
-async function searchForPoint(phone, buttonName, placeName) {
-  await phone.pressButton(buttonName);
-  await phone.getByRole('textbox').fill(placeName);
-  await phone.pressButton(placeName);
-}
 
 test('a manager gets from a new account to a first route round an excluded bridge', async ({
   phone,
@@ -125,21 +105,10 @@ test('a corridor that is added from Plan makes the trip compliant', async ({ pho
 test('an invited driver joins with the code that the manager sees', async ({ phone, backend }) => {
   const { client } = await createFleet(backend);
   await phone.signIn(FLEET_MANAGER_EMAIL);
-  await openMenuItem(phone, 'Users');
-  await phone.pressButton('Invite user');
-  await fillFields(phone, { Name: 'Test driver' });
-  await phone.pressButton('Create invite code');
-  const inviteCode = await phone.getByText(/^\w{5}-\w{5}$/).textContent();
-  await pressHeaderBack(phone);
-  await pressHeaderBack(phone);
-  await openMenuItem(phone, 'Settings');
-  await phone.pressButton('Sign out');
-  await phone.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  const inviteCode = await inviteDriver(phone);
+  await signOut(phone);
 
-  await phone.signIn('driver@fleet.example');
-  await phone.pressButton('Join with invite code');
-  await fillFields(phone, { 'Invite code': inviteCode, 'Your name': 'Test driver' });
-  await phone.pressButton('Join fleet');
+  await joinFleet(phone, inviteCode);
 
   await expect(phone.getByText('Add a vehicle to start')).toBeVisible();
   expect(await client.get('/members')).toContainEqual(

@@ -47,8 +47,7 @@ export const corridors = {
     start: { title: 'Where does it start?', search: 'Search for the start' },
     end: { title: 'Where does it end?', search: 'Search for the end' },
     pickHint: 'Tap the map, or search.',
-    adjustHint:
-      'Check each road against the permit. To change the route, tap a road that it must use.',
+    adjustHint: 'Not right? Tap the road that the permit names.',
     roads_one: '{{length}} · {{count}} road',
     roads_other: '{{length}} · {{count}} roads',
     tracing: 'Finding the roads…',

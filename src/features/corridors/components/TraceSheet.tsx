@@ -1,10 +1,12 @@
 import { formatDistance, type RoadSpan } from '@spanwise/core';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import {
   Button,
   Column,
   LoadingState,
+  MapSheet,
   Notice,
   Row,
   Text,
@@ -93,30 +95,34 @@ export function TraceSheet({ trace, onConfirm }: { trace: Trace; onConfirm: () =
     count: roads.length,
   });
   return (
-    <PlanSheet
-      header={
-        <Text role="heading" variant="heading">
-          {summary}
-        </Text>
-      }
-      footer={
-        <Button
-          icon="check"
-          label={t(isLoading ? 'tracing' : 'confirm')}
-          isLoading={isLoading}
-          onPress={onConfirm}
-        />
-      }
-    >
-      <Text variant="caption" color="secondary">
-        {t('adjustHint')}
+    <RoadSheet>
+      <Text role="heading" variant="heading">
+        {summary}
       </Text>
-      {roads.map((road, index) => (
-        <RoadRow key={index} road={road} number={index + 1} />
-      ))}
-    </PlanSheet>
+      <ScrollView persistentScrollbar>
+        <Column>
+          <Text variant="caption" color="secondary">
+            {t('adjustHint')}
+          </Text>
+          {roads.map((road, index) => (
+            <RoadRow key={index} road={road} number={index + 1} />
+          ))}
+        </Column>
+      </ScrollView>
+      <Button
+        icon="check"
+        label={t(isLoading ? 'tracing' : 'confirm')}
+        isLoading={isLoading}
+        onPress={onConfirm}
+      />
+    </RoadSheet>
   );
 }
+
+/** The height is fixed, so that a longer list never covers the point that was just tapped. */
+const RoadSheet = styled(MapSheet)`
+  height: 38%;
+`;
 
 const RoadNumber = styled(Text)`
   min-width: ${spacing.md}px;

@@ -2,9 +2,10 @@ import { formatCalendarDay, formatSpeed, type Permit } from '@spanwise/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailRow, Divider, ListRow, RowCard, Section } from '../../../shared/components';
-import { formatNetworks, formatRegion, formatVehicleSize } from '../../../shared/wording';
+import { formatNetworks, formatRegion } from '../../../shared/wording';
 import { useFleetData, useRecord, useSettings } from '../../../store/hooks';
 import { RigThumbnail } from '../../vehicles/components/RigDrawing';
+import { formatVehicleSummary } from '../../vehicles/utils/formatVehicleSummary';
 import { ConditionRows, ExclusionRows } from './StructureRows';
 
 export function PermitSummary({ permit }: { permit: Permit }) {
@@ -17,7 +18,7 @@ export function PermitSummary({ permit }: { permit: Permit }) {
         <ListRow
           leading={<RigThumbnail rig={vehicle} />}
           title={vehicle.label}
-          subtitle={formatVehicleSize(vehicle, units)}
+          subtitle={formatVehicleSummary(vehicle, units)}
         />
       )}
       <Divider />

@@ -6,9 +6,12 @@ import type { ListEntry } from '../utils/structureList';
 export function useStructureSelection(listedIds: readonly string[]) {
   const [selectedById, setSelectedById] = useState(new Map<string, MapStructure>());
 
-  return useMemo(() => {
+  const isListed = useMemo(() => {
     const listedIdSet = new Set(listedIds);
-    const isListed = (id: string) => listedIdSet.has(id);
+    return (id: string) => listedIdSet.has(id);
+  }, [listedIds]);
+
+  return useMemo(() => {
     const isChosen = (id: string) => isListed(id) || selectedById.has(id);
     const isResolved = (entry: ListEntry) => entry.candidates.some(({ id }) => isChosen(id));
 
@@ -29,7 +32,7 @@ export function useStructureSelection(listedIds: readonly string[]) {
 
     const structures = [...selectedById.values()];
     return { structures, isListed, isChosen, isResolved, addStructures, toggleStructure };
-  }, [listedIds, selectedById]);
+  }, [isListed, selectedById]);
 }
 
 export type StructureSelection = ReturnType<typeof useStructureSelection>;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, Column, MenuRow, RowCard } from '../../../shared/components';
-import { formatVehicleSize } from '../../../shared/wording';
 import { useSettings } from '../../../store/hooks';
+import { formatVehicleSummary } from '../utils/formatVehicleSummary';
 import { PRESET_IDS, VEHICLE_PRESETS, type PresetId } from '../utils/presets';
 import { RigThumbnail } from './RigDrawing';
 
@@ -41,7 +41,7 @@ export function PresetPicker({ presetId, onSelect }: PresetPickerProps) {
               key={id}
               leading={<RigThumbnail rig={VEHICLE_PRESETS[id]} />}
               title={t(`names.${id}`)}
-              subtitle={formatVehicleSize(VEHICLE_PRESETS[id], units)}
+              subtitle={formatVehicleSummary(VEHICLE_PRESETS[id], units)}
               onPress={() => selectPreset(id)}
             />
           ))}

@@ -14,7 +14,7 @@ const AXLE_START_X = 34;
 const AXLE_END_X = 294;
 const BODY_HEIGHT = 98;
 const LABEL_HEIGHT = 22;
-const MIN_LABEL_SPACING = 62;
+const LABEL_WIDTHS = { metric: 52, imperial: 70 };
 const THUMBNAIL_WIDTH = 76;
 
 /** In the form, the numbers may be blank or invalid. */
@@ -71,7 +71,7 @@ export function RigDrawing({ rig }: { rig: Rig }) {
   const centerXs = layout.wheelXsByGroup.map(xs => (xs[0] + xs[xs.length - 1]) / 2);
   const hasLabels =
     rig.axleGroups.length > 0 &&
-    centerXs.every((x, index) => index === 0 || x - centerXs[index - 1] >= MIN_LABEL_SPACING);
+    centerXs.every((x, index) => index === 0 || x - centerXs[index - 1] >= LABEL_WIDTHS[units]);
   const height = BODY_HEIGHT + (hasLabels ? LABEL_HEIGHT : 0);
 
   return (

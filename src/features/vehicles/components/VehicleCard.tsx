@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/stack';
 import { RecordCard } from '../../../shared/records';
-import { formatVehicleSize } from '../../../shared/wording';
 import { useSettings } from '../../../store/hooks';
+import { formatVehicleSummary } from '../utils/formatVehicleSummary';
 import { RigThumbnail } from './RigDrawing';
 import { VehicleBadges } from './VehicleBadges';
 
@@ -21,7 +21,7 @@ export const VehicleCard = memo(({ vehicle, hasValidPermit }: VehicleCardProps) 
   return (
     <RecordCard
       title={vehicle.label}
-      subtitle={formatVehicleSize(vehicle, units)}
+      subtitle={formatVehicleSummary(vehicle, units)}
       leading={<RigThumbnail rig={vehicle} />}
       onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
     >

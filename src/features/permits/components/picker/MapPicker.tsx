@@ -44,6 +44,7 @@ export function MapPicker({
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [pressedStructure, setPressedStructure] = useState<MapStructure | null>(null);
 
+  const { isListed } = selection;
   const box = viewport && viewport.zoom >= MIN_MAP_STRUCTURE_ZOOM ? viewport.box : null;
   const request = useMemo(() => box && (() => searchMap({ box })), [searchMap, box]);
   const {
@@ -53,17 +54,22 @@ export function MapPicker({
   } = useDebouncedRequest(request, MAP_REQUEST_DELAY_MS);
 
   // The fleet's source can hold thousands of points, so it does not change with a pan or a tap.
-  const fleetSource = useMemo(
-    () => createClusteredStructureSource(toMarkers(fleetStructures, 'open')),
-    [fleetStructures],
-  );
+  const fleetSource = useMemo(() => {
+    const listed = fleetStructures.filter(({ id }) => isListed(id));
+    const others = fleetStructures.filter(({ id }) => !isListed(id));
+    return createClusteredStructureSource([
+      ...toMarkers(others, 'open'),
+      ...toMarkers(listed, selectedStatus),
+    ]);
+  }, [fleetStructures, isListed, selectedStatus]);
   const sources = useMemo(() => {
+    const unlisted = (mapStructures ?? []).filter(({ id }) => !isListed(id));
     const markers = [
-      ...toMarkers(mapStructures ?? [], 'open'),
+      ...toMarkers(unlisted, 'open'),
       ...toMarkers(selection.structures, selectedStatus),
     ];
     return [fleetSource, createTripStructureSource(markers)];
-  }, [fleetSource, mapStructures, selection.structures, selectedStatus]);
+  }, [fleetSource, mapStructures, isListed, selection.structures, selectedStatus]);
 
   function handlePress(press: MapPress): void {
     const pressedId = getPressedStructureId(press);
