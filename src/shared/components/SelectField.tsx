@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import type { ColorRole } from '../constants/theme';
+import { spacing, type ColorRole } from '../constants/theme';
 import { Field, fieldBoxCss, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Column } from './layout';
@@ -43,4 +43,6 @@ export function SelectField({
 
 const Box = styled(Touchable)<{ $borderColor: ColorRole }>`
   ${fieldBoxCss}
+  padding-top: ${spacing.xs}px;
+  padding-bottom: ${spacing.xs}px;
 `;

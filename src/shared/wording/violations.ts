@@ -22,7 +22,7 @@ const MAX_LISTED_GAP_ROADS = 4;
 
 const t = i18n.getFixedT(null, 'wording');
 
-export interface ViolationDescription {
+interface ViolationDescription {
   /** The structure, road or record at fault. */
   subject: string;
   /** The limit and the vehicle's figure, or the ban. */

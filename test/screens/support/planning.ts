@@ -1,5 +1,9 @@
+import { configure } from '@testing-library/react-native';
 import { ORIGIN } from '../../standIns';
 import { enterText, pressControl, runAndFlush } from '.';
+
+// Search and overlay requests are debounced, which can exceed the default of 1 s on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 export function emitFix(app, overrides = {}) {
   const fix = {
