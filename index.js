@@ -1,3 +1,4 @@
+import './src/native/textDecoderPolyfill';
 import { Suspense, use } from 'react';
 import { AppRegistry } from 'react-native';
 import App from './App';
