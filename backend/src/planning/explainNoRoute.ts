@@ -2,11 +2,10 @@ import {
   deduplicateViolations,
   formatViolationMessage,
   type NoRoute,
-  type ObstacleViolation,
   type RouteResponse,
   type Violation,
 } from '@spanwise/core';
-import { toBlockingStructures } from '../restrictions/index.ts';
+import { isObstacle, toBlockingStructures } from '../restrictions/index.ts';
 import {
   FEWEST_CLOSURES,
   FEWEST_CLOSURES_ON_NETWORK,
@@ -30,10 +29,6 @@ const CAUSE_MESSAGES: Record<NoRoute['cause'], string> = {
     'Every way has a hairpin or a turn across a median that is too tight for this vehicle.',
   disconnected: 'No public road joins these points in the direction of travel.',
 };
-
-function isObstacle(violation: Violation): violation is ObstacleViolation {
-  return 'structureId' in violation;
-}
 
 function isShareViolation(violation: Violation): boolean {
   return violation.rule === 'network_share';

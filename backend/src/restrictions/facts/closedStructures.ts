@@ -30,7 +30,7 @@ const ALARM_RADIUS_M = 5000;
 const APPROACH_LENGTH_M = 800;
 const EXIT_LENGTH_M = 10;
 
-function isObstacle(violation: Violation): violation is ObstacleViolation {
+export function isObstacle(violation: Violation): violation is ObstacleViolation {
   return 'structureId' in violation;
 }
 
