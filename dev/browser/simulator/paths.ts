@@ -1,16 +1,11 @@
-import {
-  measureLine,
-  offsetPoint,
-  sliceLine,
-  type LatLon,
-  type MeasuredLine,
-} from '@spanwise/core';
+import { measureLine, sliceLine, type LatLon, type MeasuredLine } from '@spanwise/core';
 import type { PreparedRoute } from '../../../src/features/navigate/guidance/preparedRoute';
 import {
   findLowestCost,
   findNearestProjection,
   findProjectionsWithin,
 } from '../../../src/features/navigate/guidance/segmentIndex';
+import { movePoint } from '../../../src/features/navigate/movePoint';
 
 const WRONG_TURN_LENGTH_M = 800;
 const SAME_ROAD_TOLERANCE_M = 5;
@@ -28,8 +23,5 @@ export function createRoutePath(
 
 /** Leaves at a right angle to the left. The simulator has no road graph, so the path is straight. */
 export function createWrongTurnPath(position: LatLon, headingDeg: number): MeasuredLine {
-  const bearingRad = ((headingDeg - 90) * Math.PI) / 180;
-  const eastM = WRONG_TURN_LENGTH_M * Math.sin(bearingRad);
-  const northM = WRONG_TURN_LENGTH_M * Math.cos(bearingRad);
-  return measureLine([position, offsetPoint(position, eastM, northM)]);
+  return measureLine([position, movePoint(position, headingDeg - 90, WRONG_TURN_LENGTH_M)]);
 }

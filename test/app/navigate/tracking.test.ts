@@ -109,6 +109,12 @@ describe('a route that overlaps itself', () => {
     expect(drive.getState().progressM).toBeCloseTo(5, -1);
   });
 
+  it('does not finish when the vehicle first moves the wrong way at the start', () => {
+    const drive = startDrive(outAndBack);
+    drive.sendFix([10, 0], { headingDeg: 270 });
+    expect(drive.getState().tripState).toBe('navigating');
+  });
+
   it('is joined by heading', () => {
     const drive = startDrive(outAndBack);
     drive.sendFix([500, 0], { headingDeg: 270 });

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { blockedResponse, createRoute, route } from '../../standIns';
+import {
+  blockedResponse,
+  cranePermit,
+  createRoute,
+  riverBridgeCondition,
+  route,
+} from '../../standIns';
 import { getMapProps, pressControl, runAndFlush } from '../support';
 import { openNavigate } from './support';
 
@@ -74,6 +80,20 @@ describe('Navigate', () => {
       [1000, 1000],
     ]);
     expect(screen.getByLabelText('Stop: Mill Bridge')).toHaveTextContent(/500 m/);
+  });
+
+  it('keeps the pilot requirement of a new route on the screen until it is accepted', async () => {
+    const { app, driveWrongTurn } = await openNavigate();
+    app.backend.putRecord('permits', {
+      ...cranePermit,
+      conditions: [{ ...riverBridgeCondition, pilotRequired: true }],
+    });
+    await driveWrongTurn();
+    await pressControl('Review 1 change');
+    expect(screen.getByText(/pilot required/)).toBeOnTheScreen();
+
+    await pressControl('Accept');
+    expect(screen.queryByText('Review 1 change')).toBeNull();
   });
 
   it('follows the vehicle again after Recentre', async () => {

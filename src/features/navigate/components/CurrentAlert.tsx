@@ -4,7 +4,8 @@ import { Icon, LimitRoundel } from '../../../shared/components';
 import { describeViolation } from '../../../shared/wording';
 import { useSettings } from '../../../store/hooks';
 import { getClosure, isObstacle } from '../guidance/routeClosure';
-import { getActiveWarnings, getWarningKey } from '../guidance/warnings';
+import { getBannerWarning } from '../guidance/selectors';
+import { getWarningKey } from '../guidance/warnings';
 import { useGuidance } from '../hooks/useTrip';
 import { ALERT_SIGN_SIZE, AlertBanner } from './AlertBanner';
 import { WarningBanner } from './WarningBanner';
@@ -57,21 +58,20 @@ function ClosureBanner({ violation }: { violation: Violation }) {
   );
 }
 
-/** Shows the most urgent danger, and the nearest warning. Later warnings are in `WarningQueue`. */
+/** Shows one banner, for the most urgent alert. Other warnings are in `WarningQueue`. */
 export function CurrentAlert() {
   const closedStructure = useGuidance(({ alarm }) => alarm?.structure);
   const closure = useGuidance(getClosure);
-  const warning = useGuidance(guidance => getActiveWarnings(guidance).at(0));
+  const warning = useGuidance(getBannerWarning);
   const route = useGuidance(({ prepared }) => prepared.route);
   if (closedStructure) {
     return <AlarmBanner key={closedStructure.id} structure={closedStructure} />;
   }
+  if (closure) {
+    return <ClosureBanner violation={closure} />;
+  }
   return (
-    <>
-      {closure && <ClosureBanner violation={closure} />}
-      {warning && route && (
-        <WarningBanner key={getWarningKey(warning)} route={route} warning={warning} />
-      )}
-    </>
+    warning &&
+    route && <WarningBanner key={getWarningKey(warning)} route={route} warning={warning} />
   );
 }

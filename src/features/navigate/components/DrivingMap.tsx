@@ -21,11 +21,15 @@ import type {
 } from '../../../shared/services/map';
 import { useAppContext, useDownloads, useSettings } from '../../../store/hooks';
 import { getCameraView } from '../cameraView';
+import { getCurrentInstruction } from '../guidance/prompts';
 import { getPuckPosition } from '../guidance/selectors';
 import { useGuidance, useTrip } from '../hooks/useTrip';
+import { createManeuverSource } from '../maneuverSource';
 
 function useDrivingSources(): MapSource[] {
   const plannedRoute = useTrip(({ trip }) => trip?.plannedRoute);
+  const line = useGuidance(({ prepared }) => prepared.line);
+  const maneuver = useGuidance(guidance => getCurrentInstruction(guidance)?.maneuver ?? null);
   const checkedRoute = useGuidance(({ prepared }) => prepared.route);
   const closedStructures = useGuidance(({ closedRoads }) => closedRoads.structures);
   const overlays = useDownloads(
@@ -48,6 +52,7 @@ function useDrivingSources(): MapSource[] {
         : [],
     [plannedRoute],
   );
+  const maneuverSource = useMemo(() => createManeuverSource(line, maneuver), [line, maneuver]);
   const structureSource = useMemo(() => {
     const warnedMarkers = checkedRoute ? getWarnedMarkers(checkedRoute) : [];
     const closedMarkers = (closedStructures ?? []).map(structure => ({
@@ -58,8 +63,8 @@ function useDrivingSources(): MapSource[] {
   }, [checkedRoute, closedStructures]);
 
   return useMemo(
-    () => [overlaySource, ...routeSources, structureSource],
-    [overlaySource, routeSources, structureSource],
+    () => [overlaySource, ...routeSources, maneuverSource, structureSource],
+    [overlaySource, routeSources, maneuverSource, structureSource],
   );
 }
 

@@ -132,6 +132,7 @@ const TopStack = styled(ContentColumn)`
 const ClearArea = styled(Row)`
   flex: 1;
   align-items: stretch;
+  overflow: hidden;
   padding: 0px ${spacing.md}px;
 `;
 

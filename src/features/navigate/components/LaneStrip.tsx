@@ -6,7 +6,7 @@ import { Row } from '../../../shared/components';
 import { radii } from '../../../shared/constants/theme';
 import { ARROW_VIEW_BOX, ArrowGraphic } from './ManeuverArrow';
 
-const ARROW_SIZE = 28;
+const ARROW_SIZE = 32;
 
 interface LaneStripProps {
   lanes: readonly Lane[];

@@ -14,7 +14,7 @@ import {
   SlideIn,
   Touchable,
 } from '../../../shared/components';
-import { spacing } from '../../../shared/constants/theme';
+import { sizes, spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/navigation/stack';
 import { formatDuration, formatVehicleSize } from '../../../shared/wording';
 import { useRecord, useSettings } from '../../../store/hooks';
@@ -43,7 +43,7 @@ function RemainingTrip() {
       <Figure $size={28} numberOfLines={1} adjustsFontSizeToFit>
         {duration}
       </Figure>
-      <DrivingText variant="bodyStrong" color="secondary" numberOfLines={1}>
+      <DrivingText variant="bodyStrong" color="secondary" numberOfLines={1} adjustsFontSizeToFit>
         {arrivalTime ? t('progress', { distance, arrivalTime }) : distance}
       </DrivingText>
     </Column>
@@ -122,15 +122,15 @@ export function TripSheet({
   return (
     <Sheet onLayout={onLayout} $isExpanded={isExpanded}>
       <GestureDetector gesture={swipe}>
-        <Row collapsable={false}>
-          <Summary
+        <Row $gap="none" collapsable={false}>
+          <RemainingTrip />
+          <Toggle
             accessibilityLabel={t(isExpanded ? 'controls.hideDetails' : 'controls.showDetails')}
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
           >
-            <RemainingTrip />
             <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} color="accent" size={28} />
-          </Summary>
+          </Toggle>
           <EndSlot>
             <Button isLarge variant="danger" label={t('controls.end')} onPress={onEnd} />
           </EndSlot>
@@ -153,12 +153,12 @@ const Sheet = styled(MapSheet)<{ $isExpanded: boolean }>`
 `;
 
 const EndSlot = styled.View`
-  min-width: 26%;
+  min-width: 24%;
 `;
 
-const Summary = styled(Touchable)`
-  flex: 1;
-  flex-direction: row;
+const Toggle = styled(Touchable)`
   align-items: center;
-  align-self: stretch;
+  justify-content: center;
+  min-height: ${sizes.drivingTouchTarget}px;
+  margin-left: ${-spacing.sm}px;
 `;

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { Icon, Touchable } from '../../../shared/components';
 import { sizes, spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/navigation/stack';
-import { listUpcomingWarnings } from '../guidance/selectors';
+import { getBannerWarning, listUpcomingWarnings } from '../guidance/selectors';
 import type { GuidanceState } from '../guidance/state';
 import { getActiveWarnings, getWarningKey } from '../guidance/warnings';
 import { useGuidance } from '../hooks/useTrip';
@@ -15,7 +15,7 @@ import { Pill, PILL_HEIGHT } from './Pill';
 const MAX_VISIBLE_COUNT = 2;
 
 function listQueuedWarnings(guidance: GuidanceState): Warning[] {
-  const bannerWarning = getActiveWarnings(guidance).at(0);
+  const bannerWarning = getBannerWarning(guidance);
   return listUpcomingWarnings(guidance).filter(warning => warning !== bannerWarning);
 }
 

@@ -1,5 +1,5 @@
 // Gives a direction and a distance, not a path: the roads that lead back have not been checked.
-import { getBearingDeg, getTurnAngleDeg, type LatLon } from '@spanwise/core';
+import { getBearingDeg, getTurnAngleDeg } from '@spanwise/core';
 import type { LocationFix } from '../../../shared/services/location';
 import type { Announcement } from './announcement';
 import { findNearestProjection } from './segmentIndex';
@@ -15,7 +15,6 @@ export type RelativeDirection = 'ahead' | 'right' | 'behind' | 'left' | 'opposit
 
 /** The nearest point of the route. */
 export interface ReturnTarget {
-  point: LatLon;
   distanceM: number;
   /** Clockwise from the vehicle's last known heading, in [-180, 180). Null before it has moved. */
   relativeBearingDeg: number | null;
@@ -57,13 +56,13 @@ function findReturnTarget(state: GuidanceState, fix: LocationFix): ReturnTarget 
   const { point, distanceM, bearingDeg } = nearest;
   const { headingDeg } = state;
   if (headingDeg === null) {
-    return { point, distanceM, relativeBearingDeg: null, isWrongWay: false };
+    return { distanceM, relativeBearingDeg: null, isWrongWay: false };
   }
   const headingErrorDeg = Math.abs(getTurnAngleDeg(headingDeg, bearingDeg));
   const isWrongWay = distanceM <= SAME_ROAD_DISTANCE_M && headingErrorDeg >= BEHIND_ANGLE_DEG;
   const targetBearingDeg = isWrongWay ? bearingDeg : getBearingDeg(fix, point);
   const relativeBearingDeg = getTurnAngleDeg(headingDeg, targetBearingDeg);
-  return { point, distanceM, relativeBearingDeg, isWrongWay };
+  return { distanceM, relativeBearingDeg, isWrongWay };
 }
 
 export function updateReturnTarget(state: GuidanceState, fix: LocationFix): Transition {

@@ -1,8 +1,9 @@
 // Values that the screen derives from the guidance state.
 import { getBearingDeg, getPointAtOffset, type Warning } from '@spanwise/core';
 import type { PuckPosition } from '../../../shared/services/map';
+import { getClosure } from './routeClosure';
 import { isMatched, isOnRoute, type GuidanceState } from './state';
-import { isWarningPassed } from './warnings';
+import { getActiveWarnings, isWarningPassed } from './warnings';
 
 /** The puck's heading is the bearing across this distance on each side, which smooths corners. */
 const HEADING_RADIUS_M = 12;
@@ -40,6 +41,11 @@ export function getPuckPosition(state: GuidanceState): PuckPosition | null {
     getPointAtOffset(line, state.progressM + HEADING_RADIUS_M),
   );
   return { ...getPointAtOffset(line, state.progressM), headingDeg };
+}
+
+/** The nearest active warning, unless the banner is needed for a closed structure or road. */
+export function getBannerWarning(state: GuidanceState): Warning | null {
+  return state.alarm || getClosure(state) ? null : (getActiveWarnings(state).at(0) ?? null);
 }
 
 export function listUpcomingWarnings(state: GuidanceState): Warning[] {

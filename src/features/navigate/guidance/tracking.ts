@@ -1,5 +1,5 @@
 // Decides whether the vehicle is on the route, and how far along. Re-routing is decided elsewhere.
-import type { LatLon } from '@spanwise/core';
+import { getDistanceM, type LatLon } from '@spanwise/core';
 import type { LocationFix } from '../../../shared/services/location';
 import {
   extendDeviation,
@@ -18,6 +18,8 @@ import {
 
 /** An estimate that overshot by more than this gave its prompts too early, so they are given again. */
 const PROMPT_RESET_DISTANCE_M = 250;
+const START_AREA_RADIUS_M = 150;
+const MAX_START_AREA_OFFSET_M = 500;
 
 export interface Tracking {
   status: 'not_joined' | 'on_route' | 'off_route';
@@ -78,6 +80,17 @@ function findMatch(
   return roadMatch ?? matchFerry(segmentIndex, route.ferrySpans, fix);
 }
 
+/** A round trip ends beside its start, where joining the last leg would finish it at once. */
+function isReturnLeg(
+  { prepared, progressM }: GuidanceState,
+  match: RouteMatch,
+  fix: LocationFix,
+): boolean {
+  const isAtStart =
+    progressM === 0 && getDistanceM(fix, prepared.line.points[0]) <= START_AREA_RADIUS_M;
+  return isAtStart && match.offsetM > MAX_START_AREA_OFFSET_M;
+}
+
 export function updateTracking(state: GuidanceState, fix: LocationFix): Transition {
   const { status } = state.tracking;
   const match = findMatch(state, fix);
@@ -85,7 +98,8 @@ export function updateTracking(state: GuidanceState, fix: LocationFix): Transiti
     return createTransition(match ? applyMatch(state, match) : applyDeviation(state, fix));
   }
   if (status === 'not_joined') {
-    return createTransition(match ? applyMatch(state, match) : applyApproach(state, fix));
+    const canJoin = match !== null && !isReturnLeg(state, match, fix);
+    return createTransition(canJoin ? applyMatch(state, match) : applyApproach(state, fix));
   }
 
   // A stopped vehicle has no heading, and can be facing the wrong way or waiting on an overpass.

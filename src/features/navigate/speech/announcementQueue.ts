@@ -26,7 +26,6 @@ function getPriority(announcement: Announcement): number {
     case 'route_closed':
       return PRIORITY.alarm;
     case 'warning':
-    case 'acceptances':
       return PRIORITY.warning;
     case 'status':
       return announcement.status === 'route_invalid' ? PRIORITY.alarm : PRIORITY.prompt;
@@ -35,8 +34,9 @@ function getPriority(announcement: Announcement): number {
   }
 }
 
+/** Acceptances get a tone but no priority, because the driver first needs the new route's turn. */
 function isAlert(announcement: Announcement): boolean {
-  return getPriority(announcement) > PRIORITY.prompt;
+  return getPriority(announcement) > PRIORITY.prompt || announcement.type === 'acceptances';
 }
 
 function isTurnPrompt({ type }: Announcement): boolean {
