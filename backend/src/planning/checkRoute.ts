@@ -8,6 +8,7 @@ import {
   type RouteCheckRequest,
   type RouteCheckResponse,
 } from '@spanwise/core';
+import { hasTightTurn } from '../routing/index.ts';
 import { getStructureIds } from './buildRoute.ts';
 import { matchPolyline } from './matchPolyline.ts';
 import { checkPath, type PlanningContext } from './planningContext.ts';
@@ -41,9 +42,10 @@ export function checkRoute(
     };
   }
   const checked = checkPath(context, path);
+  const isTooTight = hasTightTurn(graph, context.searchTerms.profile, checked.path);
   const { networksUsed, ...facts } = checked.facts;
   return {
-    violations: checked.violations,
+    violations: isTooTight ? [...checked.violations, { rule: 'tight_turn' }] : checked.violations,
     routeUpdate: {
       ...facts,
       structureIds: getStructureIds(checked),

@@ -57,6 +57,38 @@ function findBlockedPaths(
   return blockedPaths;
 }
 
+function findPathsThroughTurnBans(context: PlanningContext, stops: TripStops): CheckedPath[] {
+  const { graph, router, searchTerms } = context;
+  const terms = {
+    profile: searchTerms.profile,
+    turnBanMask: 0,
+    rules: getUnrestrictedRules(graph),
+  };
+  const route = router.createSearch(stops, terms, IGNORE_NETWORK).findBestRoute();
+  return route ? [checkPath(context, route.legs)] : [];
+}
+
+/** The paths whose violations explain the missing route. Each fallback relaxes more rules. */
+function findExplainingPaths(
+  context: PlanningContext,
+  stops: TripStops,
+  closest: CheckedPath | null,
+  unrestrictedPaths: readonly CheckedPath[],
+): readonly CheckedPath[] {
+  if (closest) {
+    const blockedPaths = context.rules.hasNetworkData ? findBlockedPaths(context, stops, true) : [];
+    const meetingShare = unrestrictedPaths.filter(path => !path.violations.some(isShareViolation));
+    return [...(blockedPaths.length > 0 ? blockedPaths : meetingShare), closest];
+  }
+  const blockedPaths = findBlockedPaths(context, stops, false);
+  if (blockedPaths.length > 0) {
+    return blockedPaths;
+  }
+  return unrestrictedPaths.length > 0
+    ? unrestrictedPaths
+    : findPathsThroughTurnBans(context, stops);
+}
+
 function isCutOffByTightTurns(
   { graph, router, searchTerms }: PlanningContext,
   stops: TripStops,
@@ -116,13 +148,7 @@ export function explainNoRoute(
   closest: CheckedPath | null,
   unrestrictedPaths: readonly CheckedPath[],
 ): NoRouteExplanation {
-  const hasNoNetwork = closest !== null && !context.rules.hasNetworkData;
-  const paths = hasNoNetwork ? [] : findBlockedPaths(context, stops, closest !== null);
-  if (closest) {
-    paths.push(closest);
-  } else if (paths.length === 0) {
-    paths.push(...unrestrictedPaths);
-  }
+  const paths = findExplainingPaths(context, stops, closest, unrestrictedPaths);
   const violations = [
     ...deduplicateViolations(paths.flatMap(path => path.violations.filter(isObstacle))),
     ...(closest?.violations.filter(isShareViolation) ?? []),

@@ -6,6 +6,8 @@ import {
   getStopPositions,
   MAX_SNAP_DISTANCE_M,
   reversePosition,
+  selectOriginCandidates,
+  selectViaCandidates,
   type SnapCandidate,
   type StopPosition,
   type TripStops,
@@ -54,9 +56,10 @@ export function getTurnBacks(graph: RoadGraph, positions: readonly StopPosition[
 
 function getOriginPositions(
   graph: RoadGraph,
-  candidates: SnapCandidate[],
+  allCandidates: SnapCandidate[],
   headingDeg: number | null,
 ): Pick<SnappedTrip, 'origin' | 'originTurnBacks'> {
+  const candidates = selectOriginCandidates(graph, allCandidates);
   const allPositions = getStopPositions(graph, candidates, 'end');
   if (headingDeg === null) {
     return { origin: allPositions, originTurnBacks: [] };
@@ -83,7 +86,7 @@ export function snapTrip(
   );
   return {
     ...getOriginPositions(graph, originCandidates, origin.headingDeg ?? null),
-    via: viaCandidates ? getStopPositions(graph, viaCandidates, 'via') : null,
+    via: viaCandidates ? getStopPositions(graph, selectViaCandidates(viaCandidates), 'via') : null,
     destination: getStopPositions(graph, destinationCandidates, 'end'),
   };
 }

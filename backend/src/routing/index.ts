@@ -14,10 +14,13 @@ export {
   type StopPosition,
   type TripStops,
 } from './search/stops.ts';
+export { hasTightTurn } from './search/tightTurns.ts';
 export type { TripSearch } from './search/TripSearch.ts';
 export {
   findSnapCandidates,
   MAX_SNAP_DISTANCE_M,
+  selectOriginCandidates,
+  selectViaCandidates,
   type SnapCandidate,
 } from './snapping/snapCandidates.ts';
 export { getHeadingPositions, getStopPositions } from './snapping/stopPositions.ts';

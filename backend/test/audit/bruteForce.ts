@@ -34,14 +34,23 @@ function* leaveStop(trip, moves, stop, laterStops) {
   yield* extendPath(trip, moves, stop, 1, laterStops);
 }
 
+/** Every path of a few moves that obeys all rules except the network share. */
+export function findOpenPaths(trip) {
+  return leaveStop(
+    trip,
+    [],
+    trip.origin,
+    trip.via ? [trip.via, trip.destination] : [trip.destination],
+  );
+}
+
 /**
  * Whether the planner must find a route: every open path with the fewest off-network meters meets
  * the share. A path that meets it only by being longer is padded, and need not be found.
  */
 export function isRouteRequired(trip) {
-  const stops = trip.via ? [trip.via, trip.destination] : [trip.destination];
   const shares = [];
-  for (const moves of leaveStop(trip, [], trip.origin, stops)) {
+  for (const moves of findOpenPaths(trip)) {
     const share = measureNetworkShare(moves, segment => isOnNetwork(trip, segment));
     if (share.offNetworkM === 0) {
       return true;

@@ -32,7 +32,7 @@ describe('turn bans', () => {
       ways,
       turnRestrictions: [banTurn('PQ', 'Q', 'QU')],
     });
-    expect(noRoute.cause).toBe('disconnected');
+    expect(noRoute.violations).toMatchObject([{ rule: 'turn_ban' }]);
   });
 
   test('obeys a ban through a way', async () => {

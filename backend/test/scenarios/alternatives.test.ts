@@ -52,6 +52,11 @@ describe('alternatives', () => {
     expect(await planPaths({ drawing, cellM: [300, 300], ways })).toHaveLength(routeCount);
   });
 
+  it('are found when the trip starts and ends on the junctions', async () => {
+    const scenario = { ...FOUR_ROADS, origin: 'E', destination: 'B' };
+    expect(await planPaths(scenario)).toEqual(['EB', 'EKJB', 'EQPB']);
+  });
+
   it('all pass the via point', async () => {
     expect(await planPaths({ ...FOUR_ROADS, via: 7 })).toEqual(['BPQE']);
   });
@@ -141,6 +146,11 @@ describe('blocking structures', () => {
       'mass',
       'restricted',
     ]);
+  });
+
+  it('include one on a short trip that needs no network', async () => {
+    const map = { ...drawBypass(), cellM: [40, 3000], segments: [] };
+    expect((await planClosed(map, [5])).blockingIds).toEqual(['5']);
   });
 
   it('include a bridge that only the map knows', async () => {

@@ -64,6 +64,10 @@ describe.each([
     'a bollard between two ways',
     { ways: { AC: {}, CDB: {} }, nodes: { C: { barrier: 'bollard' } } },
   ],
+  [
+    'a height bar in a yard',
+    { ways: { ACD: { highway: 'service' }, DB: {} }, nodes: { C: { maxheight: '3' } } },
+  ],
   ['a short low way', { ways: { AC: {}, CD: { maxheight: '3' }, DB: {} } }],
   ['a weak bridge', { ways: { AC: {}, CD: DECK, DB: {} }, structures: [{ at: 5, maxMassT: 9 }] }],
 ])('a stop 10 m before %s', (_, obstacle) => {
@@ -87,6 +91,37 @@ describe.each([
 
   it('can be left in the other direction', async () => {
     expect(await planPaths({ ...map, destination: 3 })).toEqual(['']);
+  });
+});
+
+describe('an origin 20 m before its only junction', () => {
+  const map = {
+    drawing: 'A-------1B---C',
+    cellM: [20, 60],
+    ways: { AB: {}, BC: {} },
+  };
+
+  it('does not skip a turn ban', async () => {
+    const turnRestrictions = [
+      { from: 'AB', via: 'B', to: 'BC', tags: { restriction: 'no_straight_on' } },
+    ];
+    expect(await planPaths({ ...map, turnRestrictions, destination: 'C' })).toEqual([]);
+  });
+
+  it('is left through the junction when no turn is banned', async () => {
+    expect(await planPaths({ ...map, destination: 'C' })).toEqual(['BC']);
+  });
+});
+
+describe('a via point on a public road', () => {
+  it('does not open a private short cut that passes near it', async () => {
+    const drawing = `
+      A-1-B---------------------E-2-F
+          |         C-7-D       |
+      ${'\n'.repeat(100)}
+          P---------Q   R-------S`;
+    const ways = { AB: {}, BE: { access: 'private' }, EF: {}, BPQCDRSE: {} };
+    expect(await planPaths({ drawing, cellM: [50, 20], ways, via: 7 })).toEqual(['BPQCDRSE']);
   });
 });
 

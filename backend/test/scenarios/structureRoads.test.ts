@@ -188,3 +188,26 @@ describe('a structure on a junction', () => {
     expect(await planTrip(scenario)).toMatchObject({ paths: [], blockingIds: ['B'] });
   });
 });
+
+describe('a crossing whose node the map does not tag', () => {
+  it('binds the road that the railway meets, and not a nearer one', async () => {
+    const map = drawTwinRoads(10, 25, { QX: { railway: 'rail' } });
+    const drawing = map.drawing.replace('\nW\n', '\nW         X\n');
+    const crossing = { at: 5, kind: 'crossing', restricted: true };
+    expect(await listClosedRoads({ ...map, drawing }, crossing)).toEqual(['south']);
+  });
+});
+
+describe('a low overpass recorded beside a plain road', () => {
+  it('binds the farther road, which the map shows beneath a deck', async () => {
+    const drawing = `
+      A-1---------2-B
+             5
+             U
+      S-4---------3-P
+             V`;
+    const ways = { AB: {}, PS: {}, UV: { railway: 'rail', ...DECK } };
+    const overpass = { at: 5, kind: 'overpass', maxHeightM: 4 };
+    expect(await listClosedRoads({ drawing, cellM: [40, 15], ways }, overpass)).toEqual(['south']);
+  });
+});

@@ -66,6 +66,7 @@ describe('a turn ban at a node', () => {
     const turnRestrictions = [createBan('AB', 'B', 'BE')];
     expect(await planTrip({ ...BLOCK, ways, turnRestrictions })).toMatchObject({
       paths: [],
+      brokenRules: ['turn_ban'],
     });
   });
 

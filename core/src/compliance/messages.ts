@@ -114,6 +114,8 @@ export function formatViolationMessage(violation: Violation): string {
       return 'The permit is no longer available for this vehicle.';
     case 'vehicle_unavailable':
       return 'The vehicle is no longer available.';
+    case 'tight_turn':
+      return 'The route has a turn that is too tight for this vehicle.';
     case 'roads_changed':
       return 'The roads have changed since this route was planned.';
     default:

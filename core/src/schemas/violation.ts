@@ -26,7 +26,13 @@ export type NetworkShareViolation = z.infer<typeof networkShareViolationSchema>;
 
 /** Only a route that is checked again can fail in these ways. */
 const staleRouteViolationSchema = z.object({
-  rule: z.enum(['permit_dates', 'permit_unavailable', 'vehicle_unavailable', 'roads_changed']),
+  rule: z.enum([
+    'permit_dates',
+    'permit_unavailable',
+    'vehicle_unavailable',
+    'roads_changed',
+    'tight_turn',
+  ]),
 });
 
 export const violationSchema = z

@@ -74,6 +74,7 @@ export const wording = {
     permit_dates: { subject: 'Permit', reason: 'Not valid today' },
     permit_unavailable: { subject: 'Permit', reason: 'No longer available for this vehicle' },
     vehicle_unavailable: { subject: 'Vehicle', reason: 'No longer available' },
+    tight_turn: { subject: 'Vehicle', reason: 'Too long for a turn on this route' },
     roads_changed: { subject: 'Road data', reason: 'Changed since this route was planned' },
   },
   conditions: {

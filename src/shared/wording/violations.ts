@@ -111,6 +111,7 @@ export function describeViolation(violation: Violation, units: UnitSystem): Viol
     case 'permit_unavailable':
     case 'vehicle_unavailable':
     case 'roads_changed':
+    case 'tight_turn':
       return {
         subject: t(`staleRoute.${violation.rule}.subject`),
         reason: t(`staleRoute.${violation.rule}.reason`),

@@ -5,6 +5,7 @@ import { parseNodeProfile } from '../tags/nodeProfile.ts';
 import { parseRoadProfile, type RoadProfile } from '../tags/roadProfile.ts';
 import { getText } from '../tags/tags.ts';
 import { parseTurnRules, type TurnRule } from '../tags/turnRestriction.ts';
+import { addLevelCrossings } from './addLevelCrossings.ts';
 import { NumberList } from './columns.ts';
 import { FerryCollector } from './ferryCollector.ts';
 import { NO_NODE, NodeStore } from './nodeStore.ts';
@@ -206,5 +207,7 @@ export async function collectMapData(
       }
     },
   });
-  return collector.buildMapData(nodes);
+  const map = collector.buildMapData(nodes);
+  addLevelCrossings(map.lines, nodes);
+  return map;
 }

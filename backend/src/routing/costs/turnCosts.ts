@@ -1,3 +1,4 @@
+import { getTurnAngleDeg } from '@spanwise/core';
 import {
   EdgeFlag,
   getEdge,
@@ -50,6 +51,15 @@ export function getTurnTimeS(
     : getSteeringTimeS(profile, Math.abs(getJunctionAngleDeg(graph, from, to)));
 }
 
+/** On a roundabout, only the angle between the entry and the exit counts. */
+function getManeuverAngleDeg(graph: RoadGraph, from: number, to: number, totalDeg: number): number {
+  if (!hasEdgeFlag(graph, getEdge(from), EdgeFlag.Roundabout)) {
+    return Math.abs(totalDeg);
+  }
+  const isExit = !hasEdgeFlag(graph, getEdge(to), EdgeFlag.Roundabout);
+  return isExit ? Math.abs(getTurnAngleDeg(0, totalDeg)) : 0;
+}
+
 /**
  * Infinity for a turn that the vehicle cannot make. `recentTurnDeg` is the signed change of heading
  * just before this turn, so that two quick turns across a median count as one hairpin.
@@ -67,8 +77,8 @@ export function getTurnCost(
   const signedAngleDeg = getJunctionAngleDeg(graph, from, to);
   const angleDeg = Math.abs(signedAngleDeg);
   const timeS = getSteeringTimeS(profile, angleDeg);
-  const isHairpin =
-    Math.max(angleDeg, Math.abs(signedAngleDeg + recentTurnDeg)) >= HAIRPIN_ANGLE_DEG;
+  const maneuverDeg = getManeuverAngleDeg(graph, from, to, signedAngleDeg + recentTurnDeg);
+  const isHairpin = Math.max(angleDeg, maneuverDeg) >= HAIRPIN_ANGLE_DEG;
   if (!profile.isLong) {
     return isHairpin && endsAtJunction(graph, from) ? timeS + HAIRPIN_PENALTY : timeS;
   }

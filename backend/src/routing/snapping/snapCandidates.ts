@@ -1,7 +1,8 @@
 /** Decides which roads may stand for a point, and what choosing each one costs. */
-import { getDistanceM, type LatLon } from '@spanwise/core';
+import { getBearingDeg, getDistanceM, getTurnAngleDeg, type LatLon } from '@spanwise/core';
 import { CLOSED_FLAGS, RuleFlag } from '../../restrictions/index.ts';
 import {
+  BACKWARD,
   EdgeFlag,
   findEdgesNear,
   FORWARD,
@@ -23,6 +24,8 @@ const POSITION_ERROR_M = 5;
 
 export interface SnapCandidate {
   projection: EdgeProjection;
+  /** The `RuleFlag` bits at the projection. */
+  flags: number;
   /** How much farther from the point it is than the nearest road. */
   extraM: number;
   /** Just along the road from the nearest point, so using it could skip a turn rule. */
@@ -44,12 +47,16 @@ function findNearbyRoads(graph: RoadGraph, point: LatLon): EdgeProjection[] {
   return [];
 }
 
-/** The gate of a car park does not keep a vehicle from the street outside it. */
-function getObstacleFlags(graph: RoadGraph, nearest: EdgeProjection): number {
+function getFlagsAt(rules: RoadRules, { edge, offsetM }: EdgeProjection): number {
+  return rules.getSpanFlags(toDirectedEdge(edge, FORWARD), offsetM - 1, offsetM + 1);
+}
+
+/** The gate of a car park matters only to a vehicle that is inside, and not to a point beside it. */
+function getObstacleFlags(graph: RoadGraph, nearest: EdgeProjection, isOnNearest: boolean): number {
   const isOffStreet =
     graph.roadClass[nearest.edge] >= RoadClass.Service ||
     hasEdgeFlag(graph, nearest.edge, EdgeFlag.NoMotorVehicles);
-  return isOffStreet ? RuleFlag.ClosedByStructure : CLOSED_FLAGS;
+  return isOffStreet && !isOnNearest ? RuleFlag.ClosedByStructure : CLOSED_FLAGS;
 }
 
 /** Leaves out the points just along the road, on the far side of an obstacle. */
@@ -61,19 +68,22 @@ export function findSnapCandidates(
   const roads = findNearbyRoads(graph, point);
   const candidates = roads
     .slice(0, 1)
-    .map(projection => ({ projection, extraM: 0, isLastResort: false, isCutOff: false }));
+    .map(projection => ({
+      projection,
+      flags: getFlagsAt(rules, projection),
+      extraM: 0,
+      isLastResort: false,
+      isCutOff: false,
+    }));
   if (roads.length <= 1) {
     return candidates;
   }
   const [nearest, ...others] = roads;
-  const obstacleFlags = getObstacleFlags(graph, nearest);
+  const isNearestClosed = (candidates[0].flags & CLOSED_FLAGS) !== 0;
+  const isOnNearest = !isNearestClosed && nearest.distanceM <= POSITION_ERROR_M;
+  const obstacleFlags = getObstacleFlags(graph, nearest, isOnNearest);
   const roadDistancesM = measureRoadDistancesM({ graph, rules, obstacleFlags: 0 }, nearest, others);
   const openDistancesM = measureRoadDistancesM({ graph, rules, obstacleFlags }, nearest, others);
-  const nearestFlags = rules.getSpanFlags(
-    toDirectedEdge(nearest.edge, FORWARD),
-    nearest.offsetM - 1,
-    nearest.offsetM + 1,
-  );
 
   others.forEach((projection, index) => {
     const extraM = projection.distanceM - nearest.distanceM;
@@ -81,11 +91,12 @@ export function findSnapCandidates(
     const isAlongRoad =
       roadDistanceM <=
       Math.SQRT2 * getDistanceM(nearest.point, projection.point) + POSITION_ERROR_M;
-    const isPlausible = extraM <= POSITION_ERROR_M || (nearestFlags & CLOSED_FLAGS) !== 0;
+    const isPlausible = extraM <= POSITION_ERROR_M || isNearestClosed;
     const isBeyondObstacle = openDistancesM[index] > 2 * roadDistanceM;
     if (!isBeyondObstacle || !isAlongRoad) {
       candidates.push({
         projection,
+        flags: getFlagsAt(rules, projection),
         extraM,
         isLastResort: isAlongRoad && extraM > POSITION_ERROR_M,
         isCutOff: isBeyondObstacle && !isPlausible,
@@ -93,4 +104,30 @@ export function findSnapCandidates(
     }
   });
   return candidates;
+}
+
+/** Whether traffic on the nearest road may drive toward another candidate. */
+function canDriveToward(graph: RoadGraph, nearest: SnapCandidate, other: SnapCandidate): boolean {
+  const { edge, point, bearingDeg } = nearest.projection;
+  const angleDeg = getTurnAngleDeg(bearingDeg, getBearingDeg(point, other.projection.point));
+  const directedEdge = toDirectedEdge(edge, Math.abs(angleDeg) < 90 ? FORWARD : BACKWARD);
+  return graph.isDirectionOpen[directedEdge] === 1 && (nearest.flags & CLOSED_FLAGS) === 0;
+}
+
+/** A start beyond the next junction would leave the driver to make a forbidden turn unguided. */
+export function selectOriginCandidates(
+  graph: RoadGraph,
+  candidates: SnapCandidate[],
+): SnapCandidate[] {
+  return candidates.filter(
+    candidate => !candidate.isLastResort || !canDriveToward(graph, candidates[0], candidate),
+  );
+}
+
+/** A via point on an open public road must not open a local-access road nearby to through traffic. */
+export function selectViaCandidates(candidates: SnapCandidate[]): SnapCandidate[] {
+  const isOnPublicRoad = (candidates[0].flags & (RuleFlag.LocalAccess | CLOSED_FLAGS)) === 0;
+  return isOnPublicRoad
+    ? candidates.filter(({ flags }) => (flags & RuleFlag.LocalAccess) === 0)
+    : candidates;
 }
