@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./fonts.css" />
     <link rel="stylesheet" href="./frame.css" />
     <title>Spanwise</title>
   </head>

@@ -4,7 +4,9 @@ import { OperatorError } from '../../backend/src/errors';
 const DEFAULT_DATABASE_URL = 'postgres://spanwise:spanwise@127.0.0.1:5432/spanwise';
 const CONNECTION_TIMEOUT_MS = 15_000;
 
-const serverUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+function getServerUrl(): string {
+  return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+}
 
 export async function runQuery(databaseUrl: string, statement: string, values?: unknown[]) {
   const client = new pg.Client({
@@ -21,7 +23,7 @@ export async function runQuery(databaseUrl: string, statement: string, values?: 
 /** Runs `statement` on the database that DATABASE_URL names. */
 async function runAdminQuery(statement: string, values?: string[]) {
   try {
-    return await runQuery(serverUrl, statement, values);
+    return await runQuery(getServerUrl(), statement, values);
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
     throw new OperatorError(
@@ -31,7 +33,7 @@ async function runAdminQuery(statement: string, values?: string[]) {
 }
 
 export function getDatabaseUrl(databaseName: string): string {
-  const url = new URL(serverUrl);
+  const url = new URL(getServerUrl());
   url.pathname = `/${databaseName}`;
   return url.href;
 }

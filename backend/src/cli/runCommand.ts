@@ -1,13 +1,18 @@
+import { existsSync } from 'node:fs';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { OperatorError } from '../errors.ts';
 
 type ErrorClass = new (...parameters: never[]) => Error;
 
-/** Prints an `OperatorError` or one of `inputErrors` as a message. Other errors keep their stack. */
+/**
+ * Runs `command` with the settings of .env, if that exists. Prints an `OperatorError` or one of `inputErrors` as a message. Other errors keep their stack. */
 export async function runCommand(
   command: () => Promise<void>,
   inputErrors: ErrorClass[] = [],
 ): Promise<void> {
+  if (existsSync('.env')) {
+    process.loadEnvFile();
+  }
   try {
     await command();
   } catch (error) {
