@@ -26,7 +26,8 @@ function sendHtml(response, status) {
   response.writeHead(status, { 'Content-Type': 'text/html' }).end('<h1>Log in to Wi-Fi</h1>');
 }
 
-const sendUnauthorized = response => sendJson(response, 401, { code: 'unauthorized', message: 'Sign in.' });
+const sendUnauthorized = response =>
+  sendJson(response, 401, { code: 'unauthorized', message: 'Sign in.' });
 
 test('times out after 15 s and one retry', async () => {
   const { api, clock, server, requests } = await startServer(() => {});
@@ -46,6 +47,21 @@ test('accepts a response just before the timeout', async () => {
   clock.advanceTime(14_999);
   sendJson(response, 200, { usCorridors: true });
   expect(await result).toEqual({ usCorridors: true });
+});
+
+test('restarts the timeout when an upload makes progress', async () => {
+  const { api, clock, server } = await startServer(() => {});
+  const onProgress = vi.fn();
+  const result = api.importStructures(
+    { region: 'NZ', rows: [] },
+    { idempotencyKey: 'key-1', onProgress },
+  );
+  clock.advanceTime(10_000);
+  const [, response] = await once(server, 'request');
+  await vi.waitFor(() => expect(onProgress).toHaveBeenCalledWith(1));
+  clock.advanceTime(10_000);
+  sendJson(response, 200, { imported: 0 });
+  expect(await result).toEqual({ imported: 0 });
 });
 
 test('reports a dropped connection as unreachable', async () => {
@@ -80,10 +96,13 @@ test.each([
   expect(requests).toHaveLength(1);
 });
 
-test.each([200, 401, 404, 502])('reports an HTML page with status %i as unavailable', async status => {
-  const { api } = await startServer(response => sendHtml(response, status));
-  await expect(api.getAccount()).rejects.toMatchObject({ kind: 'unavailable' });
-});
+test.each([200, 401, 404, 502])(
+  'reports an HTML page with status %i as unavailable',
+  async status => {
+    const { api } = await startServer(response => sendHtml(response, status));
+    await expect(api.getAccount()).rejects.toMatchObject({ kind: 'unavailable' });
+  },
+);
 
 test('notifies subscribers of a 401', async () => {
   const { api } = await startServer(sendUnauthorized);
@@ -108,7 +127,10 @@ test('sends the bearer header only while it has a token', async () => {
   await api.getRegionFlags();
   api.setAccessToken(null);
   await api.getRegionFlags();
-  expect(requests.map(({ headers }) => headers.authorization)).toEqual(['Bearer first-token', undefined]);
+  expect(requests.map(({ headers }) => headers.authorization)).toEqual([
+    'Bearer first-token',
+    undefined,
+  ]);
 });
 
 test('encodes search text', async () => {

@@ -109,7 +109,11 @@ export async function findMissingIds(
   return [...new Set(ids)].filter(id => !storedIds.has(id));
 }
 
-async function assertCapacity(write: FleetWrite, collection: Collection, addedCount: number) {
+export async function assertCapacity(
+  write: FleetWrite,
+  collection: Collection,
+  addedCount: number,
+) {
   const table = RECORD_TABLES[collection];
   const limit = MAX_RECORDS_PER_FLEET[collection];
   const storedCount = await write.transaction.$count(table, eq(table.fleetId, write.fleet.id));

@@ -1,4 +1,5 @@
 import type { StructureImportResult } from '@spanwise/core';
+import { assertCapacity } from '../db/recordStore.ts';
 import { selectRegionVersions } from '../db/regionVersions.ts';
 import { upsertStructures } from '../db/upsertStructures.ts';
 import type { PreparedImport } from '../workers/structureImportTask.ts';
@@ -13,6 +14,7 @@ export async function importStructures(
   const input = { fleetId: write.fleet.id, regionVersions, bodyJson };
   const json = await write.services.workers.runTask('prepareStructureImport', input);
   const { recordsJson, result } = JSON.parse(json) as PreparedImport;
+  await assertCapacity(write, 'structures', result.imported);
   await upsertStructures(write, recordsJson);
   return result;
 }

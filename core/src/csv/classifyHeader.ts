@@ -7,11 +7,13 @@ import {
   FILLER_WORDS,
   HEADER_SYNONYMS,
   HEIGHT_WORDS,
+  LIMIT_FRAGMENT,
   LIMIT_WORDS,
   MASS_WORDS,
-  NON_LIMIT_WORDS,
+  METADATA_WORDS,
   OTHER_LIMIT_WORDS,
   QUALIFIER_WORDS,
+  SITE_WORDS,
   UNIT_WORDS,
 } from './headerWords.ts';
 
@@ -63,11 +65,17 @@ function isMassWord(word: string): boolean {
   return MASS_WORDS.has(word) || word === 'in' || parseMassUnit(word) !== null;
 }
 
+function suggestsLimit(word: string): boolean {
+  // In a header, "st" is more often a street than a short ton.
+  const isMassUnit = word !== 'st' && parseMassUnit(word) !== null;
+  return isMassUnit || isMeasureWord(word) || LIMIT_WORDS.has(word) || LIMIT_FRAGMENT.test(word);
+}
+
 /** A height or mass is recognized only when every word of its header is known. */
 function classifyLimitHeader(words: string[]): ColumnRole {
   const hasAny = (vocabulary: ReadonlySet<string>) => words.some(word => vocabulary.has(word));
   const mainWords = words.filter(word => !LIMIT_WORDS.has(word) && !QUALIFIER_WORDS.has(word));
-  if (hasAny(NON_LIMIT_WORDS)) {
+  if (hasAny(METADATA_WORDS) || (hasAny(SITE_WORDS) && !words.some(isMeasureWord))) {
     return 'ignored';
   }
   if (hasAny(UNIT_WORDS) && mainWords.every(word => UNIT_WORDS.has(word) || isMeasureWord(word))) {
@@ -82,8 +90,7 @@ function classifyLimitHeader(words: string[]): ColumnRole {
   if (hasAny(HEIGHT_WORDS) && mainWords.every(isHeightWord)) {
     return 'maxHeightM';
   }
-  const hasMassUnit = words.some(word => word !== 'st' && parseMassUnit(word) !== null);
-  return hasMassUnit || hasAny(LIMIT_WORDS) || words.some(isMeasureWord) ? 'unclear' : 'ignored';
+  return words.some(suggestsLimit) ? 'unclear' : 'ignored';
 }
 
 export function classifyHeader(header: string): HeaderMatch {
@@ -93,5 +100,7 @@ export function classifyHeader(header: string): HeaderMatch {
 
 /** True when the header names a measure that limits no vehicle, such as a span or a deck width. */
 export function isDescriptiveMeasure(header: string): boolean {
-  return splitHeader(header).some(word => DIMENSION_WORDS.has(word) || NON_LIMIT_WORDS.has(word));
+  return splitHeader(header).some(
+    word => DIMENSION_WORDS.has(word) || SITE_WORDS.has(word) || METADATA_WORDS.has(word),
+  );
 }

@@ -59,5 +59,11 @@ export const QUALIFIER_WORDS = toWordSet(`min minimum lowest vertical vert overh
 export const UNIT_WORDS = toWordSet('unit units uom');
 
 /** A header with one of these holds no limit, whatever else it says. */
-export const NON_LIMIT_WORDS = toWordSet(`date year by source span spans distance chainage offset
-  elevation altitude depth accuracy`);
+export const METADATA_WORDS = toWordSet('date year source accuracy');
+
+/** Measures of the site, which limit no vehicle. */
+export const SITE_WORDS = toWordSet('span spans distance chainage offset elevation altitude depth');
+
+/** Finds a limit in words that are run together, as in "GROSSWEIGHT". */
+export const LIMIT_FRAGMENT =
+  /height|hgt|clear|clr|^vert|weight|mass|tonn|limit|restrict|^max|^load/;

@@ -85,6 +85,8 @@ describe('a column that may hold a limit', () => {
     ['Posted % Class 1', '50'],
     ['Soffit height', '4.2'],
     ['Durchfahrt (m)', '4.2'],
+    ['Clearance under main span', '4.2'],
+    ['GROSSWEIGHT', '20'],
     ['Sign', '20 t'],
     ['Status', 'Closed'],
   ])('rejects a row with "%s" of "%s"', (header, cell) => {

@@ -23,13 +23,17 @@ export function RoadSection({ control, onChange, onOpenMap }: RoadSectionProps) 
   const positionError = position.fieldState.error?.message;
   const binding = useBinding(values);
   const roads = binding.preview?.roads;
+  const hasBoundRoad = roads?.some(road => road.isBound);
   const levelOptions = [null, ...appliesToSchema.options].map(value => ({
     value,
     label: t(`appliesTo.${value ?? 'automatic'}`),
   }));
 
   return (
-    <Section title={t('sections.road')} description={t('road.chooseHint')}>
+    <Section
+      title={t('sections.road')}
+      description={hasBoundRoad ? t('road.chooseHint') : undefined}
+    >
       <ScrollTarget fieldRef={position.field.ref}>
         <Column>
           <Touchable accessibilityLabel={t('road.enlarge')} onPress={onOpenMap}>
