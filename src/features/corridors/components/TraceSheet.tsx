@@ -121,7 +121,7 @@ export function TraceSheet({ trace, onConfirm }: { trace: Trace; onConfirm: () =
 
 /** The height is fixed, so that a longer list never covers the point that was just tapped. */
 const RoadSheet = styled(MapSheet)`
-  height: 38%;
+  height: 41%;
 `;
 
 const RoadNumber = styled(Text)`
