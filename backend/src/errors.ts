@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 const MAX_REPORTED_ISSUES = 50;
 
-export type ErrorStatus = 400 | 401 | 403 | 404 | 409 | 413 | 415 | 422 | 429 | 500 | 503;
+export type ErrorStatus = 401 | 403 | 404 | 409 | 413 | 415 | 422 | 429 | 500 | 503;
 
 /** A refusal that is sent to the client. `body.message` is shown to users. */
 export class RequestError extends Error {
@@ -30,10 +30,7 @@ export function createNotFoundError(recordName: string): RequestError {
 }
 
 export function createMalformedJsonError(): RequestError {
-  return new RequestError(400, {
-    code: 'malformed_json',
-    message: 'The request body is not valid JSON.',
-  });
+  return createFieldError('body', 'malformed_json', 'The request body is not valid JSON.');
 }
 
 export function createFieldError(field: string, code: string, message: string): RequestError {

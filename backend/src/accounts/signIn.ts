@@ -35,15 +35,7 @@ function createInvalidCodeError(): RequestError {
   return createFieldError('code', 'invalid_code', message);
 }
 
-/** Does not read `users`, so neither the response nor its timing reveals who has an account. */
-export async function sendSignInCode(services: Services, email: string): Promise<void> {
-  const { database, mailer, clock, logger } = services;
-  const emailHash = hash('sha256', email);
-  for (const limit of CODE_REQUEST_LIMITS) {
-    await consumeAttempt(services, limit, emailHash);
-  }
-
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+async function storeSignInCode({ database, clock }: Services, emailHash: string, code: string) {
   const salt = randomBytes(16).toString('hex');
   const values = {
     codeHash: await hashCode(code, salt),
@@ -55,7 +47,17 @@ export async function sendSignInCode(services: Services, email: string): Promise
     .insert(signInCodes)
     .values({ emailHash, ...values })
     .onConflictDoUpdate({ target: signInCodes.emailHash, set: values });
+}
 
+/** Does not read `users`, so neither the response nor its timing reveals who has an account. */
+export async function sendSignInCode(services: Services, email: string): Promise<void> {
+  const { mailer, logger } = services;
+  const emailHash = hash('sha256', email);
+  for (const limit of CODE_REQUEST_LIMITS) {
+    await consumeAttempt(services, limit, emailHash);
+  }
+
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
   try {
     await mailer.sendMail(createSignInMail(email, code, CODE_LIFETIME_MINUTES));
   } catch (error) {
@@ -66,6 +68,8 @@ export async function sendSignInCode(services: Services, email: string): Promise
       message: 'The sign-in e-mail could not be sent. Check the address and try again shortly.',
     });
   }
+  // A failed send counts against no limit, so a code stored before it would allow unlimited guesses.
+  await storeSignInCode(services, emailHash, code);
 }
 
 /** Consumes the code, and creates the user at their first sign-in. */

@@ -40,17 +40,16 @@ export type RecordValues<C extends Collection> = Omit<
   'id' | 'fleetId' | 'version' | 'createdAt' | 'updatedAt'
 >;
 
-/** Locks the fleet and increments its revision. Undefined when no fleet matches. */
+/** Locks the fleet and increments its revision. Undefined when the fleet has been deleted. */
 export async function beginFleetWrite(
   transaction: Queryable,
   fleetId: string,
   timestamp: string,
-  condition?: SQL,
 ): Promise<FleetWrite | undefined> {
   const rows = await transaction
     .update(fleets)
     .set({ revision: sql`${fleets.revision} + 1` })
-    .where(and(eq(fleets.id, fleetId), condition))
+    .where(eq(fleets.id, fleetId))
     .returning();
   return rows.map(({ revision, ...fleet }) => ({ transaction, fleet, revision, timestamp })).at(0);
 }

@@ -6,6 +6,7 @@ import {
   type Role,
 } from '@spanwise/core';
 import { and, eq } from 'drizzle-orm';
+import { z } from 'zod';
 import { generateInviteCode, INVITE_LIFETIME_MS } from '../accounts/inviteCodes.ts';
 import { toTimestamp } from '../clock.ts';
 import { updateRecord, type FleetWrite } from '../db/recordStore.ts';
@@ -13,6 +14,11 @@ import { sessions } from '../db/schema/accounts.ts';
 import { members } from '../db/schema/fleets.ts';
 import { RequestError } from '../errors.ts';
 import type { CollectionRules } from './collection.ts';
+
+/** Read-only fields of a patch are ignored, which for `removed` would seem to end the member's access. */
+const patchSchema = memberPatchSchema.extend({
+  status: z.enum(['invited', 'active'], 'To remove a member, delete the record.').optional(),
+});
 
 /** The fleet's lock is held, so two managers cannot both pass this check. */
 async function assertNotLastManager(write: FleetWrite, member: Member): Promise<void> {
@@ -58,7 +64,7 @@ export const memberRules: CollectionRules<'members'> = {
   collection: 'members',
   recordName: 'member',
   inputSchema: memberInputSchema,
-  patchSchema: memberPatchSchema,
+  patchSchema,
   recordSchema: memberSchema,
   removeRecord: removeMember,
   redactRecord: redactMember,

@@ -1,10 +1,9 @@
 import { hash } from 'node:crypto';
-import { and, eq, exists } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { DAY_MS, toTimestamp } from '../clock.ts';
 import { runTransaction, type Queryable } from '../db/connection.ts';
-import { beginFleetWrite } from '../db/recordStore.ts';
+import { beginFleetWrite, findRecord } from '../db/recordStore.ts';
 import { idempotencyKeys } from '../db/schema/accounts.ts';
-import { members } from '../db/schema/fleets.ts';
 import type { RecordWrite } from '../records/collection.ts';
 import { createRoleError, requireManager, requireSession, type AppContext } from './context.ts';
 
@@ -52,16 +51,10 @@ export function runFleetWrite<Result>(
 ): Promise<Result> {
   const { id, fleetId } = requireManager(context);
   return runIdempotentWrite(context, async (transaction, timestamp) => {
-    // The caller may have been removed or demoted while the request body was arriving.
-    const isCallerManager = and(
-      eq(members.fleetId, fleetId),
-      eq(members.id, id),
-      eq(members.role, 'manager'),
-      eq(members.status, 'active'),
-    );
-    const caller = transaction.select({ id: members.id }).from(members).where(isCallerManager);
-    const write = await beginFleetWrite(transaction, fleetId, timestamp, exists(caller));
-    if (!write) {
+    const write = await beginFleetWrite(transaction, fleetId, timestamp);
+    // The caller may have been removed or demoted while this request waited for the fleet's lock.
+    const caller = await findRecord(transaction, 'members', fleetId, id);
+    if (!write || caller?.role !== 'manager' || caller.status !== 'active') {
       throw createRoleError();
     }
     return operation({ ...write, services: context.get('services') });

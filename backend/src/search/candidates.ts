@@ -11,7 +11,7 @@ import { joinWords, toLocalityToken } from './searchWords.ts';
 const MAX_SCANNED_PARTIAL_MATCHES = 1000;
 const MAX_SCANNED_NAME_MATCHES = 20_000;
 const MAX_CANDIDATES_PER_CONDITION = 40;
-const MAX_SHORT_PREFIX_LENGTH = 2;
+const SHORT_PREFIX = /^\D{1,2}$/;
 
 export interface SearchScope {
   region: Region;
@@ -63,7 +63,7 @@ export async function selectCandidates(
     MAX_SCANNED_PARTIAL_MATCHES,
   );
   // One or two letters begin too many words, so they match only the start of a name.
-  if (typedName.length <= MAX_SHORT_PREFIX_LENGTH) {
+  if (SHORT_PREFIX.test(typedName)) {
     return prefixMatches;
   }
 

@@ -1,6 +1,6 @@
 import { getDistanceM, type LatLon, type Place } from '@spanwise/core';
 import type { SearchTerm } from './searchTerms.ts';
-import { toSearchWords } from './searchWords.ts';
+import { STREET_TYPE_WORDS, toSearchWords } from './searchWords.ts';
 
 const MATCH_SCORES = { equivalent: 1, prefix: 0.8, joined: 0.7, correction: 0.6 };
 const LOCALITY_MATCH_FACTOR = 0.7;
@@ -8,7 +8,7 @@ const LOCALITY_MATCH_FACTOR = 0.7;
 const EXTRA_WORD_PENALTY = 0.06;
 const MAX_PENALIZED_WORDS = 5;
 const FIRST_WORD_BONUS = 0.05;
-const LOCALITY_KIND_BONUS = 0.12;
+const KIND_BONUSES: Partial<Record<Place['kind'], number>> = { locality: 0.12, street: 0.01 };
 /** For each tenfold increase in distance. Small, so that distance orders only similar matches. */
 const DISTANCE_PENALTY = 0.04;
 
@@ -26,13 +26,21 @@ function scoreTerm(term: SearchTerm, words: string[]): number {
   return Math.max(0, ...words.map(word => scoreWord(term, word)));
 }
 
+/** True for the site "Mill Street Bakery" when the terms include "street". */
+function isNamedAfterStreet(place: Place, nameWords: string[], terms: SearchTerm[]): boolean {
+  const streetTypes = nameWords.slice(1).filter(word => STREET_TYPE_WORDS.has(word));
+  return place.kind === 'site' && terms.some(term => scoreTerm(term, streetTypes) > 0);
+}
+
 /** 0 when the terms match only the place's locality. */
-function scoreSeparateWords(nameWords: string[], locality: string, terms: SearchTerm[]): number {
+function scoreSeparateWords(place: Place, nameWords: string[], terms: SearchTerm[]): number {
   const extraWords = nameWords.filter(word => terms.every(term => scoreWord(term, word) === 0));
   if (extraWords.length === nameWords.length) {
     return 0;
   }
-  const localityWords = toSearchWords(locality);
+  // A site often has its city as locality, and the street its suburb. That must not rank the site first.
+  const ignoresLocality = extraWords.length > 0 && isNamedAfterStreet(place, nameWords, terms);
+  const localityWords = ignoresLocality ? [] : toSearchWords(place.locality ?? '');
   let score = FIRST_WORD_BONUS * scoreWord(terms[0], nameWords[0]);
   for (const term of terms) {
     const localityScore = LOCALITY_MATCH_FACTOR * scoreTerm(term, localityWords);
@@ -60,13 +68,13 @@ function scoreJoinedWords(nameWords: string[], terms: SearchTerm[]): number {
 function scorePlace(place: Place, terms: SearchTerm[], near?: LatLon): number | null {
   const nameWords = toSearchWords(place.name);
   const textScore = Math.max(
-    scoreSeparateWords(nameWords, place.locality ?? '', terms),
+    scoreSeparateWords(place, nameWords, terms),
     scoreJoinedWords(nameWords, terms),
   );
   if (textScore === 0) {
     return null;
   }
-  const kindBonus = place.kind === 'locality' ? LOCALITY_KIND_BONUS : 0;
+  const kindBonus = KIND_BONUSES[place.kind] ?? 0;
   const distanceKm = near ? getDistanceM(near, place) / 1000 : 0;
   return textScore + kindBonus - DISTANCE_PENALTY * Math.log10(1 + distanceKm);
 }

@@ -11,7 +11,9 @@ const MAX_RESULTS = 10;
 const MAX_TERMS = 8;
 const MIN_RELAXED_QUERY_LENGTH = 4;
 const POSTCODE_AND_COUNTRY = /(,\D*[a-z]),? \d{4,5}(,\D*)?$/i;
-const HOUSE_NUMBER_PART = /^(\d+[a-z]?|unit|flat|lot)$/;
+const HOUSE_NUMBER_PART = /^(\d+[a-z]?|unit|flat|lot|level|suite|shop|apt)$/;
+const GENERIC_ROAD_NUMBER = /^(state )?(route|rte|highway|hwy) \d+[a-z]?$/;
+const ROAD_NUMBER_NAME = /^[A-Z]{0,3}[ -]?\d+[A-Z]?$/;
 
 /**
  * With LIMIT, the planner expects a sequential scan to find common words early, but two common words
@@ -27,9 +29,19 @@ function createCoordinatePlace(point: LatLon): Place {
   return { name, ...point, kind: 'coordinates', locality: null };
 }
 
+/** "Route 26" is on the map as "MD 26" or "US 26", so the number alone is looked up. */
+async function findNumberedRoads(snapshot: Queryable, scope: SearchScope, terms: SearchTerm[]) {
+  if (!GENERIC_ROAD_NUMBER.test(terms.map(term => term.word).join(' '))) {
+    return [];
+  }
+  const candidates = await selectCandidates(snapshot, scope, terms.slice(-1), 'names');
+  return candidates.filter(place => place.kind === 'street' && ROAD_NUMBER_NAME.test(place.name));
+}
+
 /** With a house number, also finds the street, since the map lacks many addresses. */
 async function findCandidates(snapshot: Queryable, scope: SearchScope, terms: SearchTerm[]) {
   const candidates = await selectCandidates(snapshot, scope, terms, 'names');
+  candidates.push(...(await findNumberedRoads(snapshot, scope, terms)));
   const streetIndex = terms.findIndex(term => !HOUSE_NUMBER_PART.test(term.word));
   if (streetIndex > 0) {
     candidates.push(

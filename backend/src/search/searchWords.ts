@@ -1,41 +1,59 @@
 import { normalizeSearchText } from '@spanwise/core';
 
-/** Each line is a word followed by its abbreviations. */
-const ABBREVIATIONS = [
+// Each line is a word followed by its abbreviations.
+const STREET_TYPES = [
   'avenue ave av',
   'boulevard blvd',
   'circle cir',
   'circuit cct',
   'close cl',
   'court ct',
-  'creek ck',
   'crescent cres cr',
   'drive dr',
-  'east e',
   'esplanade esp',
   'expressway expy',
-  'fort ft',
   'freeway fwy',
   'grove gr',
-  'heights hts',
   'highway hwy',
   'lane ln',
   'motorway mwy',
-  'mount mt',
-  'north nth n',
   'parade pde',
   'parkway pkwy',
   'place pl',
-  'point pt',
-  'port pt',
   'road rd',
-  'saint st',
-  'south sth s',
   'square sq',
   'street st',
   'terrace tce ter',
+];
+const OTHER_ABBREVIATIONS = [
+  'creek ck',
+  'east e',
+  'fort ft',
+  'heights hts',
+  'interstate i',
+  'mount mt',
+  'north nth n',
+  'point pt',
+  'port pt',
+  'route rte',
+  'saint st',
+  'south sth s',
   'west w',
-].map(line => line.split(' '));
+  'first 1st',
+  'second 2nd',
+  'third 3rd',
+  'fourth 4th',
+  'fifth 5th',
+  'sixth 6th',
+  'seventh 7th',
+  'eighth 8th',
+  'ninth 9th',
+  'tenth 10th',
+  'eleventh 11th',
+  'twelfth 12th',
+];
+const ABBREVIATIONS = [...STREET_TYPES, ...OTHER_ABBREVIATIONS].map(line => line.split(' '));
+export const STREET_TYPE_WORDS = new Set(STREET_TYPES.flatMap(line => line.split(' ')));
 
 const MAX_JOINED_NAMES = 60;
 /** Māori long vowels are written doubled as well as with a macron. */

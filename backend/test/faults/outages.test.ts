@@ -73,10 +73,16 @@ describe('after PostgreSQL restarts', () => {
 });
 
 describe('while SMTP is down', () => {
+  beforeAll(() => environment.mailbox.close());
+
+  it('no code is stored that could be guessed', async () => {
+    await manager.send('POST', '/auth/code', { email: manager.email });
+    expect(await environment.database.query('select from sign_in_codes')).toEqual([]);
+  });
+
   it('sign-in says so, and the failed attempts do not count once it is back', async () => {
     const { anonymous } = createAccountFactory(backend.url, environment.mailbox);
     const requestCode = () => anonymous.send('POST', '/auth/code', { email: 'driver@example.com' });
-    await environment.mailbox.close();
     for (let attempt = 0; attempt < 7; attempt++) {
       expect(await requestCode()).toMatchObject({
         status: 503,

@@ -118,7 +118,7 @@ describe('a driver', () => {
   });
 
   it.each(MEMBER_CALLS)('is admitted to %s', async call => {
-    expect([200, 400, 422]).toContain((await sendCall(driver, call)).status);
+    expect([200, 422]).toContain((await sendCall(driver, call)).status);
   });
 });
 

@@ -20,8 +20,8 @@ describe('a bad request gets a JSON error', () => {
   };
 
   it.each([
-    ['malformed JSON', 400, 'POST', '/vehicles', '{"label":'],
-    ['no body', 400, 'POST', '/vehicles', undefined],
+    ['malformed JSON', 422, 'POST', '/vehicles', '{"label":'],
+    ['no body', 422, 'POST', '/vehicles', undefined],
     ['a body of null', 422, 'POST', '/vehicles', 'null'],
     ['a body that is an array', 422, 'POST', '/vehicles', '[]'],
     ['a deeply nested body', 422, 'POST', '/vehicles', '['.repeat(20_000) + ']'.repeat(20_000)],

@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../src/clock.ts';
+import { lockTable } from '../support/databaseFaults.ts';
 import { PERMIT_INPUT, SEGMENT_INPUT, VEHICLE_INPUT } from '../support/recordInputs.ts';
 import { startTestServer, type TestServer } from '../support/testServer.ts';
 
@@ -98,6 +99,14 @@ describe('invites', () => {
   });
 });
 
+describe('a patch of a member', () => {
+  it('is refused when it sets the status to removed', async () => {
+    const { id } = await createInvite();
+    const { status, body } = await manager.send('PATCH', `/members/${id}`, { status: 'removed' });
+    expect([status, Object.keys(body.fieldErrors)]).toEqual([422, ['status']]);
+  });
+});
+
 describe('a removed member', () => {
   it('can sign in again and join another fleet', async () => {
     const driver = await server.addMember(manager);
@@ -113,6 +122,18 @@ describe('a demoted manager', () => {
     const second = await server.addMember(manager, 'manager');
     await manager.patch(`/members/${second.member.id}`, { role: 'driver' });
     expect((await second.send('POST', '/vehicles', VEHICLE_INPUT)).status).toBe(403);
+  });
+
+  it("cannot finish an edit that was waiting for the fleet's lock", async () => {
+    const second = await server.addMember(manager, 'manager');
+    const lock = await lockTable(server.database.url, 'members');
+    const demotion = manager.patch(`/members/${second.member.id}`, { role: 'driver' });
+    await lock.waitForBlockedWrite();
+    const edit = second.send('POST', '/vehicles', VEHICLE_INPUT);
+    await lock.waitForBlockedWrite(2);
+    await lock.release();
+    await demotion;
+    expect((await edit).status).toBe(403);
   });
 });
 

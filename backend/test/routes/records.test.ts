@@ -57,6 +57,10 @@ describe('a record', () => {
     expect(patched).toMatchObject({ id: 'crane', fleetId: manager.fleet.id });
   });
 
+  it('stores blank optional text as null', async () => {
+    expect((await manager.patch('/vehicles/crane', { dgClass: ' ' })).dgClass).toBeNull();
+  });
+
   it('is not overwritten by a second create with its id', async () => {
     const response = await manager.send('POST', '/vehicles', { ...VEHICLE_INPUT, id: 'crane' });
     expect([response.status, response.body.code]).toEqual([409, 'duplicate_id']);

@@ -36,9 +36,13 @@ export async function lockTable(databaseUrl: string, tableName: string) {
   await client.query(`begin; lock table ${tableName} in share mode`);
   const blockedQuery = `select from pg_stat_activity
     where datname = current_database() and wait_event_type = 'Lock'`;
-  const hasBlockedWrite = async () => (await runQuery(databaseUrl, blockedQuery)).length > 0;
+  const countBlockedWrites = async () => (await runQuery(databaseUrl, blockedQuery)).length;
   return {
-    waitForBlockedWrite: () => vi.waitUntil(hasBlockedWrite, { timeout: 60_000, interval: 100 }),
+    waitForBlockedWrite: (expectedCount = 1) =>
+      vi.waitUntil(async () => (await countBlockedWrites()) >= expectedCount, {
+        timeout: 60_000,
+        interval: 100,
+      }),
     release: () => client.end(),
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   calendarDateSchema,
+  createOptionalTextSchema,
   createRangeSchema,
   createTextSchema,
   idSchema,
@@ -24,7 +25,7 @@ export const permitConditionSchema = z.object({
   speedLimitKmh: speedLimitSchema.nullable().default(null),
   laneRule: laneRuleSchema,
   pilotRequired: z.boolean(),
-  note: createTextSchema('Note', 500).nullable().default(null),
+  note: createOptionalTextSchema('Note', 500).default(null),
 });
 export type PermitCondition = z.infer<typeof permitConditionSchema>;
 

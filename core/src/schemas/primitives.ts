@@ -9,13 +9,23 @@ export function isStorableText(text: string): boolean {
   return /^[^\0\uD800-\uDFFF]*$/u.test(text);
 }
 
-export function createTextSchema(label: string, maxLength: number) {
+function createStorableTextSchema(label: string, maxLength: number) {
   return z
     .string(`${label} is required.`)
     .trim()
-    .min(1, `${label} is required.`)
     .max(maxLength, `${label} can have up to ${maxLength} characters.`)
     .refine(isStorableText, `${label} has a character that cannot be saved.`);
+}
+
+export function createTextSchema(label: string, maxLength: number) {
+  return createStorableTextSchema(label, maxLength).min(1, `${label} is required.`);
+}
+
+/** Blank text becomes null. */
+export function createOptionalTextSchema(label: string, maxLength: number) {
+  return createStorableTextSchema(label, maxLength)
+    .nullable()
+    .overwrite(text => text || null);
 }
 
 export interface NumberRange {

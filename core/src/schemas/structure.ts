@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { isInRegion } from '../regions.ts';
 import {
+  createOptionalTextSchema,
   createRangeSchema,
   createTextSchema,
   idSchema,
@@ -35,7 +36,7 @@ const fields = z.object({
   riskLevel: z.enum(['none', 'high']),
   restricted: z.boolean(),
   /** The road agency's identifier. */
-  externalId: createTextSchema('Agency ID', 100).nullable(),
+  externalId: createOptionalTextSchema('Agency ID', 100),
   appliesTo: appliesToSchema.nullable(),
 });
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createOptionalTextSchema,
   createRangeSchema,
   createTextSchema,
   idSchema,
@@ -47,7 +48,7 @@ const fields = z.object({
     'Enter a whole number of axles.',
   ),
   maxAxleLoadT: createRangeSchema('Heaviest axle', VEHICLE_RANGES.maxAxleLoadT, 't'),
-  dgClass: createTextSchema('Dangerous-goods class', 20).nullable(),
+  dgClass: createOptionalTextSchema('Dangerous-goods class', 20),
   handling: handlingSchema,
   archived: z.boolean(),
   /** Front to rear. */

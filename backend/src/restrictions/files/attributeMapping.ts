@@ -50,8 +50,7 @@ function createAccessReader({ table, features, options }: MappingInput): Reader<
   const readValue = options['access-field'] ? table.requireField(field) : table.findField(field);
   if (!readValue || options['ban-all'] || options['limits-only']) {
     const access = getUniformAccess(options);
-    const isProhibited = createFlagReader(table, 'prohibited');
-    return feature => (isProhibited(feature) ? 'prohibited' : access);
+    return () => access;
   }
   const { approve = [], ban = [], ignore = [] } = options;
   const unmapped = [...new Set(features.map(readValue))].filter(
@@ -128,11 +127,12 @@ export function createAttributeMapping(
 ): Reader<Omit<NetworkFeature, 'polyline'>> {
   const readName = createNameReader(input);
   const readAccess = createAccessReader(input);
+  const isProhibited = createFlagReader(input.table, 'prohibited');
   const readHeight = createHeightReader(input);
   const readDangerousGoods = createDangerousGoodsReader(input);
   return feature => ({
     name: readName(feature),
-    access: readAccess(feature),
+    access: isProhibited(feature) ? 'prohibited' : readAccess(feature),
     maxHeightM: readHeight(feature),
     dgProhibited: readDangerousGoods(feature),
   });

@@ -2,6 +2,8 @@ import type { FileFeature } from './fileLayer.ts';
 import { NetworkFileError, quoteValues } from './networkFileError.ts';
 
 const CLAUSE = /^(.+?)(!?=)(.*)$/;
+/** Saving as a shapefile cuts longer field names: `access_code` becomes `access_cod`. */
+const MAX_DBF_FIELD_NAME_LENGTH = 10;
 
 export type FieldReader = (feature: FileFeature) => string;
 
@@ -30,7 +32,8 @@ export class AttributeTable {
   }
 
   findField(name: string): FieldReader | null {
-    const spellings = [...this.fieldNames].filter(field => includesValue([name], field));
+    const acceptedNames = [name, name.slice(0, MAX_DBF_FIELD_NAME_LENGTH)];
+    const spellings = [...this.fieldNames].filter(field => includesValue(acceptedNames, field));
     if (spellings.length === 0) {
       return null;
     }

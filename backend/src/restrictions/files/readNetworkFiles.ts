@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { extname } from 'node:path';
 import { encodePolyline, isInRegion, type LatLon, type Region } from '@spanwise/core';
 import { isRestriction, type NetworkData, type NetworkFeature } from '../networks/networkData.ts';
@@ -17,6 +18,9 @@ export interface NetworkFileContents extends NetworkData {
 }
 
 function readLayers(path: string, layerNames?: string[]): Promise<FileLayer[]> {
+  if (!existsSync(path)) {
+    throw new NetworkFileError('The file does not exist.');
+  }
   switch (extname(path).toLowerCase()) {
     case '.geojson':
     case '.json':
@@ -37,7 +41,7 @@ function addErrorContext(context: string, error: unknown): NetworkFileError {
   const message =
     error instanceof NetworkFileError
       ? detail
-      : `It is missing, damaged or not in the format that its name says (${detail}).`;
+      : `It is truncated, damaged or not in the format that its name says (${detail}).`;
   return new NetworkFileError(`${context}: ${message}`, { cause: error });
 }
 

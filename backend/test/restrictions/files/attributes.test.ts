@@ -45,6 +45,15 @@ describe('access', () => {
     await expect(readFeatures(roads)).rejects.toThrow('"Open", "Conditional", "Closed"');
   });
 
+  it('recognizes access_code after a shapefile has cut its name', async () => {
+    await expect(readFeatures([{ access_cod: 'Closed' }])).rejects.toThrow('"Closed"');
+  });
+
+  it('keeps a prohibited flag on a road that the mapping approves', async () => {
+    const road = { access_code: 'Open', prohibited: true };
+    expect(await readField('access', [road], { approve: ['Open'] })).toEqual(['prohibited']);
+  });
+
   it('refuses a mapping that omits a value', async () => {
     const options = { approve: ['Open'], ban: ['Closed'] };
     await expect(readFeatures(roads, options)).rejects.toThrow(/: "Conditional"\.$/);

@@ -78,9 +78,25 @@ describe('GeoJSON', () => {
 });
 
 describe.each([
-  ['a shapefile', SHAPEFILE],
-  ['a zipped shapefile', { 'roads.zip': zipSync({ export: SHAPEFILE }) }],
-])('%s', (_, files) => {
+  ['a shapefile', parts => parts],
+  ['a zipped shapefile', parts => ({ 'roads.zip': zipSync({ export: parts }) })],
+])('%s', (_, packageFiles) => {
+  const files = packageFiles(SHAPEFILE);
+
+  it('is read beside the metadata files of macOS', async () => {
+    const withMetadata = packageFiles({ ...SHAPEFILE, '._roads.shp': Buffer.from('metadata') });
+    expect((await readFiles(withMetadata)).features).toHaveLength(1);
+  });
+
+  it.each(['roads.shp', 'roads.dbf'])('is refused when %s is truncated', async name => {
+    const truncated = packageFiles({ ...SHAPEFILE, [name]: SHAPEFILE[name].subarray(0, -8) });
+    await expect(readFiles(truncated)).rejects.toThrow('The shapefile is truncated');
+  });
+
+  it('is refused without its .dbf file', async () => {
+    await expect(readFiles(packageFiles(omitFile('roads.dbf')))).rejects.toThrow('.dbf file');
+  });
+
   it('is reprojected by its .prj file', async () => {
     expect(getStartErrorM(await readFiles(files))).toBeLessThan(1);
   });
@@ -120,14 +136,10 @@ it.each([
   ],
   ['a GeoPackage that is text', { 'roads.gpkg': 'Access denied'.repeat(99) }, 'damaged'],
   ['a zip that is text', { 'roads.zip': 'Access denied' }, 'damaged'],
-  ['a shapefile with no .dbf', omitFile('roads.dbf'), '.dbf file'],
+  ['a truncated zip', { 'roads.zip': zipSync(SHAPEFILE).subarray(0, 300) }, 'truncated'],
+  ['a zip of other files', { 'roads.zip': zipSync(omitFile('roads.shp')) }, 'no shapefile'],
   ['a projected shapefile with no .prj', omitFile('roads.prj'), 'outside NZ'],
   ['an unreadable .prj', { ...SHAPEFILE, 'roads.prj': 'local grid' }, 'coordinate system'],
-  [
-    'a truncated shapefile',
-    { ...SHAPEFILE, 'roads.shp': SHAPEFILE['roads.shp'].subarray(0, -8) },
-    'truncated',
-  ],
 ])('refuses %s and names the cause', async (_, files, cause) => {
   const error = await readFiles(files).catch(thrown => thrown);
   expect(error).toBeInstanceOf(NetworkFileError);

@@ -15,6 +15,14 @@ describe('streets', () => {
     expect(await listPlaces(map, 'street')).toEqual([['Mill Road', null]]);
   });
 
+  it('lists a road under its name and under its number', async () => {
+    const map = { drawing: 'A-----B', ways: { AB: { ...MILL_ROAD, ref: 'SH 39' } } };
+    expect(await listPlaces(map, 'street')).toEqual([
+      ['Mill Road', null],
+      ['SH 39', null],
+    ]);
+  });
+
   it('keeps distant streets of one name apart', async () => {
     const map = { drawing: 'AB          CD', ways: { AB: MILL_ROAD, CD: MILL_ROAD } };
     expect(await listPlaces(map, 'street')).toHaveLength(2);

@@ -54,10 +54,14 @@ function selectStreetPoint(graph: RoadGraph, points: StreetPoint[]): LatLon {
   );
 }
 
-/** One entry for each street in each locality that it passes through. */
-export function* listStreets(graph: RoadGraph, findLocality: FindLocality): Generator<Place> {
-  const labelIds = graph.nameStringId.map((nameId, edge) =>
-    hasEdgeFlag(graph, edge, EdgeFlag.Ferry) ? NO_STRING : nameId || graph.numberStringId[edge],
+/** `stringIds` has a label for each edge. */
+function* listLabeledRoads(
+  graph: RoadGraph,
+  stringIds: Uint32Array,
+  findLocality: FindLocality,
+): Generator<Place> {
+  const labelIds = stringIds.map((stringId, edge) =>
+    hasEdgeFlag(graph, edge, EdgeFlag.Ferry) ? NO_STRING : stringId,
   );
   const stringCount = graph.strings.firstByte.length - 1;
   const { first, indexes } = groupIndexesByKey(labelIds, stringCount);
@@ -75,4 +79,10 @@ export function* listStreets(graph: RoadGraph, findLocality: FindLocality): Gene
       }
     }
   }
+}
+
+/** One entry for each road name and each road number, in each locality that it passes through. */
+export function* listStreets(graph: RoadGraph, findLocality: FindLocality): Generator<Place> {
+  yield* listLabeledRoads(graph, graph.nameStringId, findLocality);
+  yield* listLabeledRoads(graph, graph.numberStringId, findLocality);
 }
