@@ -125,7 +125,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['App.tsx', '{src,dev,core/src,backend/src}/**/*.{ts,tsx}'],
+    files: ['App.tsx', '{src,dev,bench,core/src,backend/src}/**/*.{ts,tsx}'],
     extends: [typescript.configs.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { projectService: true } },
   },

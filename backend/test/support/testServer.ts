@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { Member, Membership, SignInResponse } from '@spanwise/core';
 import { pino } from 'pino';
 import { createSmtpMailer } from '../../src/mail/mailer.ts';
 import { startServer } from '../../src/server.ts';
 import { parseSettings } from '../../src/settings.ts';
 import { createApiClient, type ApiClient } from '../../../dev/stack/apiClient.ts';
 import { createTestDatabase } from './database.ts';
-import { startMailCatcher } from '../../../dev/stack/mailCatcher.ts';
+import { startMailCatcher, type MailCatcher } from '../../../dev/stack/mailCatcher.ts';
 
 /** A new database, data directory and SMTP server. `overrides` are environment variables. */
 export async function createTestEnvironment(overrides: Record<string, string> = {}) {
@@ -39,17 +40,17 @@ export async function createTestEnvironment(overrides: Record<string, string> = 
 }
 
 /** Creates accounts on the backend at `url` through its API. */
-export function createAccountFactory(url: string, mailbox) {
+export function createAccountFactory(url: string, mailbox: MailCatcher) {
   const anonymous = createApiClient(url);
 
-  async function requestCode(email: string): Promise<string> {
+  async function requestCode(email: string) {
     await anonymous.post('/auth/code', { email });
     return mailbox.getLatestCode(email);
   }
 
   async function signIn(email = `${randomUUID()}@example.com`) {
     const code = await requestCode(email);
-    const { accessToken } = await anonymous.post('/auth/verify', { email, code });
+    const { accessToken } = await anonymous.post<SignInResponse>('/auth/verify', { email, code });
     return { ...createApiClient(url, accessToken), email };
   }
 
@@ -57,16 +58,19 @@ export function createAccountFactory(url: string, mailbox) {
   async function createFleet(regionsEnabled = ['NZ']) {
     const user = await signIn();
     const input = { name: 'Test fleet', regionsEnabled, displayName: 'Test manager' };
-    const { fleet, member } = await user.post('/fleets', input);
+    const { fleet, member } = await user.post<Membership>('/fleets', input);
     return { ...user, fleet, member };
   }
 
   /** Returns the client of a new member of the fleet of `manager`. */
   async function addMember(manager: ApiClient, role = 'driver') {
     const displayName = `Test ${role}`;
-    const { inviteCode } = await manager.post('/members', { role, displayName });
+    const { inviteCode } = await manager.post<Member>('/members', { role, displayName });
     const user = await signIn();
-    const { fleet, member } = await user.post('/fleets/join', { inviteCode, displayName });
+    const { fleet, member } = await user.post<Membership>('/fleets/join', {
+      inviteCode,
+      displayName,
+    });
     return { ...user, fleet, member };
   }
 
