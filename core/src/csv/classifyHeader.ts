@@ -65,10 +65,15 @@ function isMassWord(word: string): boolean {
   return MASS_WORDS.has(word) || word === 'in' || parseMassUnit(word) !== null;
 }
 
+/** In a header, "st" is more often a street than a short ton. */
+function isMassUnit(word: string): boolean {
+  return word !== 'st' && parseMassUnit(word) !== null;
+}
+
 function suggestsLimit(word: string): boolean {
-  // In a header, "st" is more often a street than a short ton.
-  const isMassUnit = word !== 'st' && parseMassUnit(word) !== null;
-  return isMassUnit || isMeasureWord(word) || LIMIT_WORDS.has(word) || LIMIT_FRAGMENT.test(word);
+  return (
+    isMassUnit(word) || isMeasureWord(word) || LIMIT_WORDS.has(word) || LIMIT_FRAGMENT.test(word)
+  );
 }
 
 /** A height or mass is recognized only when every word of its header is known. */
@@ -84,7 +89,8 @@ function classifyLimitHeader(words: string[]): ColumnRole {
   if (hasAny(OTHER_LIMIT_WORDS) || (hasAny(DIMENSION_WORDS) && hasAny(LIMIT_WORDS))) {
     return 'otherLimit';
   }
-  if (hasAny(MASS_WORDS) && mainWords.every(isMassWord)) {
+  const namesMass = hasAny(MASS_WORDS) || (hasAny(LIMIT_WORDS) && words.some(isMassUnit));
+  if (namesMass && mainWords.every(isMassWord)) {
     return 'maxMassT';
   }
   if (hasAny(HEIGHT_WORDS) && mainWords.every(isHeightWord)) {

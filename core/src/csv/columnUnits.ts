@@ -38,7 +38,7 @@ function getMedian(amounts: number[]): number | undefined {
 }
 
 /** Inches come last, so "in" is a preposition in "Height in m", and "ft in" means feet. */
-function findHeightUnit(header: string): ColumnUnit | undefined {
+export function findHeightUnit(header: string): ColumnUnit | undefined {
   const statedUnits = splitHeader(header).map(parseLengthUnit);
   return HEIGHT_COLUMN_UNITS.find(unit => statedUnits.includes(unit));
 }
@@ -51,7 +51,7 @@ function findMassUnit(header: string, region: Region): ColumnUnit | undefined {
     .find(Boolean);
 }
 
-function inferHeightUnit(values: string[], region: Region): ColumnUnit | null {
+export function inferHeightUnit(values: string[], region: Region): ColumnUnit | null {
   const measures = values.map(value => parseLength(normalizeNumberText(value), 'm'));
   const median = getMedian(measures.flatMap(item => (item && !item.hasUnit ? item.value : [])));
   if (median === undefined) {

@@ -30,6 +30,11 @@ function isLimitValue(value: string): boolean {
   return measure?.hasUnit === true || CLOSURE_VALUE.test(value);
 }
 
+function isClosureStatus({ values }: ColumnSample): boolean {
+  const otherValues = values.filter(value => value.toLowerCase() !== 'open');
+  return otherValues.length > 0 && otherValues.every(value => CLOSURE_VALUE.test(value));
+}
+
 /** For a column whose own header names no limit. `groupHeader` is the cell above that header. */
 function mayHoldLimits({ header, values }: ColumnSample, groupHeader: string): boolean {
   const groupRole = classifyHeader(groupHeader).role;
@@ -47,6 +52,9 @@ function classifyColumn(sample: ColumnSample, groupHeader: string): HeaderMatch 
   const gridRole = GRID_ROLES[role];
   if (gridRole && sample.values.filter(isGridCoordinate).length > sample.values.length / 2) {
     return { role: gridRole, rank };
+  }
+  if (role === 'ignored' && isClosureStatus(sample)) {
+    return { role: 'restricted', rank };
   }
   if (role === 'ignored' && mayHoldLimits(sample, groupHeader)) {
     return { role: 'unclear', rank };

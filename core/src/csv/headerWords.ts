@@ -64,6 +64,6 @@ export const METADATA_WORDS = toWordSet('date year source accuracy');
 /** Measures of the site, which limit no vehicle. */
 export const SITE_WORDS = toWordSet('span spans distance chainage offset elevation altitude depth');
 
-/** Finds a limit in words that are run together, as in "GROSSWEIGHT". */
+/** Finds a limit in words that are run together or misspelled, as in "GROSSMASS" or "Hieght". */
 export const LIMIT_FRAGMENT =
-  /height|hgt|clear|clr|^vert|weight|mass|tonn|limit|restrict|^max|^load/;
+  /[hw](ei|ie)gh?t|hight|hgt|clear|cleran|clr|^vert|mass|tonn|limit|restrict|^max|^load/;

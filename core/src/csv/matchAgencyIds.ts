@@ -11,6 +11,9 @@ export type IdMatches = Map<Structure, ImportedStructure>;
 
 /** Farther than this, and with another name, a row is a different structure with the same id. */
 const MAX_RELOCATION_M = 5000;
+/** Many files just number their rows, so such an id is weak evidence. */
+const SERIAL_ID = /^\d{1,3}$/;
+const MAX_SERIAL_ID_RELOCATION_M = 150;
 
 function getIdKey({ externalId }: StructureFields): string {
   return externalId?.toUpperCase() ?? '';
@@ -48,8 +51,11 @@ function matchUnmoved(rows: ImportedStructure[], grid: DuplicateGrid<Structure>)
 
 /** A row that would move `stored` onto another structure is a duplicate of that one instead. */
 function canRelocate(stored: Structure, row: ImportedStructure, grid: DuplicateGrid<Structure>) {
+  const maxDistanceM = SERIAL_ID.test(getIdKey(stored))
+    ? MAX_SERIAL_ID_RELOCATION_M
+    : MAX_RELOCATION_M;
   const isSameStructure =
-    getDistanceM(stored, row.fields) <= MAX_RELOCATION_M ||
+    getDistanceM(stored, row.fields) <= maxDistanceM ||
     normalizeSearchText(stored.name) === normalizeSearchText(row.fields.name);
   const relocated = applyRowValues(stored, row.values);
   return isSameStructure && !grid.findDuplicate(relocated, other => other !== stored);

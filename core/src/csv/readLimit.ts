@@ -31,7 +31,9 @@ function parseLimit(field: LimitField, text: string, units: (string | null)[], r
     return { unit, measure: parseLength(text, unit ?? 'm') };
   }
   const unit = units.map(toMassUnit).find(Boolean);
-  return { unit, measure: parseMass(text, unit ?? 't', getTonUnit(region)) };
+  // US signs write short tons as "T".
+  const massText = unit === 'st' || unit === 'lb' ? text.replace(/(\d) ?T$/, '$1 st') : text;
+  return { unit, measure: parseMass(massText, unit ?? 't', getTonUnit(region)) };
 }
 
 /**
@@ -56,7 +58,7 @@ export function readLimit(
     throw createError(`cannot be read. Write it like ${wording.examples}, or write “none”`);
   }
   if (!measure.hasUnit && !unit) {
-    throw createError('has no unit. State the unit of its column');
+    throw createError('has no unit. Write one in the cell or in the header');
   }
   if (hasAmbiguousComma(measure, unit)) {
     throw createError('has a comma that can mark thousands or decimals. Write it without one');

@@ -8,39 +8,10 @@ import { getTonUnit, toHeightUnit, toMassUnit } from './columnUnits.ts';
 import { RowError } from './errors.ts';
 import { readAppliesTo, readKind, readRestricted, readRiskLevel } from './keywords.ts';
 import type { TableLayout } from './layout.ts';
+import { createRowNormalizer, type CellsByRole } from './normalizeRow.ts';
 import { isNoLimit, readLimit, type LimitField } from './readLimit.ts';
 import { assertInRegion, readDegreePair, readDegrees, readNztm } from './readPosition.ts';
 import type { RowReader, RowValues } from './rowValues.ts';
-
-interface FilledCell {
-  text: string;
-  columnName: string;
-  unit: ColumnUnit | null;
-}
-
-/** The non-empty cells of one row. A role without any has no entry. */
-type CellsByRole = Partial<Record<ColumnRole, FilledCell[]>>;
-
-const NUMERIC_ROLES: ColumnRole[] = ['lat', 'lon', 'easting', 'northing', 'maxHeightM', 'maxMassT'];
-const GROUPED_NUMBER_ROLES: ColumnRole[] = ['easting', 'northing', 'maxHeightM', 'maxMassT'];
-/** A comma before exactly three digits may group thousands, so it proves nothing. */
-const DECIMAL_COMMA = /\d,(\d{1,2}|\d{4,})$/;
-const PERIOD_GROUPED_INTEGER = /^[1-9]\d{0,2}(\.\d{3})+$/;
-
-function detectDecimalCommas({ columns, samples }: TableLayout): boolean {
-  return samples
-    .filter((_, index) => NUMERIC_ROLES.includes(columns[index].role))
-    .some(({ values }) => values.some(value => DECIMAL_COMMA.test(value)));
-}
-
-/** In a file with decimal commas, "3.500" is 3500. */
-function removeThousandsPeriods(row: CellsByRole): void {
-  for (const cell of GROUPED_NUMBER_ROLES.flatMap(role => row[role] ?? [])) {
-    if (PERIOD_GROUPED_INTEGER.test(cell.text)) {
-      cell.text = cell.text.replaceAll('.', '');
-    }
-  }
-}
 
 function groupCells(cells: Cells, { columns, samples }: TableLayout): CellsByRole {
   const row: CellsByRole = {};
@@ -125,12 +96,10 @@ function readValues(row: CellsByRole, region: Region): RowValues {
 }
 
 export function createTableRowReader(layout: TableLayout, region: Region): RowReader {
-  const hasDecimalCommas = detectDecimalCommas(layout);
+  const normalizeRow = createRowNormalizer(layout, region);
   return cells => {
     const row = groupCells(cells, layout);
-    if (hasDecimalCommas) {
-      removeThousandsPeriods(row);
-    }
+    normalizeRow(row);
     return [readValues(row, region)];
   };
 }

@@ -29,6 +29,21 @@ describe('a height column', () => {
     expect(importRow('Clearance', '13.5').message).toMatch('has no unit');
   });
 
+  it.each([
+    ['NZ', POINT],
+    ['US', '39.28,-76.73'],
+  ])('without a unit rejects a figure unlike the others in %s', (region, point) => {
+    const text = `lat,lon,height\n${point},4.27\n${point},4.5\n${point},14`;
+    expect(importCsv(text, { region }).rejected).toMatchObject([{ row: 4 }]);
+  });
+
+  it.each([
+    ['13,6', 4.1148],
+    ['14,0', 4.2672],
+  ])('in feet is joined with its column of inches: %s', (cells, expected) => {
+    expect(importRow('Height ft,Height in', cells, 'US').maxHeightM).toBe(expected);
+  });
+
   it('takes the unit of a unit column', () => {
     expect(importRow('Height,Height unit', '7,ft').maxHeightM).toBe(2.1336);
   });
@@ -53,6 +68,8 @@ describe('a mass column', () => {
     ['Load limit in tons', '20', 'US', 18.143695],
     ['Load limit (metric tons)', '20', 'US', 20],
     ['GVW', '80000', 'US', 36.28739],
+    ['Weight limit', '20 T', 'US', 18.143695],
+    ['Capacity (t)', '20', 'NZ', 20],
   ])('"%s" reads "%s" in %s as %s t', (header, cell, region, expected) => {
     expect(importRow(header, cell, region).maxMassT).toBe(expected);
   });
@@ -88,7 +105,7 @@ describe('a column that may hold a limit', () => {
     ['Clearance under main span', '4.2'],
     ['GROSSWEIGHT', '20'],
     ['Sign', '20 t'],
-    ['Status', 'Closed'],
+    ['Hieght', '4.2'],
   ])('rejects a row with "%s" of "%s"', (header, cell) => {
     expect(importRow(header, cell).message).toMatch(`column “${header}” may be a limit`);
   });
@@ -125,6 +142,7 @@ describe('keywords', () => {
     ['Type', 'Rail overbridge', { kind: 'overpass' }],
     ['Structure type', 'LEVEL-CROSSING', { kind: 'crossing' }],
     ['Restricted (Y/N)', 'Y', { restricted: true }],
+    ['Status', 'Closed', { restricted: true }],
     ['High risk?', 'TRUE', { riskLevel: 'high' }],
     ['Applies to', 'Beneath', { appliesTo: 'under' }],
   ])('"%s" reads "%s"', (header, cell, expected) => {

@@ -64,6 +64,11 @@ describe('a row with a known agency id', () => {
     expect(result).toMatchObject({ imported: 1, updated: 0 });
   });
 
+  it('is another structure nearer by when the id is only a serial number', () => {
+    const result = importAfter([{ id: '1' }], [{ id: '1', name: 'Weir', eastM: 300 }]);
+    expect(result).toMatchObject({ imported: 1, updated: 0 });
+  });
+
   it('updates only the structure of its own kind when two share the id', () => {
     const overpass = { ...stored, kind: 'overpass' };
     const { structures } = importAfter([stored, overpass], [{ ...overpass, height: '4.1' }]);
