@@ -75,7 +75,7 @@ export class RawMap {
       .filter(segment => projectOntoSegment(point, ...segment.nodes).distanceM <= radiusM);
   }
 
-  /** The moves that fit one step of a polyline best. Ways drawn on top of each other give several. */
+  /** The moves that fit one step of a polyline. Duplicate ways and a stop at a fork give several. */
   findMoves(from, to) {
     const matches = this.findSegmentsNear(from, STOP_TOLERANCE_M)
       .map(segment => {
@@ -84,7 +84,9 @@ export class RawMap {
         return { move, errorM: Math.max(start.distanceM, end.distanceM) };
       })
       .filter(({ errorM }) => errorM <= STOP_TOLERANCE_M);
-    const lowestErrorM = Math.min(...matches.map(({ errorM }) => errorM));
-    return matches.filter(({ errorM }) => errorM < lowestErrorM + 1e-6).map(({ move }) => move);
+    const exactMatches = matches.filter(({ errorM }) => errorM < 1e-6);
+    return (exactMatches.length > 0 ? exactMatches : matches)
+      .sort((first, second) => first.errorM - second.errorM)
+      .map(({ move }) => move);
   }
 }

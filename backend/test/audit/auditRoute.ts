@@ -9,7 +9,7 @@ const LINE_MATCH_DISTANCE_M = 25;
 /** A line that ends at a junction may be matched a few meters beyond it. */
 const SHARE_TOLERANCE_M = 20;
 
-/** Where ways are drawn on top of each other, the route may be on any of them. */
+/** Where several moves fit, the route may be on any of them. */
 function selectMove(trip, candidates) {
   const isOpen = move => findPathViolations(trip, [move]).length === 0;
   const open = candidates.length > 1 ? candidates.filter(isOpen) : [];

@@ -5,29 +5,26 @@ import { planPaths, planTrip } from '../support/scenario.ts';
 const WEAK_BRIDGE = { at: 5, maxMassT: 10 };
 const SOUTH_TRIP = { origin: 3, destination: 4 };
 
-/** Two unconnected roads. Point 5 is `northM` from the north road and `southM` from the south. */
-function drawParallelRoads(northM, southM, ways = {}) {
-  return {
-    drawing: [
-      'A-1-----C-D-----2-B',
-      '\n'.repeat(northM),
-      '         5',
-      '\n'.repeat(southM),
-      'S-4-----R-Q-----3-P',
-    ].join(''),
-    cellM: [40, 1],
-    ways: { AC: {}, CD: {}, DB: {}, PQ: {}, QR: {}, RS: {}, ...ways },
-  };
-}
-
-/** The roads diverge at their ends, so that a stop snaps to one road only. */
+/**
+ * Two unconnected roads, with point 5 `northM` from one and `southM` from the other. They diverge
+ * at their ends, so that each stop snaps to one road only.
+ */
 function drawTwinRoads(northM, southM, ways) {
-  const map = drawParallelRoads(northM, southM, { ...ways, TA: {}, BU: {}, VP: {}, SW: {} });
-  const gap = '\n'.repeat(200);
-  const middle = map.drawing.replace(/[1-4]/g, '-');
+  const rows = [
+    ['T                 U', 1],
+    ['1                 2', 200],
+    ['A-------C-D-------B', northM],
+    ['         5', southM],
+    ['S-------R-Q-------P', 200],
+    ['4                 3', 1],
+    ['W         X       V', 0],
+  ];
+  const north = { TA: {}, AC: {}, CD: {}, DB: {}, BU: {} };
+  const south = { VP: {}, PQ: {}, QR: {}, RS: {}, SW: {} };
   return {
-    ...map,
-    drawing: `T\n1                 2\n                  U${gap}${middle}${gap}W\n4                 3\n                  V`,
+    drawing: rows.map(([row, gapM]) => row + '\n'.repeat(gapM)).join(''),
+    cellM: [40, 1],
+    ways: { ...north, ...south, ...ways },
   };
 }
 
@@ -137,23 +134,24 @@ describe('a long bridge that the map draws in pieces', () => {
   });
 });
 
-describe('an overpass above two roads', () => {
+describe.each([{ railway: 'rail' }, {}])('a low overpass tagged %j above two roads', tags => {
   const map = {
     drawing: `
-             U
+            U
       A-1---------2-B
-
-
-
       S-4---5-----3-P
-             V`,
-    cellM: [10, 10],
-    ways: { AB: {}, PS: {}, UV: { railway: 'rail', ...DECK } },
+            V`,
+    cellM: [40, 35],
+    ways: { AB: {}, PS: {}, UV: { ...tags, ...DECK } },
   };
 
-  it('binds the road at its point', async () => {
-    const structures = [{ at: 5, kind: 'overpass', maxHeightM: 4 }];
-    expect(await planPaths({ ...map, ...SOUTH_TRIP, structures })).toEqual([]);
+  it.each([
+    [{}, ['north', 'south']],
+    [{ name: 'PS Road underpass' }, ['south']],
+    [{ maxHeightM: 4.3 }, []],
+  ])('with %j closes %j', async (fields, closedRoads) => {
+    const overpass = { at: 5, kind: 'overpass', maxHeightM: 4, ...fields };
+    expect(await listClosedRoads(map, overpass)).toEqual(closedRoads);
   });
 });
 
@@ -192,9 +190,8 @@ describe('a structure on a junction', () => {
 describe('a crossing whose node the map does not tag', () => {
   it('binds the road that the railway meets, and not a nearer one', async () => {
     const map = drawTwinRoads(10, 25, { QX: { railway: 'rail' } });
-    const drawing = map.drawing.replace('\nW\n', '\nW         X\n');
     const crossing = { at: 5, kind: 'crossing', restricted: true };
-    expect(await listClosedRoads({ ...map, drawing }, crossing)).toEqual(['south']);
+    expect(await listClosedRoads(map, crossing)).toEqual(['south']);
   });
 });
 

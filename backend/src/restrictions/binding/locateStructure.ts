@@ -18,6 +18,7 @@ import {
   type Search,
 } from './selectSites.ts';
 import {
+  areParallel,
   findSitesAbove,
   findStructureSites,
   getSiteSpans,
@@ -141,15 +142,31 @@ function locateDeck(search: Search): Levels {
   return applyRoadPreference(search, { on: decks, under }, 'on');
 }
 
-/** A ramp beside the main line would otherwise be a way round, beneath the very same deck. */
-function findRampsBeneath({ graph, structure, vicinity }: Search, { on, under }: Levels): Site[] {
+/** Railways and paths are not in the graph, so parallel roads beneath one are taken to share it. */
+function findParallelUnderpasses(search: Search, under: readonly Site[]): Site[] {
+  const { graph, vicinity } = search;
+  return findStructureSites(graph, vicinity, ['underpass']).filter(
+    site =>
+      under.some(other => areParallel(site, other)) &&
+      under.every(other => other.edge !== site.edge) &&
+      findAllSitesAbove(search, [site]).length === 0,
+  );
+}
+
+/**
+ * A road beside the bound one would otherwise be a way round, beneath the very same deck. A name
+ * that mentions the bound road narrows this to its ramps.
+ */
+function findNeighborsBeneath(search: Search, { on, under }: Levels): Site[] {
+  const { graph, structure, vicinity, mentionsRoad } = search;
   if (under.some(site => isSelectedByManager(structure, site))) {
     return [];
   }
-  const isRampBound = under.some(site => hasEdgeFlag(graph, site.edge, EdgeFlag.Link));
-  return findSitesBeneath(graph, vicinity, on).filter(
-    site => isRampBound || hasEdgeFlag(graph, site.edge, EdgeFlag.Link),
-  );
+  const neighbors =
+    on.length > 0 ? findSitesBeneath(graph, vicinity, on) : findParallelUnderpasses(search, under);
+  const isRamp = (site: Site) => hasEdgeFlag(graph, site.edge, EdgeFlag.Link);
+  const isRoadNamed = under.some(site => mentionsRoad(site.edge)) && !under.some(isRamp);
+  return isRoadNamed ? neighbors.filter(isRamp) : neighbors;
 }
 
 function locateUnderpass(search: Search): Levels {
@@ -157,10 +174,10 @@ function locateUnderpass(search: Search): Levels {
   const decks = selectByType(search, ['bridge']);
   if (under.length > 0) {
     const above = findAllSitesAbove(search, under);
-    const ramps = findRampsBeneath(search, { on: above, under });
+    const neighbors = findNeighborsBeneath(search, { on: above, under });
     // A road bridge over a railway is called an overpass too, and the underpass may be a neighbor.
     const nearerDecks = decks.filter(deck => deck.distanceM < under[0].distanceM);
-    const levels = { on: [...above, ...nearerDecks], under: [...under, ...ramps] };
+    const levels = { on: [...above, ...nearerDecks], under: [...under, ...neighbors] };
     return applyRoadPreference(search, levels, 'under');
   }
   const roads = selectRoads(search);

@@ -1,4 +1,4 @@
-import { getDistanceM, type LatLon } from '@spanwise/core';
+import { getDistanceM, getTurnAngleDeg, type LatLon } from '@spanwise/core';
 import {
   EdgeFlag,
   findEdgesNear,
@@ -15,6 +15,8 @@ import {
   type RoadStructureType,
 } from '../../roads/index.ts';
 import { areTouching, type EdgeSpan } from '../spans.ts';
+
+const MAX_PARALLEL_ANGLE_DEG = 35;
 
 /** A position on a road that a structure may be bound to. */
 export interface Site extends EdgeProjection {
@@ -113,6 +115,11 @@ export function findSitesAbove(graph: RoadGraph, site: Site, radiusM: number): S
     }
   }
   return sites.filter(above => above.distanceM <= radiusM);
+}
+
+export function areParallel(first: Site, second: Site): boolean {
+  const angleDeg = Math.abs(getTurnAngleDeg(first.bearingDeg, second.bearingDeg));
+  return Math.min(angleDeg, 180 - angleDeg) <= MAX_PARALLEL_ANGLE_DEG;
 }
 
 export function isSameSite(first: Site, second: Site): boolean {

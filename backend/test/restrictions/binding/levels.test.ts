@@ -135,18 +135,21 @@ it.each(['tunnel', 'overpass'])('binds a low %s to the bore, not the road above'
 it.each([
   ['primary_link', false],
   ['residential', true],
-])('leaves a %s 30 m along the same low overpass open: %s', async (highway, expected) => {
-  const drawing = `
+])(
+  'leaves a %s 30 m along a low overpass that names another road open: %s',
+  async (highway, expected) => {
+    const drawing = `
         N
     A---1---B
     C-------D
         S`;
-  const drawnMap = { drawing, cellM: [50, 30], ways: { AB: {}, CD: { highway }, NS: DECK } };
-  const map = await createRestrictedMap(drawnMap, {
-    structures: [{ at: 1, kind: 'overpass', ...LOW }],
-  });
-  expect([map.isOpen('AB'), map.isOpen('CD')]).toEqual([false, expected]);
-});
+    const drawnMap = { drawing, cellM: [50, 30], ways: { AB: {}, CD: { highway }, NS: DECK } };
+    const map = await createRestrictedMap(drawnMap, {
+      structures: [{ at: 1, kind: 'overpass', name: 'AB Road underpass', ...LOW }],
+    });
+    expect([map.isOpen('AB'), map.isOpen('CD')]).toEqual([false, expected]);
+  },
+);
 
 it('binds the mass of an overpass to its deck when a footbridge crosses a nearby road', async () => {
   const drawing = `
