@@ -11,6 +11,7 @@ const FIRST_WORD_BONUS = 0.05;
 const KIND_BONUSES: Partial<Record<Place['kind'], number>> = { locality: 0.12, street: 0.01 };
 /** For each tenfold increase in distance. Small, so that distance orders only similar matches. */
 const DISTANCE_PENALTY = 0.04;
+const SAME_PLACE_DISTANCE_M = 200;
 
 function scoreWord(term: SearchTerm, word: string): number {
   if (term.equivalents.includes(word)) {
@@ -79,13 +80,25 @@ function scorePlace(place: Place, terms: SearchTerm[], near?: LatLon): number | 
   return textScore + kindBonus - DISTANCE_PENALTY * Math.log10(1 + distanceKm);
 }
 
+/** The map can hold one place several times, such as each carriageway of a bridge. */
+function isSamePlace(first: Place, second: Place): boolean {
+  return (
+    first.name === second.name &&
+    first.kind === second.kind &&
+    getDistanceM(first, second) <= SAME_PLACE_DISTANCE_M
+  );
+}
+
 /** Returns the distinct candidates that match by name, best first. */
 export function rankPlaces(candidates: Place[], terms: SearchTerm[], near?: LatLon): Place[] {
-  return [...new Map(candidates.map(place => [JSON.stringify(place), place])).values()]
+  const ranked = candidates
     .flatMap(place => {
       const score = scorePlace(place, terms, near);
       return score === null ? [] : { place, score };
     })
     .sort((a, b) => b.score - a.score || a.place.name.localeCompare(b.place.name))
     .map(({ place }) => place);
+  return ranked.filter(
+    (place, index) => ranked.findIndex(other => isSamePlace(place, other)) === index,
+  );
 }

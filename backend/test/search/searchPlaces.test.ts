@@ -38,6 +38,7 @@ const PLACES = [
   createPlace('Route Cafe', 'site', null),
   createPlace('Fifth Avenue', 'street', null),
   createPlace('Hill Motors', 'site', null),
+  createPlace('Hill Motors', 'site', null, -38.0005),
 ];
 
 let testDatabase;
@@ -121,6 +122,11 @@ describe('coordinates', () => {
 });
 
 describe('the results', () => {
+  it('list a place once when the map has it twice', async () => {
+    const names = (await runSearch('hill motors')).map(place => place.name);
+    expect(names).toEqual(['Hill Motors']);
+  });
+
   it('have no address without a house number', async () => {
     const kinds = (await runSearch('victoria')).map(place => place.kind);
     expect(new Set(kinds)).toEqual(new Set(['street']));

@@ -86,6 +86,9 @@ class MapDataCollector {
     if (road) {
       this.roads.addWay(id, refs, road);
       this.roadNameStringIds.push(this.strings.addString(getText(tags.name ?? tags['name:en'])));
+      if (road.structureName !== null) {
+        this.places.addWay(way);
+      }
       return;
     }
     const line = parseLineProfile(tags);

@@ -1,4 +1,5 @@
 import type { Place } from '@spanwise/core';
+import { parseStructureName } from './roadProfile.ts';
 import { getText, type Tags } from './tags.ts';
 
 export type PlaceLabel = Pick<Place, 'name' | 'kind' | 'locality'>;
@@ -35,6 +36,10 @@ export function parsePlaceLabels(tags: Tags): PlaceLabel[] {
     labels.push({ name, kind: 'locality', locality: null });
   } else if (name && isSite(tags)) {
     labels.push({ name, kind: 'site', locality });
+  }
+  const structureName = tags.highway && parseStructureName(tags);
+  if (structureName && structureName !== name) {
+    labels.push({ name: structureName, kind: 'site', locality });
   }
   const houseNumber = getText(tags['addr:housenumber']);
   const street = getText(tags['addr:street'] ?? tags['addr:place']);

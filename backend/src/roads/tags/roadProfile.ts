@@ -117,6 +117,10 @@ function parseRoadNumber(value: string | undefined): string | null {
   return getText(value?.split(';')[0].replace(/^SH(?=\d)/, 'SH '));
 }
 
+export function parseStructureName(tags: Tags): string | null {
+  return getText(tags['bridge:name'] ?? tags.bridge_name ?? tags['tunnel:name']);
+}
+
 function parseDirection(
   tags: Tags,
   direction: number,
@@ -151,7 +155,7 @@ export function parseRoadProfile(tags: Tags, context: TagContext): RoadProfile |
     flags: parseFlags(tags),
     level: parseLevel(tags),
     roadNumber: parseRoadNumber(tags.ref),
-    structureName: getText(tags['bridge:name'] ?? tags.bridge_name ?? tags['tunnel:name']),
+    structureName: parseStructureName(tags),
     laneCount: /^\d\d?$/.test(tags.lanes ?? '') ? Number(tags.lanes) : 0,
     ferryDurationS: roadClass === RoadClass.Ferry ? parseFerryDurationS(tags, context) : null,
     isPrivate: (tags.hgv ?? tags.motor_vehicle ?? tags.access) === 'private',

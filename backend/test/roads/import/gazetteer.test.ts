@@ -69,6 +69,11 @@ describe('other places', () => {
     expect(await listPlaces(map, 'site')).toEqual([['Truck Stop', 'Northside']]);
   });
 
+  it('lists a bridge that has a name of its own', async () => {
+    const ways = { AB: { ...MILL_ROAD, bridge: 'yes', 'bridge:name': 'Jubilee Bridge' } };
+    expect(await listPlaces({ drawing: 'A-B', ways }, 'site')).toEqual([['Jubilee Bridge', null]]);
+  });
+
   it('gives a suburb its town', async () => {
     const map = createMap({ N: { place: 'suburb', name: 'Northside' }, T: TOWN });
     expect(await listPlaces(map, 'locality')).toEqual([

@@ -41,6 +41,10 @@ describe('bad extracts', () => {
     await expect(runImport()).rejects.toThrow(message);
   });
 
+  it('names the region of an extract that is given for another', async () => {
+    await expect(runImport({ region: 'AU' })).rejects.toThrow('roads are in NZ, outside AU');
+  });
+
   it('names a missing file', async () => {
     await expect(runImport({ extractPath: join(dataDirectory, 'absent') })).rejects.toThrow(
       /no file at/,
@@ -83,8 +87,10 @@ describe('summary', () => {
   });
 
   it('warns of roads outside the region', async () => {
-    const { summary } = await runImport({ region: 'US' });
-    expect(formatImportSummary(summary)).toContain('4 of 4 junctions are outside US');
+    const nodes = [1, 2].map(id => ({ id, lat: 41, lon: id / 1000 }));
+    const ways = [{ id: 1, nodeIds: [1, 2], tags: { highway: 'primary' } }];
+    const { summary } = await importOsmData({ nodes, ways });
+    expect(formatImportSummary(summary)).toContain('2 of 2 junctions are outside NZ');
   });
 
   it('gives the date in the header of the extract', async () => {
