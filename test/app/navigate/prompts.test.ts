@@ -60,6 +60,12 @@ describe('turn prompts', () => {
     expect(drive.listAnnouncements('maneuver')[0].instruction.isChained).toBe(true);
   });
 
+  it('include a turn at the start when the first fix is a little past it', () => {
+    const drive = startDrive(createRoute({ turns: [createManeuver(6)] }));
+    drive.sendFix([20, 0], { speedMps: 0, headingDeg: null, accuracyM: 15 });
+    expect(listPromptDistancesM(drive, 0)).toEqual([10]);
+  });
+
   it('skip passed maneuvers when the trip starts part-way', () => {
     const drive = startDrive(createRoute({ turns: [createManeuver(500), createManeuver(3000)] }));
     drive.driveEast(2400, 2500);

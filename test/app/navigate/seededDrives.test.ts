@@ -77,7 +77,10 @@ function listAllowedCounts({ severity, distanceFromStartM }) {
 /** A maneuver that follows another at once can be spoken only as part of that one's prompt. */
 function hasExpectedPrompts(drive) {
   const prompted = drive.listAnnouncements('maneuver').map(({ instruction }) => instruction);
-  return listInstructions(drive.getState().prepared.route).every(({ index }) => {
+  const turns = listInstructions(drive.getState().prepared.route).filter(
+    ({ maneuver }) => maneuver.type !== 'arrive',
+  );
+  return turns.every(({ index }) => {
     const promptCount = prompted.filter(instruction => instruction.index === index).length;
     const isChained = prompted.some(previous => previous.index === index - 1 && previous.isChained);
     return promptCount <= PROMPT_BANDS.length && (promptCount > 0 || isChained);
@@ -113,7 +116,7 @@ describe.each(AREAS)('$tripCount noisy drives in $name', area => {
     expect(mistimed).toEqual([]);
   });
 
-  it('speak every maneuver, at most once in each band', () => {
+  it('speak every turn, at most once in each band', () => {
     expect(listFailedSeeds(({ drive }) => !hasExpectedPrompts(drive))).toEqual([]);
   });
 

@@ -106,7 +106,7 @@ describe('a route that overlaps itself', () => {
   it('is joined at its start when it ends at the same point', () => {
     const drive = startDrive(outAndBack);
     drive.waitAt([5, 0], 3);
-    expect(drive.getState().progressM).toBeCloseTo(5, -1);
+    expect(drive.getState().progressM).toBe(0);
   });
 
   it('does not finish when the vehicle first moves the wrong way at the start', () => {

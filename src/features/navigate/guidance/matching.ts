@@ -27,6 +27,7 @@ const STATIONARY_SPEED_MPS = 0.5;
 const SMOOTHING_GAIN = 0.4;
 /** An offset error up to this multiple of the fix's accuracy is treated as noise. */
 const NOISE_ACCURACY_RATIO = 4;
+const START_ACCURACY_RATIO = 2;
 
 export interface RouteMatch {
   offsetM: number;
@@ -101,7 +102,13 @@ export function startMatch(
   const minGapM = Math.min(...preferred.map(getGapM));
   const nearestPass = preferred.filter(candidate => getGapM(candidate) <= minGapM + PASS_LENGTH_M);
   const best = findLowestCost(nearestPass, candidate => candidate.distanceM);
-  return best && { offsetM: best.offsetM, furthestM: best.offsetM, timestampMs: fix.timestampMs };
+  if (best === null) {
+    return null;
+  }
+  // Noise must not carry a vehicle that is waiting at the start past the first junction.
+  const isAtStart = fix.headingDeg === null && best.offsetM <= fix.accuracyM * START_ACCURACY_RATIO;
+  const offsetM = isAtStart ? 0 : best.offsetM;
+  return { offsetM, furthestM: offsetM, timestampMs: fix.timestampMs };
 }
 
 /** A ferry does not keep to its mapped line, so the tolerance grows with the distance from shore. */
