@@ -34,6 +34,11 @@ export function normalizeNumberText(text: string): string {
     : normalizedText;
 }
 
+/** Some exports write the identifier or code 2511 as "2511.0". */
+export function removeZeroFraction(text: string): string {
+  return text.replace(/^(\d+)[.,]0$/, '$1');
+}
+
 export function isBlankRow(cells: Cells): boolean {
   return cells.every(cell => cleanCell(cell) === '');
 }

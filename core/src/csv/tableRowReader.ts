@@ -3,7 +3,7 @@ import type { Region } from '../schemas/region.ts';
 import type { ColumnRole, ColumnUnit } from '../schemas/structureImport.ts';
 import { getLowerLimit } from '../structures/merge.ts';
 import { parseLengthUnit, parseMassUnit } from '../units/index.ts';
-import { cleanCell, quoteText, type Cells } from './cells.ts';
+import { cleanCell, quoteText, removeZeroFraction, type Cells } from './cells.ts';
 import { getTonUnit, toHeightUnit, toMassUnit } from './columnUnits.ts';
 import { RowError } from './errors.ts';
 import { readAppliesTo, readKind, readRestricted, readRiskLevel } from './keywords.ts';
@@ -85,7 +85,7 @@ function readValues(row: CellsByRole, region: Region): RowValues {
     lat: point.lat,
     lon: point.lon,
     name: row.name?.[0].text,
-    externalId: row.externalId?.[0].text,
+    externalId: row.externalId && removeZeroFraction(row.externalId[0].text),
     kind: row.kind && readKind(row.kind[0].text),
     maxHeightM: readLowestLimit(row, 'maxHeightM', region),
     maxMassT: readLowestLimit(row, 'maxMassT', region),

@@ -157,6 +157,10 @@ describe('keywords', () => {
   );
 });
 
+it('an agency id loses the zero fraction that an export added', () => {
+  expect(importRow('BSN', '2511.0').externalId).toBe('2511');
+});
+
 describe('the name', () => {
   it('comes from "Name" rather than "Road"', () => {
     expect(importRow('Road,Name', 'Mill Road,Mill Bridge').name).toBe('Mill Bridge');

@@ -73,6 +73,10 @@ it.each([
   expect(structures).toMatchObject([expected]);
 });
 
+it('reads codes that were saved with a zero fraction', () => {
+  expect(importRecord({ RECORD_TYPE_005A: '1.0' })).toEqual(importRecord());
+});
+
 it('keeps a comma inside single quotes', () => {
   const { structures } = importRecord({ FEATURES_DESC_006A: "'RR, CANAL  '" });
   expect(structures).toMatchObject([{ name: 'I-5 NB over RR, Canal', lat: 45.51 }]);
@@ -87,6 +91,7 @@ it.each([
   [{ LAT_016: '45753600' }, 'not degrees, minutes and seconds'],
   [{ LONG_017: '102450900' }, 'outside Oregon'],
   [{ MIN_VERT_CLR_010: 'low' }, 'cannot be read'],
+  [{ RECORD_TYPE_005A: '7' }, 'is unknown'],
   [{ OPEN_CLOSED_POSTED_041: 'Z' }, 'is unknown'],
 ])('rejects %o', (items, expectedMessage) => {
   expect(importRecord(items).rejected[0].message).toMatch(expectedMessage);

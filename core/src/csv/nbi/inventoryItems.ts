@@ -1,5 +1,5 @@
 // The columns of the US National Bridge Inventory's delimited files. The order varies by year.
-import { cleanCell, type Cells } from '../cells.ts';
+import { cleanCell, removeZeroFraction, type Cells } from '../cells.ts';
 import { RowError } from '../errors.ts';
 
 const ITEM_HEADERS = {
@@ -66,7 +66,7 @@ export function createItemReader(header: Cells): (cells: Cells) => ItemGetter {
     }
     return item => {
       const text = cleanCell(cells[getIndex(ITEM_HEADERS[item])]);
-      return text.replace(/^'|'$/g, '').trim();
+      return removeZeroFraction(text.replace(/^'|'$/g, '').trim());
     };
   };
 }

@@ -114,10 +114,14 @@ function readOverpass(getItem: ItemGetter, clearanceItem: InventoryItem): Partia
   };
 }
 
-/** Record type 1 describes the road on the bridge. Any other type describes a road beneath it. */
+/** Record type 1 describes the road on the bridge. Types 2 and A to Z describe a road beneath it. */
 function readLevels(getItem: ItemGetter): Partial<RowValues>[] {
-  if (!['', '1'].includes(getItem('recordType'))) {
+  const recordType = getItem('recordType') || '1';
+  if (/^[2A-Z]$/i.test(recordType)) {
     return [readOverpass(getItem, 'routeClearance')];
+  }
+  if (recordType !== '1') {
+    throw new RowError(`The record type ${quoteText(recordType)} is unknown.`);
   }
   // Without the code for what is beneath, a stated underclearance is assumed to be a highway's.
   const featureBeneath = getItem('featureBeneath').toUpperCase();
