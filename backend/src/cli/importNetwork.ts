@@ -5,7 +5,7 @@ import {
   NETWORK_FILE_OPTIONS,
   NETWORK_FILE_USAGE,
   NetworkFileError,
-} from '../restrictions/index.ts';
+} from '../restrictions/files/index.ts';
 import { parseStorageSettings } from '../settings.ts';
 import { parseCommandLine, parseOption } from './arguments.ts';
 import { runCommand } from './runCommand.ts';

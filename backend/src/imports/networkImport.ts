@@ -3,12 +3,8 @@ import { and, eq, sql } from 'drizzle-orm';
 import { applyMigrations, runExclusively, type Queryable } from '../db/connection.ts';
 import { networkSources } from '../db/schema/regions.ts';
 import { OperatorError } from '../errors.ts';
-import {
-  formatMatchReport,
-  measureNetworkMatch,
-  readNetworkFiles,
-  type NetworkFileOptions,
-} from '../restrictions/index.ts';
+import { readNetworkFiles, type NetworkFileOptions } from '../restrictions/files/index.ts';
+import { formatMatchReport, measureNetworkMatch } from '../restrictions/index.ts';
 import type { StorageSettings } from '../settings.ts';
 import { readStoredGraph } from './roadImport.ts';
 

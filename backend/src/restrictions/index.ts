@@ -3,13 +3,6 @@ export { previewBinding } from './binding/previewBinding.ts';
 export * from './catalog.ts';
 export { isObstacle, toBlockingStructures } from './facts/closedStructures.ts';
 export type { PathFacts } from './facts/collectFacts.ts';
-export { NetworkFileError } from './files/networkFileError.ts';
-export {
-  NETWORK_FILE_OPTIONS,
-  NETWORK_FILE_USAGE,
-  type NetworkFileOptions,
-} from './files/options.ts';
-export { readNetworkFiles } from './files/readNetworkFiles.ts';
 export type { FleetUpdate } from './fleetRestrictions.ts';
 export {
   findMapStructure,

@@ -3,10 +3,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { decodePolyline, encodePolyline, getBoundingBox } from '@spanwise/core';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { readNetworkFiles } from '../../src/restrictions/files/index.ts';
 import {
   CLOSED_FLAGS,
   measureNetworkMatch,
-  readNetworkFiles,
   RestrictionCatalog,
 } from '../../src/restrictions/index.ts';
 import { importRoads } from '../../src/roads/import/index.ts';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { readNetworkFiles } from '../../../src/restrictions/index.ts';
+import { readNetworkFiles } from '../../../src/restrictions/files/index.ts';
 import { encodeGeoJson, writeTestFiles } from './networkFiles.ts';
 
 function readFeatures(features, options, region = 'NZ') {

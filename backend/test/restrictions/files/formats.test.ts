@@ -1,7 +1,7 @@
 import { decodePolyline, getDistanceM } from '@spanwise/core';
 import { zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
-import { NetworkFileError, readNetworkFiles } from '../../../src/restrictions/index.ts';
+import { NetworkFileError, readNetworkFiles } from '../../../src/restrictions/files/index.ts';
 import {
   encodeDbf,
   encodeGeoJson,
