@@ -1,5 +1,5 @@
 import { CLOSED_FLAGS } from '../restrictions/index.ts';
-import { getEdge } from '../roads/index.ts';
+import { getEdge, reverseDirectedEdge } from '../roads/index.ts';
 import type { CostModel } from './costs/CostModel.ts';
 import { updateMetric } from './metrics/metric.ts';
 import type { FoundRoute } from './search/foundRoute.ts';
@@ -16,6 +16,14 @@ function findClosedEdges(costModel: CostModel, route: FoundRoute): number[] {
         index === edges.length - 1 ? endM : costModel.graph.lengthM[getEdge(directedEdge)];
       return costModel.getSpanFlags(directedEdge, fromM, toM) & CLOSED_FLAGS;
     }),
+  );
+}
+
+/** The other direction of a stop's edge can lead through another obstacle, so it stays passable. */
+function excludeStopReversals(directedEdges: number[], route: FoundRoute): number[] {
+  const stopEdges = route.legs.flatMap(({ edges }) => [edges[0], edges[edges.length - 1]]);
+  return directedEdges.filter(
+    directedEdge => !stopEdges.includes(reverseDirectedEdge(directedEdge)),
   );
 }
 
@@ -39,7 +47,7 @@ export function visitBlockedRoutes(
         return;
       }
       const costsByEdge = new Map<number, number>();
-      for (const directedEdge of [...closedEdges, ...obstacleEdges]) {
+      for (const directedEdge of [...closedEdges, ...excludeStopReversals(obstacleEdges, route)]) {
         if (
           costModel.terms.rules.flags[directedEdge] & CLOSED_FLAGS &&
           !originalCosts.has(directedEdge)

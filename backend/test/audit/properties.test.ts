@@ -70,6 +70,23 @@ describe('trips on random maps', () => {
     expect(violations).toEqual([]);
   });
 
+  it.each([
+    ['maxheight', { vehicle: { heightM: 6.5 } }],
+    ['structure', { vehicle: { grossMassT: 400 } }],
+    ['network line', { vehicle: { dgClass: '3' } }],
+    ['network share', { permit: { networks: [] } }],
+  ])('fail the audit with "%s" when it is given %j', (reason, { vehicle, permit }) => {
+    const violations = outcomes.flatMap(({ trip, routes }) => {
+      const changed = {
+        ...trip,
+        vehicle: { ...trip.vehicle, ...vehicle },
+        permit: { ...trip.permit, ...permit },
+      };
+      return routes.flatMap(route => auditRoute(changed, route));
+    });
+    expect(violations).toContainEqual(expect.stringContaining(reason));
+  });
+
   it('get a route whenever brute force finds one', () => {
     expect(listLabels(({ trip, routes }) => routes.length === 0 && isRouteRequired(trip))).toEqual(
       [],

@@ -68,6 +68,15 @@ describe('barriers', () => {
     expect(await planPaths({ ...drawOnlyRoad(), nodes: { D: tags } })).toEqual([MAIN_PATH]);
   });
 
+  it.each([
+    [{ destination: 5 }, 'BJKED'],
+    [{ origin: 5, destination: 1 }, 'DEKJB'],
+  ])('leads %j round a locked gate to the open end of its street', async (trip, path) => {
+    const nodes = { C: { barrier: 'gate', locked: 'yes' } };
+    const scenario = { ...drawBypass(), ways: { ABCDEF: {}, BJKE: {} }, nodes, ...trip };
+    expect(await planPaths(scenario)).toEqual([path]);
+  });
+
   it('passes a private gate to reach the yard behind it', async () => {
     const scenario = {
       drawing: 'A-1-B--C--D-2-E',

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { planPaths, planTrip } from '../support/scenario.ts';
-import { BYPASS_PATH, drawBypass, drawShortBypass, MAIN_PATH } from './maps.ts';
+import { BYPASS_PATH, drawBypass, drawShortBypass, MAIN_PATH, REVERSED } from './maps.ts';
 
 const FOUR_ROADS = {
   drawing: `
@@ -108,6 +108,24 @@ describe('blocking structures', () => {
     const map = drawBypass();
     const drawing = map.drawing.replace('J-----6-----K', 'J--6-----7--K');
     expect((await planClosed({ ...map, drawing }, [5, 6, 7])).blockingIds).toEqual(['5', '6', '7']);
+  });
+
+  it.each([{}, REVERSED])('include one on each side of a stop of the trip %j', async trip => {
+    const drawing = `
+      J---5---1----6--K
+      B-------C-------E
+              2
+              F`;
+    const map = { drawing, ways: { BJKE: {}, BCE: {}, CF: {} }, ...trip };
+    expect((await planClosed(map, [5, 6])).blockingIds).toEqual(['5', '6']);
+  });
+
+  it('include both ways round a ring that holds both stops', async () => {
+    const drawing = `
+      J--1--5--2--K
+      B-----6-----E`;
+    const map = { drawing, cellM: [50, 200], ways: { BJKEB: {} } };
+    expect((await planClosed(map, [5, 6])).blockingIds).toEqual(['5', '6']);
   });
 
   it('leave out those on a dead end and beyond the ends of the trip', async () => {

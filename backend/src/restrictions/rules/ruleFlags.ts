@@ -35,7 +35,7 @@ export const RuleFlag = {
   ClosedByLimit: 1 << 1,
   /** May begin or end a trip or serve its via point, but may not be driven through. */
   LocalAccess: 1 << 2,
-  /** Open, but a clearance, limit or rating that matters to this vehicle is not known. */
+  /** Open, but a clearance, limit, rating or gate that matters to this vehicle is not known. */
   Unknown: 1 << 3,
 } as const;
 
@@ -65,6 +65,11 @@ function getLimitFlags(context: TripContext, terms: LimitTerms): number {
   return allowsLocalAccess(terms) ? RuleFlag.LocalAccess : RuleFlag.ClosedByLimit;
 }
 
+/** A local-access rule at a single point is a private gate, which the driver may find shut. */
+function addGateFlag(flags: number, startM: number, endM: number): number {
+  return flags & RuleFlag.LocalAccess && startM === endM ? flags | RuleFlag.Unknown : flags;
+}
+
 /** The flags of part of a directed edge. `driven` is measured from the first point of its edge. */
 export function getDrivenFlags(context: TripContext, directedEdge: number, driven: Interval) {
   const { graph, vehicle, coverage } = context;
@@ -75,7 +80,7 @@ export function getDrivenFlags(context: TripContext, directedEdge: number, drive
   let flags = 0;
   for (const limit of limits) {
     if (isEntered(limit, driven) && !isClearanceMeasured(limit, structures)) {
-      flags |= getLimitFlags(context, limit.terms);
+      flags |= addGateFlag(getLimitFlags(context, limit.terms), limit.startM, limit.endM);
     }
   }
   for (const structure of structures) {
@@ -97,7 +102,7 @@ function addEdgeFlags(flags: Uint8Array, edge: number, addedFlags: number): void
 /** A country has many limited edges but few distinct limits, so each is evaluated once. */
 function addRoadLimitFlags(context: TripContext, flags: Uint8Array): void {
   const { graph, vehicle } = context;
-  const { firstEntry, limitStringId, directionMask } = graph.limits;
+  const { firstEntry, limitStringId, directionMask, startM, endM } = graph.limits;
   const flagsByLimit = new Map<number, number>();
   for (const stringId of new Set(limitStringId)) {
     const terms = toLimitTerms(getRoadLimit(graph, stringId), vehicle);
@@ -105,9 +110,14 @@ function addRoadLimitFlags(context: TripContext, flags: Uint8Array): void {
   }
   for (let edge = 0; edge < graph.edgeCount; edge++) {
     for (let entry = firstEntry[edge]; entry < firstEntry[edge + 1]; entry++) {
+      const limitFlags = flagsByLimit.get(limitStringId[entry]) ?? 0;
       for (let direction = FORWARD; direction <= BACKWARD; direction++) {
         if (includesDirection(directionMask[entry], direction)) {
-          flags[toDirectedEdge(edge, direction)] |= flagsByLimit.get(limitStringId[entry]) ?? 0;
+          flags[toDirectedEdge(edge, direction)] |= addGateFlag(
+            limitFlags,
+            startM[entry],
+            endM[entry],
+          );
         }
       }
     }
