@@ -15,7 +15,7 @@ import type { Settings } from './settings.ts';
 import { WorkerPool, type WorkerThreads } from './workers/workerPool.ts';
 
 const DATABASE_POOL_OPTIONS = {
-  max: 16,
+  max: 10,
   query_timeout: 60_000,
   // Releases a fleet's lock when this process stops responding in the middle of a write.
   idle_in_transaction_session_timeout: 60_000,
@@ -76,9 +76,10 @@ export async function startHttpServer(
 ): Promise<RunningServer> {
   await applyMigrations(settings.databaseUrl);
   const database = createDatabase(settings.databaseUrl, DATABASE_POOL_OPTIONS);
+  const writeDatabase = createDatabase(settings.databaseUrl, DATABASE_POOL_OPTIONS);
   const graphs = new GraphStore(settings.dataDirectory, dependencies.logger);
   const workers = new WorkerPool(threads, graphs);
-  const services = { ...dependencies, settings, database, graphs, workers };
+  const services = { ...dependencies, settings, database, writeDatabase, graphs, workers };
   const handleRequest = getRequestListener(createApp(services).fetch);
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
@@ -89,7 +90,7 @@ export async function startHttpServer(
   async function close() {
     clearInterval(expiryTimer);
     await drainConnections(server);
-    await database.$client.end();
+    await Promise.all([database.$client.end(), writeDatabase.$client.end()]);
   }
 
   try {

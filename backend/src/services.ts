@@ -16,6 +16,8 @@ export interface ServerDependencies {
 export interface Services extends ServerDependencies {
   settings: Settings;
   database: Database;
+  /** A second pool, so that edits that wait for a fleet's lock cannot delay reads or planning. */
+  writeDatabase: Database;
   graphs: GraphStore;
   workers: WorkerPool;
 }

@@ -11,7 +11,7 @@ import {
   type AppEnvironment,
 } from './context.ts';
 
-export const KILOBYTE = 1024;
+const KILOBYTE = 1024;
 export const MEGABYTE = 1024 * KILOBYTE;
 
 const ACCESS_LEVELS = {

@@ -17,12 +17,12 @@ export function runIdempotentWrite<Result>(
   context: AppContext,
   operation: (transaction: Queryable, timestamp: string) => Promise<Result>,
 ): Promise<Result> {
-  const { database, clock } = context.get('services');
+  const { writeDatabase, clock } = context.get('services');
   const { userId } = requireSession(context);
   const key = context.req.header('Idempotency-Key');
   const timestamp = toTimestamp(clock.now());
 
-  return runTransaction(database, async transaction => {
+  return runTransaction(writeDatabase, async transaction => {
     if (!key) {
       return operation(transaction, timestamp);
     }

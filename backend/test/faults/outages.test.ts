@@ -72,6 +72,18 @@ describe('after PostgreSQL restarts', () => {
   });
 });
 
+describe("while many edits wait for a fleet's lock", () => {
+  it('routes are still calculated', async () => {
+    const lock = await lockTable(environment.database.url, 'fleets');
+    const edits = Array.from({ length: 30 }, () => manager.post('/vehicles', VEHICLE_INPUT));
+    await lock.waitForBlockedWrite(10);
+    const { status } = await manager.send('POST', '/routes/calculate', tripRequest);
+    await lock.release();
+    await Promise.all(edits);
+    expect(status).toBe(200);
+  });
+});
+
 describe('while SMTP is down', () => {
   beforeAll(() => environment.mailbox.close());
 

@@ -63,8 +63,8 @@ function classifyColumn(sample: ColumnSample, groupHeader: string): HeaderMatch 
 }
 
 function isPreferredMatch(match: HeaderMatch, matches: HeaderMatch[]): boolean {
-  const rivals = matches.filter(other => other.role === match.role);
-  return rivals.sort((first, second) => first.rank - second.rank)[0] === match;
+  const sameRoleMatches = matches.filter(other => other.role === match.role);
+  return sameRoleMatches.sort((first, second) => first.rank - second.rank)[0] === match;
 }
 
 export function detectColumns(

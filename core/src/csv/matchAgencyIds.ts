@@ -41,8 +41,11 @@ function matchUnmoved(rows: ImportedStructure[], grid: DuplicateGrid<Structure>)
     if (!stored) {
       continue;
     }
-    const rival = matches.get(stored);
-    if (!rival || getDistanceM(stored, row.fields) < getDistanceM(stored, rival.fields)) {
+    const previousMatch = matches.get(stored);
+    if (
+      !previousMatch ||
+      getDistanceM(stored, row.fields) < getDistanceM(stored, previousMatch.fields)
+    ) {
       matches.set(stored, row);
     }
   }
