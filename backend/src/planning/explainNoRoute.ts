@@ -1,11 +1,12 @@
 import {
   deduplicateViolations,
   formatViolationMessage,
+  isObstacle,
   type NoRoute,
   type RouteResponse,
   type Violation,
 } from '@spanwise/core';
-import { isObstacle, toBlockingStructures } from '../restrictions/index.ts';
+import { toBlockingStructures } from '../restrictions/index.ts';
 import {
   FEWEST_CLOSURES,
   FEWEST_CLOSURES_ON_NETWORK,

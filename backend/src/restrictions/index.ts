@@ -1,7 +1,7 @@
 export { isStructureUnbound } from './binding/locateStructure.ts';
 export { previewBinding } from './binding/previewBinding.ts';
 export * from './catalog.ts';
-export { isObstacle, toBlockingStructures } from './facts/closedStructures.ts';
+export { toBlockingStructures } from './facts/closedStructures.ts';
 export type { PathFacts } from './facts/collectFacts.ts';
 export type { FleetUpdate } from './fleetRestrictions.ts';
 export {

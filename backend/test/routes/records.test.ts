@@ -30,7 +30,7 @@ const createStructureInput = (eastM: number, fields = {}) => ({
 
 describe.each([
   ['/vehicles', { ...VEHICLE_INPUT, dgClass: '3' }, { label: 'Renamed' }],
-  ['/permits', { ...PERMIT, speedLimitKmh: 60 }, { reference: 'Renamed' }],
+  ['/permits', { ...PERMIT, speedLimitKmh: 80.47 }, { reference: 'Renamed' }],
   ['/structures', { ...STRUCTURE_INPUT, maxHeightM: 4.35 }, { name: 'Renamed' }],
   ['/network-segments', { ...SEGMENT_INPUT, dgProhibited: true }, { source: 'Renamed' }],
   ['/members', { role: 'driver', displayName: 'Driver' }, { displayName: 'Renamed' }],

@@ -88,6 +88,10 @@ function checkLimits(facts: RouteFacts, vehicle: CheckedVehicle): ObstacleViolat
   ].map(limit => toLimitViolation(limit, vehicle));
 }
 
+export function isObstacle(violation: Violation): violation is ObstacleViolation {
+  return 'startM' in violation;
+}
+
 /** Keeps the first of the violations that state the same limit of one structure or road. */
 export function deduplicateViolations(violations: ObstacleViolation[]): ObstacleViolation[] {
   const violationsByKey = new Map<string, ObstacleViolation>();
@@ -101,17 +105,25 @@ export function deduplicateViolations(violations: ObstacleViolation[]): Obstacle
   return [...violationsByKey.values()];
 }
 
+/** Returns the obstacles in route order, once for each time that the route passes them. */
+export function findObstacles(
+  facts: RouteFacts,
+  vehicle: CheckedVehicle,
+  permit: CheckedPermit,
+): ObstacleViolation[] {
+  return [
+    ...checkStructures(facts.structures, vehicle, permit),
+    ...checkLimits(facts, vehicle),
+  ].sort((first, second) => first.startM - second.startM);
+}
+
 /** Returns every violation in route order, the network share last. Empty means compliant. */
 export function checkCompliance(
   facts: RouteFacts,
   vehicle: CheckedVehicle,
   permit: CheckedPermit,
 ): Violation[] {
-  const obstacles = [
-    ...checkStructures(facts.structures, vehicle, permit),
-    ...checkLimits(facts, vehicle),
-  ].sort((first, second) => first.startM - second.startM);
-  const violations: Violation[] = deduplicateViolations(obstacles);
+  const violations: Violation[] = deduplicateViolations(findObstacles(facts, vehicle, permit));
   const { share, gaps } = getNetworkShare(facts);
   if (share < MIN_NETWORK_SHARE) {
     violations.push({ rule: 'network_share', share, gaps });

@@ -125,7 +125,7 @@ export function formatViolationMessage(violation: Violation): string {
 
 function formatCondition(condition: PermitCondition): string {
   const terms = [
-    condition.speedLimitKmh !== null && `${condition.speedLimitKmh} km/h`,
+    condition.speedLimitKmh !== null && `${Math.floor(condition.speedLimitKmh)} km/h`,
     LANE_RULE_MESSAGES[condition.laneRule],
     condition.pilotRequired && 'pilot required',
     condition.note?.replace(/\.$/, ''),

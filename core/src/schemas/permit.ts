@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { roundSpeedLimitKmh } from '../units/speedLimit.ts';
 import {
   calendarDateSchema,
   createOptionalTextSchema,
@@ -13,9 +14,9 @@ import { networkListSchema, regionSchema } from './region.ts';
 export const MAX_PERMIT_STRUCTURES = 20_000;
 export const SPEED_LIMIT_RANGE_KMH = { min: 1, max: 130 } as const;
 
-const speedLimitSchema = createRangeSchema('Speed', SPEED_LIMIT_RANGE_KMH, 'km/h').int(
-  'Enter a whole number.',
-);
+const speedLimitSchema = createRangeSchema('Speed', SPEED_LIMIT_RANGE_KMH, 'km/h')
+  .refine(speedKmh => speedKmh === roundSpeedLimitKmh(speedKmh), 'Enter a whole number.')
+  .describe('Whole km/h, or whole mph converted to km/h with two decimals.');
 
 export const laneRuleSchema = z.enum(['any', 'centre', 'single_vehicle'], 'Choose a lane rule.');
 export type LaneRule = z.infer<typeof laneRuleSchema>;

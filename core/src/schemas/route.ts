@@ -32,7 +32,7 @@ export const routeSchema = routeFactsSchema
     maneuvers: z.array(maneuverSchema),
     /** Road limits in route order. Each holds until the next; null is unknown. */
     speedLimits: z.array(z.object({ startM: z.number(), limitKmh: z.number().nullable() })),
-    permitSpeedLimitKmh: z.int().nullable(),
+    permitSpeedLimitKmh: z.number().nullable(),
     notices: z.array(routeNoticeSchema),
     compliance: z.enum(['compliant', 'failed']),
     failReasons: z.array(z.string()),

@@ -9,11 +9,11 @@ export interface DisplayMeasure<Unit extends string = string> {
   unit: Unit;
 }
 
-// Values are significant to 1 mm, 1 kg and 1 km/h. Half of that is conversion error, which must
-// not change the display: 3.962 m is 13′0″, not 12′11″.
+// Values are significant to 1 mm, 1 kg and 0.01 km/h. Half of that is conversion error, which
+// must not change the display: 3.962 m is 13′0″, not 12′11″.
 const TOLERANCE_M = 0.0005;
 const TOLERANCE_T = 0.0005;
-const TOLERANCE_KMH = 0.5;
+const TOLERANCE_KMH = 0.005;
 
 const POUND_STEP = 10;
 

@@ -36,7 +36,9 @@ test.each([
 test.each([
   [10, 'metric', '10 km/h'],
   [30, 'imperial', '18 mph'],
-  [8, 'imperial', '5 mph'],
+  [80, 'imperial', '49 mph'],
+  [80.47, 'imperial', '50 mph'],
+  [88.51, 'metric', '88 km/h'],
   [89, 'imperial', '55 mph'],
 ])('formats a limit of %d km/h in %s: %s', (speedKmh, units, expected) => {
   expect(formatSpeed(speedKmh, units)).toBe(expected);

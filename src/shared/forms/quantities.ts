@@ -6,6 +6,7 @@ import {
   parseLength,
   parseMass,
   parseSpeed,
+  roundSpeedLimitKmh,
   toDisplayDimension,
   toDisplayMass,
   toDisplaySpeed,
@@ -54,7 +55,7 @@ function createSpeedCodec(units: UnitSystem): QuantityCodec {
   const unit = units === 'metric' ? 'km/h' : 'mph';
   return {
     unit,
-    parseText: text => Math.round(parseSpeed(text, unit)?.value ?? NaN),
+    parseText: text => roundSpeedLimitKmh(parseSpeed(text, unit)?.value ?? NaN),
     formatInput: value => String(toDisplaySpeed(value, units).amount),
     formatValue: value => formatSpeed(value, units),
   };

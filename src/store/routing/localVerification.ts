@@ -1,7 +1,8 @@
 import {
   checkCompliance,
-  deduplicateViolations,
+  findObstacles,
   getWarnings,
+  isObstacle,
   isPermitValid,
   type ClosedStructure,
   type Permit,
@@ -17,7 +18,7 @@ import { applyStructureChanges } from './structureChanges';
 export interface RouteVerification {
   /** With current structures, conditions and warnings. */
   route: Route;
-  /** Empty when the route is compliant. */
+  /** Empty when the route is compliant. An obstacle is listed once for each pass. */
   violations: Violation[];
   /** Within 5 km of the route. Empty until the backend has checked the route. */
   closedStructures: ClosedStructure[];
@@ -96,16 +97,23 @@ function checkAgainstFleetData(
     violations: [
       ...checkPermit(route, permit, view, today),
       ...checkCompliance(facts, vehicle, permit),
+      // `checkCompliance` has only the first pass of an obstacle, which can be behind the vehicle.
+      ...findObstacles(facts, vehicle, permit),
     ],
   };
 }
 
+function getPassKey(violation: Violation): string {
+  return isObstacle(violation)
+    ? [violation.rule, violation.structureId, violation.startM, violation.limitValue].join('|')
+    : violation.rule;
+}
+
 function mergeViolations(violations: Violation[]): Violation[] {
-  const obstacles = violations.filter(violation => 'startM' in violation);
-  const others = violations.filter(violation => !('startM' in violation));
+  const distinct = [...new Map(violations.map(entry => [getPassKey(entry), entry])).values()];
   return [
-    ...new Map(others.map(violation => [violation.rule, violation])).values(),
-    ...deduplicateViolations(obstacles.sort((first, second) => first.startM - second.startM)),
+    ...distinct.filter(violation => !isObstacle(violation)),
+    ...distinct.filter(isObstacle).sort((first, second) => first.startM - second.startM),
   ];
 }
 

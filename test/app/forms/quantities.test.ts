@@ -1,4 +1,5 @@
 import {
+  permitConditionSchema,
   SPEED_LIMIT_RANGE_KMH,
   STRUCTURE_RANGES,
   UNIT_SYSTEMS,
@@ -27,7 +28,19 @@ describe.each(UNIT_SYSTEMS)('%s', units => {
   });
 });
 
-test('every whole mph survives storage as whole km/h', () => {
+test('a typed speed limit is rounded down', () => {
+  expect(createCodec('speed', 'metric', 'limit').parseText('10.6')).toBe(10);
+});
+
+test('a permit accepts every whole mph', () => {
+  const { parseText } = createCodec('speed', 'imperial', 'limit');
+  const speedsKmh = Array.from({ length: 80 }, (_, index) => parseText(String(index + 1)));
+  const schema = permitConditionSchema.shape.speedLimitKmh;
+
+  expect(speedsKmh.filter(speedKmh => !schema.safeParse(speedKmh).success)).toEqual([]);
+});
+
+test('every whole mph shows as it was entered', () => {
   const { parseText, formatInput } = createCodec('speed', 'imperial', 'limit');
   const texts = Array.from({ length: 80 }, (_, index) => String(index + 1));
 

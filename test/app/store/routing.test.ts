@@ -1,5 +1,6 @@
 import { encodePolyline, offsetPoint } from '@spanwise/core';
 import { describe, expect, test } from 'vitest';
+import { listViolationsAhead } from '../../../src/features/navigate/guidance/routeClosure';
 import {
   alternativeRoute,
   closedStructure,
@@ -275,4 +276,18 @@ test('a stricter structure limit counts while its conflict waits for a decision'
   app.backend.putRecord('structures', { id: railOverpass.id, name: 'Renamed' });
   await getFleetData(app).updateRecord('structures', railOverpass, { maxHeightM: 4 });
   expect(await getViolatedRules(app)).toEqual(['height']);
+});
+
+test('a closed structure that the route passes twice is still ahead after the first pass', async () => {
+  const app = await createOfflineApp();
+  const [firstPass] = route.structures;
+  const secondPass = { ...firstPass, startM: 5000, endM: 5040 };
+  await getFleetData(app).updateRecord('permits', cranePermit, { conditions: [] });
+  const { violations } = app.context.routing.verifyRouteLocally({
+    ...route,
+    structures: [firstPass, secondPass],
+  });
+  expect(listViolationsAhead(violations, 3000)).toMatchObject([
+    { rule: 'restricted', startM: 5000 },
+  ]);
 });

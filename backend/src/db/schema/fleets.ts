@@ -116,7 +116,7 @@ export const permits = pgTable(
     networkSources: jsonb().$type<string[]>().notNull(),
     validFrom: date().notNull(),
     validTo: date().notNull(),
-    speedLimitKmh: integer(),
+    speedLimitKmh: doublePrecision(),
     excludedStructureIds: jsonb().$type<string[]>().notNull(),
     conditions: jsonb().$type<PermitCondition[]>().notNull(),
   },

@@ -4,11 +4,11 @@ import {
   encodePolyline,
   expandBoundingBox,
   getBoundingBox,
+  isObstacle,
   projectOntoSegment,
   type BlockingStructure,
   type ClosedStructure,
   type LatLon,
-  type ObstacleViolation,
   type RouteStructure,
   type Violation,
 } from '@spanwise/core';
@@ -29,10 +29,6 @@ const ALARM_RADIUS_M = 5000;
 /** How much of the road before and after a structure is drawn, within the structure's edge. */
 const APPROACH_LENGTH_M = 800;
 const EXIT_LENGTH_M = 10;
-
-export function isObstacle(violation: Violation): violation is ObstacleViolation {
-  return 'structureId' in violation;
-}
 
 /** Groups violations by structure. Those that belong to none are left out. */
 export function toBlockingStructures(

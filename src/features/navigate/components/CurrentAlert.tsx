@@ -1,9 +1,9 @@
-import type { ClosedStructure, Violation } from '@spanwise/core';
+import { isObstacle, type ClosedStructure, type Violation } from '@spanwise/core';
 import { useTranslation } from 'react-i18next';
 import { Icon, LimitRoundel } from '../../../shared/components';
 import { describeViolation } from '../../../shared/wording';
 import { useSettings } from '../../../store/hooks';
-import { getClosure, isObstacle } from '../guidance/routeClosure';
+import { getClosure } from '../guidance/routeClosure';
 import { getBannerWarning } from '../guidance/selectors';
 import { getWarningKey } from '../guidance/warnings';
 import { useGuidance } from '../hooks/useTrip';

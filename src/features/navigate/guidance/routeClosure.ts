@@ -1,5 +1,5 @@
 // Announces a change of the fleet data that makes the rest of the route non-compliant.
-import type { ObstacleViolation, Violation } from '@spanwise/core';
+import { deduplicateViolations, isObstacle, type Violation } from '@spanwise/core';
 import type { Announcement } from './announcement';
 import { createTransition, type GuidanceState, type Transition } from './state';
 import { REMINDER_DISTANCE_M, WARNING_DISTANCE_M } from './warnings';
@@ -10,10 +10,6 @@ export interface AnnouncedClosure {
   stage: number;
 }
 
-export function isObstacle(violation: Violation): violation is ObstacleViolation {
-  return 'startM' in violation;
-}
-
 function isViolationAhead(violation: Violation, progressM: number): boolean {
   if (violation.rule === 'network_share') {
     return violation.gaps.some(gap => gap.endM >= progressM);
@@ -21,18 +17,19 @@ function isViolationAhead(violation: Violation, progressM: number): boolean {
   return !isObstacle(violation) || violation.startM >= progressM;
 }
 
-function getViolationOffsetM(violation: Violation): number {
-  return isObstacle(violation) ? violation.startM : Number.MAX_VALUE;
-}
-
-/** Returns obstacles first, in route order, then the violations of the route as a whole. */
+/** Returns the next pass of each obstacle, in route order, then the violations of the whole route. */
 export function listViolationsAhead(
   violations: readonly Violation[],
   progressM: number,
 ): Violation[] {
-  return violations
-    .filter(violation => isViolationAhead(violation, progressM))
-    .sort((first, second) => getViolationOffsetM(first) - getViolationOffsetM(second));
+  const violationsAhead = violations.filter(violation => isViolationAhead(violation, progressM));
+  const obstacles = violationsAhead
+    .filter(isObstacle)
+    .sort((first, second) => first.startM - second.startM);
+  return [
+    ...deduplicateViolations(obstacles),
+    ...violationsAhead.filter(violation => !isObstacle(violation)),
+  ];
 }
 
 export function getClosure({ violations, tracking }: GuidanceState): Violation | null {

@@ -1,10 +1,16 @@
-import type { Hazard, PermitCondition, UnitSystem, Violation, Warning } from '@spanwise/core';
+import {
+  isObstacle,
+  type Hazard,
+  type PermitCondition,
+  type UnitSystem,
+  type Violation,
+  type Warning,
+} from '@spanwise/core';
 import { i18n } from '../../../i18n';
 import type { VoiceLanguage } from '../../../shared/services/feedback';
 import type { Acceptance } from '../guidance/acceptances';
 import type { Announcement } from '../guidance/announcement';
 import { IMMINENT_DISTANCE_M } from '../guidance/prompts';
-import { isObstacle } from '../guidance/routeClosure';
 import { formatInstruction } from './maneuverPhrases';
 import {
   formatSpokenClearance,

@@ -1,10 +1,16 @@
-import type { LatLon, RouteRequest, RouteResponse, Violation } from '@spanwise/core';
+import {
+  isObstacle,
+  type LatLon,
+  type RouteRequest,
+  type RouteResponse,
+  type Violation,
+} from '@spanwise/core';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Notice, Text, Touchable, ViolationRow } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/stack';
 import { describeViolation } from '../../../shared/wording';
 import { useIsManager, useSettings } from '../../../store/hooks';
-import { getViolationKey, isObstacle, listViolations } from '../utils/response';
+import { getViolationKey, listViolations } from '../utils/response';
 import { toLatLon } from '../utils/stops';
 import { HiddenRoutes } from './HiddenRoutes';
 import { PlanSheet } from './PlanSheet';

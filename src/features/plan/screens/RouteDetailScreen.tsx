@@ -14,6 +14,7 @@ import { spacing } from '../../../shared/constants/theme';
 import type { ScreenProps } from '../../../shared/navigation/stack';
 import { useSettings } from '../../../store/hooks';
 import { useRouteVerification } from '../../../store/useRouteVerification';
+import { listViolationsAhead } from '../../navigate/guidance/routeClosure';
 import { LastCheckNotice } from '../../offline/components/LastCheckNotice';
 import { usePlanAgain } from '../../offline/hooks/usePlanAgain';
 import { RouteActions } from '../components/RouteActions';
@@ -51,7 +52,8 @@ export function RouteDetailScreen({ navigation, route: { params } }: ScreenProps
   const { t } = useTranslation('routeDetail');
   const { destinationName } = params;
   const verification = useRouteVerification(params.route);
-  const { route, violations } = verification;
+  const { route } = verification;
+  const violations = listViolationsAhead(verification.violations, 0);
   const { structures, offNetworkSpans } = route;
   const isCompliant = violations.length === 0;
   const planAgain = usePlanAgain(route, destinationName);

@@ -1,9 +1,11 @@
-import type { ObstacleViolation, Route, RouteResponse, Violation } from '@spanwise/core';
+import {
+  isObstacle,
+  type ObstacleViolation,
+  type Route,
+  type RouteResponse,
+  type Violation,
+} from '@spanwise/core';
 import type { StructureMarker } from '../../../shared/map';
-
-export function isObstacle(violation: Violation): violation is ObstacleViolation {
-  return 'lat' in violation;
-}
 
 function getObstacleId({ structureId, lat, lon }: ObstacleViolation): string {
   return structureId ?? `${lat},${lon}`;

@@ -1,0 +1,1 @@
+ALTER TABLE "permits" ALTER COLUMN "speed_limit_kmh" SET DATA TYPE double precision;
