@@ -7,7 +7,7 @@ const ANDROID_RESOURCES = 'android/app/src/main/res';
 const IOS_IMAGES = 'ios/Spanwise/Images.xcassets';
 const BRAND_BACKGROUND = '#000814';
 
-const MAP_ICON_SIZES = { puck: 44, 'route-arrow': 12, destination: 40 };
+const MAP_ICON_SIZES = { puck: 44, 'route-arrow': 12, destination: 40, 'height-sign': 44 };
 const SCALE_SUFFIXES = ['', '@2x', '@3x'];
 const ANDROID_ICON_SIZES = { mdpi: 48, hdpi: 72, xhdpi: 96, xxhdpi: 144, xxxhdpi: 192 };
 

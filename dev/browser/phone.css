@@ -22,6 +22,11 @@ textarea {
   scrollbar-width: none;
 }
 
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
+
 #phone .maplibregl-map {
   position: absolute;
   inset: 0;
@@ -31,5 +36,9 @@ textarea {
   z-index: 0;
 }
 #phone .maplibregl-ctrl-attrib {
-  color: #1a1a2e;
+  margin: 4px;
+  border-radius: 4px;
+  background: rgb(0 8 20 / 70%);
+  color: #fff;
+  font: 10px/16px Inter-Regular;
 }

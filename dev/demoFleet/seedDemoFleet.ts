@@ -3,6 +3,7 @@ import {
   getCalendarDay,
   REGION_RULES,
   type Member,
+  type Membership,
   type Structure,
   type Vehicle,
 } from '@spanwise/core';
@@ -73,7 +74,7 @@ async function createStructures(manager: ApiClient, { region, structures }: Demo
 export async function seedDemoFleet(area: DemoArea, signIn: (email: string) => Promise<ApiClient>) {
   const { region } = area;
   const manager = await signIn(DEMO_MANAGER_EMAIL);
-  await manager.post('/fleets', {
+  const { member } = await manager.post<Membership>('/fleets', {
     name: 'Demo Heavy Haulage',
     regionsEnabled: [region],
     displayName: 'Demo manager',
@@ -87,7 +88,7 @@ export async function seedDemoFleet(area: DemoArea, signIn: (email: string) => P
   const craneTerms = await createStructures(manager, area);
   const crane = await manager.post<Vehicle>('/vehicles', {
     ...CRANE,
-    assignedMemberIds: [invitee.id],
+    assignedMemberIds: [member.id, invitee.id],
   });
   const tanker = await manager.post<Vehicle>('/vehicles', TANKER);
   const lowLoader = await manager.post<Vehicle>('/vehicles', LOW_LOADER);

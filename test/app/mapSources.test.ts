@@ -1,4 +1,4 @@
-import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import { featureFilter, validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { measureLine } from '@spanwise/core';
 import { expect, test } from 'vitest';
 import { createEndpointSource } from '../../src/shared/map/endpointSource';
@@ -7,6 +7,7 @@ import { createRouteSource, getRouteColor } from '../../src/shared/map/routeSour
 import {
   createClusteredStructureSource,
   createTripStructureSource,
+  MARKER_STYLES,
 } from '../../src/shared/map/structureSource';
 import { route } from '../standIns';
 
@@ -20,7 +21,16 @@ test('all the layers together form a valid style', () => {
   ];
   const style = {
     version: 8,
-    sources: Object.fromEntries(sources.map(({ id, data }) => [id, { type: 'geojson', data }])),
+    sources: Object.fromEntries(
+      sources.map(({ id, data, cluster }) => [
+        id,
+        {
+          type: 'geojson',
+          data,
+          ...(cluster && { cluster: true, clusterProperties: cluster.properties }),
+        },
+      ]),
+    ),
     layers: sources.flatMap(source => source.layers),
   };
   expect(validateStyleMin(style)).toEqual([]);
@@ -37,4 +47,19 @@ test('an off-network span is drawn over its own length of the route', () => {
 test.each([0, 1, 2])('three routes have three colors while route %i is selected', selectedIndex => {
   const colors = [0, 1, 2].map(routeIndex => getRouteColor(routeIndex, selectedIndex));
   expect(new Set(colors).size).toBe(3);
+});
+
+test.each([
+  ['closed', true],
+  ['warned', true],
+  ['open', false],
+])('a cluster whose worst structure is %s has a badge: %s', (status, expected) => {
+  const badge = createClusteredStructureSource([]).layers.find(
+    ({ id }) => id === 'structures-badge',
+  );
+  const cluster = {
+    type: 'Point',
+    properties: { point_count: 2, maxRank: MARKER_STYLES[status].rank },
+  };
+  expect(featureFilter(badge.filter, badge.id).filter({ zoom: 10 }, cluster)).toBe(expected);
 });

@@ -9,6 +9,7 @@ import {
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import destinationIconUrl from '../../../src/shared/assets/map/destination@3x.png';
+import heightSignIconUrl from '../../../src/shared/assets/map/height-sign@3x.png';
 import puckIconUrl from '../../../src/shared/assets/map/puck@3x.png';
 import routeArrowIconUrl from '../../../src/shared/assets/map/route-arrow@3x.png';
 import { createPuckAnimator } from '../../../src/shared/map/puckAnimator';
@@ -33,6 +34,7 @@ const ICON_URLS: Record<MapIconName, string> = {
   puck: puckIconUrl,
   'route-arrow': routeArrowIconUrl,
   destination: destinationIconUrl,
+  'height-sign': heightSignIconUrl,
 };
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const HIT_RADIUS_PX = 22;

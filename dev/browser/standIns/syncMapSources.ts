@@ -22,6 +22,7 @@ export function addMapSource(map: MapLibreMap, source: MapSource) {
     cluster: true,
     clusterRadius: cluster.radius,
     clusterMaxZoom: cluster.maxZoom,
+    clusterProperties: cluster.properties,
   };
   map.addSource(id, { type: 'geojson', data, ...clusterOptions });
   addLayers(map, source);

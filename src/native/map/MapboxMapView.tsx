@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { StyleSheet, type ImageRequireSource } from 'react-native';
 import destinationIcon from '../../shared/assets/map/destination.png';
+import heightSignIcon from '../../shared/assets/map/height-sign.png';
 import puckIcon from '../../shared/assets/map/puck.png';
 import routeArrowIcon from '../../shared/assets/map/route-arrow.png';
 import { CAMERA_ANIMATION_MS, PUCK_BOTTOM_LAYER_ID } from '../../shared/map/puckSource';
@@ -29,6 +30,7 @@ const ICONS: Record<MapIconName, ImageRequireSource> = {
   puck: puckIcon,
   'route-arrow': routeArrowIcon,
   destination: destinationIcon,
+  'height-sign': heightSignIcon,
 };
 const ORNAMENT_MARGIN = 8;
 const LOGO_WIDTH = 88;

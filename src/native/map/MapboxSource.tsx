@@ -69,6 +69,7 @@ export const MapboxSource = memo(
         cluster={source.cluster !== undefined}
         clusterRadius={source.cluster?.radius}
         clusterMaxZoomLevel={source.cluster?.maxZoom}
+        clusterProperties={source.cluster?.properties}
         onPress={
           source.isPressable || source.cluster ? event => void handlePress(event) : undefined
         }

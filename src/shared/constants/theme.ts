@@ -103,7 +103,7 @@ export const mapColors = {
   structure: '#7D8FB3',
   warned: '#FFB020',
   closed: '#FF3B30',
-  network: '#1F9488',
+  network: '#8499CC',
   dangerousGoods: '#F472B6',
   label: '#FFFFFF',
 } as const;

@@ -3,7 +3,6 @@ export { createFitCamera, createRegionCamera } from './cameras';
 export { createEndpointSource } from './endpointSource';
 export { matchProperty, ROUND_LINE_LAYOUT, scaleByZoom } from './expressions';
 export { createFeatureCollection, createLineFeature, createPointFeature } from './features';
-export { createOverlaySource } from './overlaySource';
 export { createRouteSource, getPressedRouteIndex, getRouteColor } from './routeSource';
 export {
   createClusteredStructureSource,
@@ -15,6 +14,7 @@ export {
 } from './structureSource';
 export { useMapPadding } from './useMapPadding';
 export { OverlayControls } from './OverlayControls';
+export { useDownloadedOverlays } from './useDownloadedOverlays';
 export { useOverlays } from './useOverlays';
 export { useIdleCamera } from './useIdleCamera';
 export type { StructureAssessor } from './structureAssessor';

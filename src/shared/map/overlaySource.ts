@@ -6,7 +6,7 @@ import type { MapLayer, MapSource } from '../services/map';
 import { getSignText } from '../wording';
 import { matchProperty, ROUND_LINE_LAYOUT, scaleByZoom } from './expressions';
 import { createFeatureCollection, createPointFeature } from './features';
-import { createHeightSignLayers, isHeightSign } from './heightSignLayers';
+import { createHeightSignLayer, isHeightSign } from './heightSignLayer';
 
 const source = 'overlays';
 const HEIGHT_SIGN_MIN_ZOOM = 11;
@@ -34,7 +34,7 @@ const LAYERS: MapLayer[] = [
     type: 'line',
     filter: matchProperty('overlay', 'network'),
     layout: ROUND_LINE_LAYOUT,
-    paint: { 'line-color': mapColors.network, 'line-width': scaleByZoom(1, 1.25, 3.5) },
+    paint: { 'line-color': mapColors.network, 'line-width': scaleByZoom(1, 1.25, 3) },
   },
   {
     source,
@@ -78,7 +78,6 @@ const LAYERS: MapLayer[] = [
     source,
     id: 'overlay-height-dot',
     type: 'circle',
-    maxzoom: HEIGHT_SIGN_MIN_ZOOM,
     filter: isHeightSign,
     paint: {
       'circle-radius': 3,
@@ -87,7 +86,11 @@ const LAYERS: MapLayer[] = [
       'circle-stroke-width': 2,
     },
   },
-  ...createHeightSignLayers(source, HEIGHT_SIGN_MIN_ZOOM),
+  {
+    // Of signs that would overlap, only the one with the lowest clearance is drawn.
+    ...createHeightSignLayer(source, { 'symbol-sort-key': ['get', 'maxHeightM'] }),
+    minzoom: HEIGHT_SIGN_MIN_ZOOM,
+  },
 ];
 
 /** A height limit is drawn as a sign, at the middle vertex when it covers a line. */

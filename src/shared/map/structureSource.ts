@@ -1,9 +1,9 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { LatLon, Route } from '@spanwise/core';
 import { glassTheme, mapColors } from '../constants/theme';
-import type { MapLayer, MapPress, MapSource } from '../services/map';
+import type { MapClusterOptions, MapLayer, MapPress, MapSource } from '../services/map';
 import { createFeatureCollection, createPointFeature } from './features';
-import { createHeightSignLayers, isHeightSign } from './heightSignLayers';
+import { createHeightSignLayer, isHeightSign } from './heightSignLayer';
 
 export type StructureStatus = 'open' | 'warned' | 'closed';
 
@@ -28,21 +28,39 @@ export const MARKER_STYLES = {
   closed: { color: mapColors.closed, glyph: '×', glyphColor: mapColors.label, radius: 11, rank: 2 },
 } as const;
 
+const { open, warned, closed } = MARKER_STYLES;
+const structureRank: ExpressionSpecification = [
+  'match',
+  ['get', 'status'],
+  'closed',
+  closed.rank,
+  'warned',
+  warned.rank,
+  open.rank,
+];
+/** A cluster has the highest rank among its structures. */
+const featureRank: ExpressionSpecification = ['coalesce', ['get', 'maxRank'], structureRank];
+
 const FLEET_SOURCE_ID = 'structures';
 const TRIP_SOURCE_ID = 'trip-structures';
-const CLUSTER_OPTIONS = { radius: 40, maxZoom: 13 };
+const CLUSTER_OPTIONS: MapClusterOptions = {
+  radius: 40,
+  maxZoom: 13,
+  properties: { maxRank: [['max', ['accumulated'], ['get', 'maxRank']], structureRank] },
+};
 const NAME_MIN_ZOOM = 12;
 const MAX_LABEL_LENGTH = 28;
-/** Puts the status of a structure that is drawn as a height sign on the sign's rim. */
-const BADGE_OFFSET: [number, number] = [16, -18];
+/** Puts the status of a height sign or a cluster on its rim. */
+const BADGE_OFFSET: [number, number] = [15, -15];
+const BADGE_RADIUS = 7;
 
 const isCluster: ExpressionSpecification = ['has', 'point_count'];
 const isMarker: ExpressionSpecification = ['!', isCluster];
-const needsAttention: ExpressionSpecification = ['!=', ['get', 'status'], 'open'];
+const needsAttention: ExpressionSpecification = ['>', featureRank, open.rank];
+const hasBadge: ExpressionSpecification = ['all', ['any', isCluster, isHeightSign], needsAttention];
 
 function selectByStatus(key: keyof typeof MARKER_STYLES.open): ExpressionSpecification {
-  const { open, warned, closed } = MARKER_STYLES;
-  return ['match', ['get', 'status'], 'closed', closed[key], 'warned', warned[key], open[key]];
+  return ['match', featureRank, closed.rank, closed[key], warned.rank, warned[key], open[key]];
 }
 
 function createClusterLayers(source: string): MapLayer[] {
@@ -76,19 +94,20 @@ function createClusterLayers(source: string): MapLayer[] {
 
 function createStatusLayers(
   source: string,
-  name: string,
+  name: 'marker' | 'badge',
   filter: ExpressionSpecification,
-  offset: [number, number] = [0, 0],
 ): MapLayer[] {
+  const isBadge = name === 'badge';
+  const offset: [number, number] = isBadge ? BADGE_OFFSET : [0, 0];
   return [
     {
       source,
       filter,
       id: `${source}-${name}`,
       type: 'circle',
-      layout: { 'circle-sort-key': selectByStatus('rank') },
+      layout: { 'circle-sort-key': featureRank },
       paint: {
-        'circle-radius': selectByStatus('radius'),
+        'circle-radius': isBadge ? BADGE_RADIUS : selectByStatus('radius'),
         'circle-color': selectByStatus('color'),
         'circle-stroke-color': mapColors.label,
         'circle-stroke-width': 2,
@@ -103,7 +122,7 @@ function createStatusLayers(
       type: 'symbol',
       layout: {
         'text-field': selectByStatus('glyph'),
-        'text-size': 15,
+        'text-size': isBadge ? 12 : 15,
         'text-padding': 0,
         'text-allow-overlap': true,
       },
@@ -147,15 +166,13 @@ const CLUSTERED_SOURCE = {
   cluster: CLUSTER_OPTIONS,
   layers: [
     createNameLayer(FLEET_SOURCE_ID, isMarker, NAME_MIN_ZOOM),
-    ...createHeightSignLayers(FLEET_SOURCE_ID, 0),
-    ...createStatusLayers(
-      FLEET_SOURCE_ID,
-      'badge',
-      ['all', isHeightSign, needsAttention],
-      BADGE_OFFSET,
-    ),
+    createHeightSignLayer(FLEET_SOURCE_ID, {
+      'icon-allow-overlap': true,
+      'text-allow-overlap': true,
+    }),
     ...createStatusLayers(FLEET_SOURCE_ID, 'marker', ['all', isMarker, ['!', isHeightSign]]),
     ...createClusterLayers(FLEET_SOURCE_ID),
+    ...createStatusLayers(FLEET_SOURCE_ID, 'badge', hasBadge),
   ],
 };
 

@@ -1,5 +1,6 @@
 import type {
   CircleLayerSpecification,
+  ExpressionSpecification,
   LineLayerSpecification,
   SymbolLayerSpecification,
   FillLayerSpecification,
@@ -19,14 +20,21 @@ export type MapLayer =
   | FillLayerSpecification;
 
 /** `route-arrow` points east, along a line. `puck` points north. `destination` is anchored at its bottom. */
-export type MapIconName = 'puck' | 'route-arrow' | 'destination';
+export type MapIconName = 'puck' | 'route-arrow' | 'destination' | 'height-sign';
+
+export interface MapClusterOptions {
+  radius: number;
+  maxZoom: number;
+  /** Each property of a cluster has a reduce expression, then its value for one point. */
+  properties: Record<string, [ExpressionSpecification, ExpressionSpecification]>;
+}
 
 /** Memoize a source: the map view uploads `data` again whenever its identity changes. */
 export interface MapSource {
   id: string;
   data: FeatureCollection;
   /** Clusters points. A tap on a cluster zooms in and is not reported. */
-  cluster?: { radius: number; maxZoom: number };
+  cluster?: MapClusterOptions;
   /** Bottom to top. Each layer's `source` is this source's id. */
   layers: MapLayer[];
   /** Whether a tap on one of its features is reported with that feature. */

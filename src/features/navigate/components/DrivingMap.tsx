@@ -7,10 +7,10 @@ import { themeColor } from '../../../shared/constants/theme';
 import {
   AppMap,
   createEndpointSource,
-  createOverlaySource,
   createRouteSource,
   createTripStructureSource,
   getWarnedMarkers,
+  useDownloadedOverlays,
 } from '../../../shared/map';
 import type {
   MapCamera,
@@ -19,7 +19,7 @@ import type {
   MapViewHandle,
   PuckPosition,
 } from '../../../shared/services/map';
-import { useAppContext, useDownloads, useSettings } from '../../../store/hooks';
+import { useAppContext } from '../../../store/hooks';
 import { getCameraView } from '../cameraView';
 import { getCurrentInstruction } from '../guidance/prompts';
 import { getPuckPosition } from '../guidance/selectors';
@@ -32,16 +32,8 @@ function useDrivingSources(): MapSource[] {
   const maneuver = useGuidance(guidance => getCurrentInstruction(guidance)?.maneuver ?? null);
   const checkedRoute = useGuidance(({ prepared }) => prepared.route);
   const closedStructures = useGuidance(({ closedRoads }) => closedRoads.structures);
-  const overlays = useDownloads(
-    ({ downloads }) => plannedRoute && downloads.get(plannedRoute.id)?.overlays,
-  );
-  const visibleOverlays = useSettings(settings => settings.overlays);
-  const units = useSettings(settings => settings.units);
 
-  const overlaySource = useMemo(
-    () => createOverlaySource(overlays?.features ?? [], visibleOverlays, units),
-    [overlays, visibleOverlays, units],
-  );
+  const overlaySource = useDownloadedOverlays(plannedRoute?.id);
   const routeSources = useMemo(
     () =>
       plannedRoute

@@ -1,9 +1,33 @@
-import { findDuplicateStructure, type MapStructure } from '@spanwise/core';
+import {
+  findDuplicateStructure,
+  getDistanceM,
+  normalizeSearchText,
+  type MapStructure,
+} from '@spanwise/core';
 import { removeDuplicates } from './resolveList';
+
+/** The fleet's point may be at one end of a bridge, and the map's at its middle. */
+const SAME_NAME_DISTANCE_M = 100;
 
 /** A band is about 110 m high, so a duplicate is always in the same band or an adjacent one. */
 function getLatitudeBand({ lat }: MapStructure): number {
   return Math.floor(lat * 1000);
+}
+
+function isSameNameNearby(first: MapStructure, second: MapStructure): boolean {
+  return (
+    first.kind === second.kind &&
+    getDistanceM(first, second) <= SAME_NAME_DISTANCE_M &&
+    normalizeSearchText(first.name) === normalizeSearchText(second.name)
+  );
+}
+
+/** Only the nearest match counts, so that a second bridge with the same name can still be picked. */
+function findNameMatch(record: MapStructure, mapStructures: readonly MapStructure[]) {
+  return mapStructures
+    .filter(structure => isSameNameNearby(record, structure))
+    .sort((first, second) => getDistanceM(record, first) - getDistanceM(record, second))
+    .at(0);
 }
 
 /**
@@ -20,12 +44,20 @@ export function createFleetSubstitution(fleetStructures: readonly MapStructure[]
     structuresByBand.set(band, bandStructures);
   }
 
-  function findFleetRecord(structure: MapStructure): MapStructure | undefined {
+  function findFleetRecord(structure: MapStructure, mapStructures: readonly MapStructure[]) {
     const band = getLatitudeBand(structure);
     const nearby = [band - 1, band, band + 1].flatMap(index => structuresByBand.get(index) ?? []);
-    return structuresById.get(structure.id) ?? findDuplicateStructure(structure, nearby);
+    return (
+      structuresById.get(structure.id) ??
+      findDuplicateStructure(structure, nearby) ??
+      nearby
+        .filter(record => isSameNameNearby(record, structure))
+        .find(record => findNameMatch(record, mapStructures) === structure)
+    );
   }
 
   return (mapStructures: readonly MapStructure[]): MapStructure[] =>
-    removeDuplicates(mapStructures.map(structure => findFleetRecord(structure) ?? structure));
+    removeDuplicates(
+      mapStructures.map(structure => findFleetRecord(structure, mapStructures) ?? structure),
+    );
 }

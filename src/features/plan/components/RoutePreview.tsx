@@ -11,6 +11,7 @@ import {
   createRouteSource,
   createTripStructureSource,
   getWarnedMarkers,
+  useDownloadedOverlays,
 } from '../../../shared/map';
 
 const HEIGHT_FRACTION = 0.24;
@@ -19,13 +20,15 @@ export function RoutePreview({ route }: { route: Route }) {
   const { t } = useTranslation('routeDetail');
   const { height: screenHeight } = useSafeAreaFrame();
   const camera = useMemo(() => createFitCamera(decodePolyline(route.polyline)), [route.polyline]);
+  const overlaySource = useDownloadedOverlays(route.id);
   const sources = useMemo(
     () => [
+      overlaySource,
       createRouteSource([route]),
       createTripStructureSource(getWarnedMarkers(route)),
       createEndpointSource(route),
     ],
-    [route],
+    [overlaySource, route],
   );
   return (
     <Frame style={{ height: screenHeight * HEIGHT_FRACTION }}>
