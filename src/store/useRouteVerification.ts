@@ -2,6 +2,7 @@ import { getCalendarDay, type Route } from '@spanwise/core';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAppContext, useFleetData, useIsOnline } from './hooks';
+import { BACKEND_CHECK_TIMEOUT_MS } from './routing/createRouting';
 import { verifyLocally, type RouteVerification } from './routing/localVerification';
 
 /** Follows the fleet data and the last backend check, and sends no request. */
@@ -19,7 +20,7 @@ export function useLocalVerification(route: Route): RouteVerification {
 
 /** Also asks the backend, on mount and on reconnecting. */
 export function useRouteVerification(route: Route): RouteVerification & { isChecking: boolean } {
-  const { routing } = useAppContext();
+  const { routing, services } = useAppContext();
   const isOnline = useIsOnline();
   const verification = useLocalVerification(route);
   const [request, setRequest] = useState({ isChecking: isOnline, isConfirmed: false });
@@ -27,15 +28,21 @@ export function useRouteVerification(route: Route): RouteVerification & { isChec
   useEffect(() => {
     let isCurrent = true;
     setRequest({ isChecking: isOnline, isConfirmed: false });
+    const cancelTimeout = services.clock.startTimer(
+      () => setRequest({ isChecking: false, isConfirmed: false }),
+      BACKEND_CHECK_TIMEOUT_MS,
+    );
     void routing.verifyRoute(route).then(({ isConfirmed }) => {
+      cancelTimeout();
       if (isCurrent) {
         setRequest({ isChecking: false, isConfirmed });
       }
     });
     return () => {
       isCurrent = false;
+      cancelTimeout();
     };
-  }, [routing, route, isOnline]);
+  }, [routing, services, route, isOnline]);
 
   return useMemo(() => ({ ...verification, ...request }), [verification, request]);
 }

@@ -26,6 +26,11 @@ async function createAppWithDownload() {
 }
 
 describe('Route detail', () => {
+  test('estimates the size before the download', async () => {
+    await openRouteDetail();
+    expect(screen.getByText('Roughly 4 MB')).toBeVisible();
+  });
+
   test('offers to start the trip when the download finishes', async () => {
     await openRouteDetail();
     await pressControl('Download for offline');

@@ -69,6 +69,7 @@ function createTilePacks(disk) {
       disk.packs.set(name, { box, isComplete: true });
       return TILE_PACK_BYTES;
     },
+    estimateSizeBytes: () => TILE_PACK_BYTES,
     deletePacks: async namePrefix => deleteByPrefix(disk.packs, namePrefix),
 
     /** Lets one pack succeed before the faults that are injected after this call. */

@@ -4,6 +4,7 @@ import { AIRPLANE_MODE_COOKIE } from '../../previewInfo';
 import type { PreviewDevice } from './previewDevice';
 
 const PACK_SIZE_BYTES = 4_000_000;
+const PACK_LENGTH_M = 20_000;
 const PACK_STEP_COUNT = 10;
 const PACK_STEP_MS = 150;
 
@@ -55,5 +56,6 @@ export function createTilePacksStandIn(device: PreviewDevice): TilePacks {
       return PACK_SIZE_BYTES;
     },
     deletePacks: () => Promise.resolve(),
+    estimateSizeBytes: distanceM => Math.ceil(distanceM / PACK_LENGTH_M) * PACK_SIZE_BYTES,
   };
 }

@@ -21,6 +21,7 @@ export const navigate = {
   rerouteFailures: {
     no_route: 'No compliant route from here.',
     no_answer: 'No connection to re-route.',
+    no_access: 'Sign in again to re-route.',
     rate_limited: 'Re-routing is paused for 30 seconds.',
   },
   directions: {

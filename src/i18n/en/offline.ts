@@ -20,6 +20,7 @@ export const offline = {
   download: {
     start: 'Download for offline',
     needsConnection: 'Connect to download',
+    estimate: 'Roughly {{megabytes}} MB',
     pause: 'Pause download',
     resume: 'Resume download',
     cancel: 'Cancel download',

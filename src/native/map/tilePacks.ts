@@ -11,6 +11,9 @@ import { STYLE_URLS } from './mapboxStyles';
 /** Higher zoom levels are drawn from these tiles. */
 const MAX_ZOOM = 14;
 const STALL_TIMEOUT_MS = 60_000;
+// The library does not expose the SDK's estimate, so these two are assumptions.
+const STYLE_AND_OVERVIEW_BYTES = 50_000_000;
+const BYTES_PER_ROUTE_METER = 500;
 
 interface PackStatus {
   /** A string on both platforms, although the library's type says number. */
@@ -127,6 +130,7 @@ export function createTilePacks(manager: typeof offlineManager, clock: Clock): T
       }
       return sizeBytes;
     },
+    estimateSizeBytes: distanceM => STYLE_AND_OVERVIEW_BYTES + distanceM * BYTES_PER_ROUTE_METER,
     async deletePacks(namePrefix) {
       const names = (await manager.getPacks()).map(pack => String(pack.name));
       for (const name of names.filter(candidate => candidate.startsWith(namePrefix))) {
@@ -140,4 +144,5 @@ export const unavailableTilePacks: TilePacks = {
   downloadPack: () =>
     Promise.reject(new TilePackError('unavailable', 'MAPBOX_ACCESS_TOKEN is not set.')),
   deletePacks: () => Promise.resolve(),
+  estimateSizeBytes: () => 0,
 };

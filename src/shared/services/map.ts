@@ -126,4 +126,6 @@ export interface TilePacks {
    */
   downloadPack(request: TilePackRequest): Promise<number>;
   deletePacks(namePrefix: string): Promise<void>;
+  /** A rough size of the packs along a route of `distanceM`. Zero when the build has no base map. */
+  estimateSizeBytes(distanceM: number): number;
 }

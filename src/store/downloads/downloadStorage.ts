@@ -1,6 +1,7 @@
 import type { RouteCheckResponse } from '@spanwise/core';
 import type { Services } from '../../shared/services/Services';
 import type { AccountScope } from '../accountScope';
+import { logError } from '../logError';
 import type { AudioPaths, DownloadContent, DownloadSummary, RouteDownload } from './downloadsState';
 
 const FORMAT_VERSION = 1;
@@ -36,7 +37,8 @@ export function openDownloadStorage({ files, tilePacks }: Services, scope: Accou
     const summary = await openSummary(routeId).read();
     const content = await openContent(routeId).read();
     if (!summary || !content) {
-      await removeDownload(routeId);
+      // A failure must not prevent signing in. The next start tries again.
+      await removeDownload(routeId).catch(logError);
       return null;
     }
     const download = { ...summary, ...content };

@@ -35,8 +35,11 @@ export function splitIntoSections(route: Route): RouteSection[] {
   }));
 }
 
-export function getSectionBox({ line, startM, endM }: RouteSection): BoundingBox {
-  return expandBoundingBox(getBoundingBox(sliceLine(line, startM, endM)), MARGIN_M);
+export function getSectionBox(
+  { line, startM, endM }: RouteSection,
+  marginM = MARGIN_M,
+): BoundingBox {
+  return expandBoundingBox(getBoundingBox(sliceLine(line, startM, endM)), marginM);
 }
 
 /** Removes the features that overlapping boxes repeat. */

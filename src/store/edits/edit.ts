@@ -5,6 +5,7 @@ import type {
   Structure,
   StructureMerge,
 } from '@spanwise/core';
+import isDeepEqual from 'fast-deep-equal';
 import { ApiError } from '../../shared/services/ApiError';
 
 export type FleetRecord = RecordByCollection[Collection];
@@ -77,6 +78,30 @@ export function toApiError({ kind, code, message, fieldErrors, duplicateOf }: Re
   return code === null
     ? new ApiError(kind)
     : new ApiError(kind, { code, message, fieldErrors, duplicateOf: duplicateOf ?? undefined });
+}
+
+/** Set by the backend, so they are never sent and a change to them is no conflict. */
+const SERVER_FIELDS = new Set([
+  'id',
+  'fleetId',
+  'version',
+  'createdAt',
+  'updatedAt',
+  'unbound',
+  'unmatched',
+  'userId',
+  'status',
+  'inviteCode',
+  'inviteExpiresAt',
+]);
+
+export function findChangedFieldNames(original: FieldValues, fields: FieldValues): string[] {
+  return Object.keys(fields).filter(
+    name =>
+      !SERVER_FIELDS.has(name) &&
+      fields[name] !== undefined &&
+      !isDeepEqual(original[name], fields[name]),
+  );
 }
 
 export function pickFields(fields: FieldValues, names: string[]): FieldValues {

@@ -1,5 +1,4 @@
 import type { Collection, Fleet } from '@spanwise/core';
-import isDeepEqual from 'fast-deep-equal';
 import { createId } from '../../shared/createId';
 import { ApiError } from '../../shared/services/ApiError';
 import {
@@ -10,36 +9,13 @@ import {
 } from '../fleetData/fleetDataState';
 import {
   createMergeOperation,
+  findChangedFieldNames,
   getRecordName,
   pickFields,
   type EditOperation,
   type FieldValues,
   type FleetRecord,
 } from './edit';
-
-/** Set by the backend, so they are never sent and a change to them is no conflict. */
-const SERVER_FIELDS = new Set([
-  'id',
-  'fleetId',
-  'version',
-  'createdAt',
-  'updatedAt',
-  'unbound',
-  'unmatched',
-  'userId',
-  'status',
-  'inviteCode',
-  'inviteExpiresAt',
-]);
-
-function findChangedFieldNames(original: FieldValues, fields: FieldValues): string[] {
-  return Object.keys(fields).filter(
-    name =>
-      !SERVER_FIELDS.has(name) &&
-      fields[name] !== undefined &&
-      !isDeepEqual(original[name], fields[name]),
-  );
-}
 
 function createNotFoundResult(): Promise<SaveResult> {
   return Promise.resolve({ status: 'refused', error: new ApiError('not_found') });

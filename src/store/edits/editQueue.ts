@@ -17,8 +17,11 @@ export interface EditQueue {
   getEdits(): readonly Edit[];
   /** Stores the new list before it takes effect, so a failed write changes nothing. */
   updateEdits(update: (edits: readonly Edit[]) => readonly Edit[]): Promise<void>;
-  /** Sends unblocked edits in order. Rejects at a temporary failure. Calls must not overlap. */
-  sendEdits(): Promise<void>;
+  /**
+   * Sends the first unblocked edit, and resolves to false when there is none. Rejects at a temporary
+   * failure. Calls must not overlap.
+   */
+  sendNextEdit(): Promise<boolean>;
 }
 
 async function sendEdit(api: Api, { id, operation }: Edit): Promise<EditResult> {
@@ -108,12 +111,14 @@ export async function openEditQueue(
   return {
     getEdits: () => edits,
     updateEdits,
-    async sendEdits() {
+    async sendNextEdit() {
       // Waits for pending updates, so that an edit that is being discarded is not sent.
-      const getNextEdit = () => runUpdate(() => findNextEdit(edits));
-      for (let edit = await getNextEdit(); edit && scope.isOpen(); edit = await getNextEdit()) {
-        await sendAndRecordEdit(edit);
+      const edit = await runUpdate(() => findNextEdit(edits));
+      if (!edit || !scope.isOpen()) {
+        return false;
       }
+      await sendAndRecordEdit(edit);
+      return true;
     },
   };
 }

@@ -7,6 +7,7 @@ import { applyEdits } from '../edits/applyEdits';
 import { findNextEdit } from '../edits/dependencies';
 import type { Edit } from '../edits/edit';
 import { openEditQueue, type EditQueue } from '../edits/editQueue';
+import { hasSentMerge, rebaseAfterMerge } from '../edits/rebaseAfterMerge';
 import { logError } from '../logError';
 import type { FleetDataStore, SyncStatus } from './fleetDataState';
 import { applyChanges, createRecordLists, reuseIfEqual, type Snapshot } from './snapshot';
@@ -15,7 +16,9 @@ import { openSnapshotStorage } from './snapshotStorage';
 const RETRY_DELAY_MS = 30_000;
 
 /** One account's copy of the fleet data. It publishes to the store while its scope is open. */
-export interface FleetReplica extends EditQueue {
+export interface FleetReplica extends Omit<EditQueue, 'sendNextEdit'> {
+  /** Sends unblocked edits in order. Rejects at a temporary failure. */
+  sendEdits(): Promise<void>;
   synchronize(): Promise<void>;
   /** Leaves an edit out of the published view until the returned function is called. */
   hideEdit(editId: string): () => void;
@@ -79,7 +82,12 @@ export async function openFleetReplica(
     if (!connectivity.isOnline()) {
       throw new ApiError('unreachable');
     }
-    await queue.sendEdits();
+    do {
+      // A merge also changes permits, whose new versions the later edits need.
+      if (hasSentMerge(queue.getEdits())) {
+        await refreshSnapshot();
+      }
+    } while (await queue.sendNextEdit());
   }
 
   async function refreshSnapshot(): Promise<void> {
@@ -87,7 +95,13 @@ export async function openFleetReplica(
       api.getFleetChanges(snapshot.header?.revision ?? 0),
       api.getRegionFlags(),
     ]);
-    snapshot = applyChanges(snapshot, changes, regionFlags);
+    const refreshed = applyChanges(snapshot, changes, regionFlags);
+    if (hasSentMerge(queue.getEdits())) {
+      await queue.updateEdits(edits =>
+        rebaseAfterMerge(edits, changes.fleet, snapshot.recordsById, refreshed.recordsById),
+      );
+    }
+    snapshot = refreshed;
     publishChanges();
     await snapshotStorage.writeSnapshot(snapshot);
     if (queue.getEdits().some(edit => edit.status === 'sent')) {

@@ -5,6 +5,7 @@ import {
   type RouteCheckResponse,
   type RouteRequest,
   type RouteResponse,
+  type Violation,
 } from '@spanwise/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError, isApiError } from '../../shared/services/ApiError';
@@ -13,6 +14,9 @@ import type { AccountScope, AccountScoped } from '../accountScope';
 import type { FleetDataStore } from '../fleetData/fleetDataState';
 import { logError } from '../logError';
 import { verifyLocally, type RouteVerification } from './localVerification';
+
+/** After this, Start and a running trip use the local check. A later response still applies. */
+export const BACKEND_CHECK_TIMEOUT_MS = 5000;
 
 export interface Routing extends AccountScoped {
   /** The backend's last check of each route, by route id. */
@@ -76,30 +80,24 @@ export function createRouting(
     }
   }
 
+  /** Keeps the facts of the last check, which a running trip needs for its warnings and alarms. */
+  function createFailedCheck(route: Route, violations: Violation[]): RouteCheckResponse {
+    const emptyCheck = { routeUpdate: null, closedStructures: [], checkedAt: route.createdAt };
+    return { ...(lastChecks.getState()[route.id] ?? emptyCheck), violations };
+  }
+
   async function requestCheck(route: Route): Promise<RouteCheckResponse> {
     const { vehicleId, permitId, networks, polyline, viaOffsetM } = route;
-    const timeZone = clock.getTimeZone();
+    const request = { vehicleId, permitId, networks, polyline, viaOffsetM };
     try {
-      return await api.checkRoute({
-        vehicleId,
-        permitId,
-        networks,
-        polyline,
-        viaOffsetM,
-        timeZone,
-      });
+      const check = await api.checkRoute({ ...request, timeZone: clock.getTimeZone() });
+      return check.routeUpdate ? check : createFailedCheck(route, check.violations);
     } catch (error) {
       if (!isApiError(error, 'invalid', 'not_found')) {
         throw error;
       }
       // The backend refuses the route's terms, such as a region that the fleet has disabled.
-      return {
-        routeUpdate: null,
-        closedStructures: [],
-        checkedAt: route.createdAt,
-        ...lastChecks.getState()[route.id],
-        violations: [{ rule: 'permit_unavailable' }],
-      };
+      return createFailedCheck(route, [{ rule: 'permit_unavailable' }]);
     }
   }
 
@@ -122,10 +120,9 @@ export function createRouting(
     verifyRouteLocally,
     async calculateRoutes(request) {
       await sendEditsFirst();
-      const [response] = await Promise.all([
-        api.calculateRoutes({ ...request, timeZone: clock.getTimeZone() }),
-        fleetData.getState().synchronize(),
-      ]);
+      // Not awaited: a synchronization that hangs must not delay a re-route.
+      void fleetData.getState().synchronize();
+      const response = await api.calculateRoutes({ ...request, timeZone: clock.getTimeZone() });
       if (fleetData.getState().edits.length === 0) {
         return response;
       }

@@ -4,7 +4,6 @@ import {
   getWarnings,
   isObstacle,
   isPermitValid,
-  type ClosedStructure,
   type Permit,
   type Route,
   type RouteCheckResponse,
@@ -20,8 +19,6 @@ export interface RouteVerification {
   route: Route;
   /** Empty when the route is compliant. An obstacle is listed once for each pass. */
   violations: Violation[];
-  /** Within 5 km of the route. Empty until the backend has checked the route. */
-  closedStructures: ClosedStructure[];
   /** When the backend last calculated or checked the route. */
   checkedAt: string;
   /** Whether the backend responded to this verification. */
@@ -130,7 +127,6 @@ export function verifyLocally(
   return {
     route,
     violations: mergeViolations([...(lastCheck?.violations ?? []), ...violations]),
-    closedStructures: lastCheck?.closedStructures ?? [],
     checkedAt,
     isConfirmed: false,
   };

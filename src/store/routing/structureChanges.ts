@@ -40,7 +40,7 @@ function findNewlyExcludedOverpasses(route: Route, { edits, recordsById }: Edite
 }
 
 /** The limits that the backend's check did not include, by structure id. */
-function findUncheckedLimits(route: Route, checkedAt: string, view: EditedRecords) {
+export function findUncheckedLimits(route: Route, checkedAt: string, view: EditedRecords) {
   const { structures } = view.recordsById;
   const limitsById = new Map<string, Limits>();
   findNewlyExcludedOverpasses(route, view).forEach(id => limitsById.set(id, {}));
@@ -66,13 +66,13 @@ function findUncheckedLimits(route: Route, checkedAt: string, view: EditedRecord
   return limitsById;
 }
 
-function tightenLimits(pass: RouteStructure, limits: Limits = {}): RouteStructure {
+export function tightenLimits<T extends Required<Limits>>(structure: T, limits: Limits = {}): T {
   return {
-    ...pass,
-    maxHeightM: getLowerLimit(pass.maxHeightM, limits.maxHeightM ?? null),
-    maxMassT: getLowerLimit(pass.maxMassT, limits.maxMassT ?? null),
-    restricted: pass.restricted || limits.restricted === true,
-    riskLevel: limits.riskLevel === 'high' ? 'high' : pass.riskLevel,
+    ...structure,
+    maxHeightM: getLowerLimit(structure.maxHeightM, limits.maxHeightM ?? null),
+    maxMassT: getLowerLimit(structure.maxMassT, limits.maxMassT ?? null),
+    restricted: structure.restricted || limits.restricted === true,
+    riskLevel: limits.riskLevel === 'high' ? 'high' : structure.riskLevel,
   };
 }
 
@@ -97,6 +97,10 @@ function findPasses(structure: Structure, findNearRoute: FindNearRoute): RouteSt
   });
 }
 
+function getPositionKey({ id, lat, lon }: Structure | RouteStructure): string {
+  return `${id}|${lat}|${lon}`;
+}
+
 /** Returns the route's structures with every change made after `checkedAt` that adds a limit. */
 export function applyStructureChanges(
   route: Route,
@@ -105,13 +109,11 @@ export function applyStructureChanges(
   findNearRoute: FindNearRoute,
 ): RouteStructure[] {
   const limitsById = findUncheckedLimits(route, checkedAt, view);
+  const knownPassKeys = new Set(route.structures.map(getPositionKey));
   const passes = [...route.structures];
   for (const id of limitsById.keys()) {
     const structure = view.recordsById.structures.get(id);
-    const isPassKnown = route.structures.some(
-      pass => pass.id === id && pass.lat === structure?.lat && pass.lon === structure.lon,
-    );
-    if (structure && !isPassKnown) {
+    if (structure && !knownPassKeys.has(getPositionKey(structure))) {
       passes.push(...findPasses(structure, findNearRoute));
     }
   }

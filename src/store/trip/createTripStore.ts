@@ -3,6 +3,7 @@ import { createGuidanceState } from '../../features/navigate/guidance/guidance';
 import { createId } from '../../shared/createId';
 import type { AccountScoped } from '../accountScope';
 import { logError } from '../logError';
+import { createRouteCheck } from './routeCheck';
 import { startTripRunner, type TripRunner } from './tripRunner';
 import type {
   InterruptedTrip,
@@ -15,11 +16,11 @@ import type {
 import { openTripStorage, type TripStorage } from './tripStorage';
 
 function createTrip(
-  { services, routing }: TripDependencies,
+  dependencies: TripDependencies,
   { route, destinationName, acceptedKeys }: TripRequest,
   resumedTrip: InterruptedTrip | null,
 ): Trip {
-  const startedAt = new Date(services.clock.getTimeMs()).toISOString();
+  const startedAt = new Date(dependencies.services.clock.getTimeMs()).toISOString();
   const details = resumedTrip?.details ?? {
     id: createId(),
     destinationName,
@@ -29,7 +30,7 @@ function createTrip(
   return {
     details: { ...details, acceptedKeys },
     plannedRoute: route,
-    guidance: createGuidanceState(routing.verifyRouteLocally(route), resumedTrip ?? undefined),
+    guidance: createGuidanceState(createRouteCheck(dependencies, route), resumedTrip ?? undefined),
     pendingAcceptances: [],
     hasLocationAccess: true,
     hasAudioFailure: false,

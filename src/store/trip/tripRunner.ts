@@ -2,6 +2,7 @@
 import { createStore } from 'zustand/vanilla';
 import { listAcceptances } from '../../features/navigate/guidance/acceptances';
 import { reduceGuidance } from '../../features/navigate/guidance/guidance';
+import type { RerouteFailure } from '../../features/navigate/guidance/reroutePolicy';
 import {
   hasEnded,
   type GuidanceEffect,
@@ -22,6 +23,13 @@ export interface TripRunner {
   dispatchEvent(event: GuidanceEvent): void;
 }
 
+function getRerouteFailure(error: unknown): RerouteFailure {
+  if (isApiError(error, 'unauthorized', 'forbidden')) {
+    return 'no_access';
+  }
+  return isApiError(error, 'invalid', 'not_found') ? 'no_route' : 'no_answer';
+}
+
 async function requestRoute(
   routing: Routing,
   { requestId, request }: Extract<GuidanceEffect, { type: 'request_route' }>,
@@ -35,8 +43,7 @@ async function requestRoute(
     if (!isApiError(error)) {
       logError(error);
     }
-    const isRefused = isApiError(error, 'invalid', 'not_found');
-    return { type: 'reroute_failed', requestId, failure: isRefused ? 'no_route' : 'no_answer' };
+    return { type: 'reroute_failed', requestId, failure: getRerouteFailure(error) };
   }
 }
 
@@ -58,7 +65,7 @@ function hasNewAcceptance({ pendingAcceptances }: Trip, previous: Trip): boolean
 }
 
 export function startTripRunner(dependencies: TripDependencies, initialTrip: Trip): TripRunner {
-  const { services, routing, connection } = dependencies;
+  const { services, routing } = dependencies;
   const store = createStore(() => initialTrip);
   const audio = createTripAudio(dependencies, store);
 
@@ -100,12 +107,7 @@ export function startTripRunner(dependencies: TripDependencies, initialTrip: Tri
   const subscriptions = [
     runForegroundService(services.foregroundService, store),
     watchFixTimeout(services.clock, store, dispatchEvent),
-    monitorRoute(dependencies, store, check => dispatchEvent({ type: 'route_checked', check })),
-    connection.subscribe(({ isOnline }) => {
-      if (isOnline) {
-        dispatchEvent({ type: 'reconnected' });
-      }
-    }),
+    monitorRoute(dependencies, store, dispatchEvent),
     watchLocation(services, store, dispatchEvent),
   ];
 

@@ -234,7 +234,7 @@ describe('a failed re-route', () => {
   it('is retried on reconnecting', () => {
     const drive = driveWrongTurn();
     drive.failRequest('no_answer');
-    drive.dispatchEvent({ type: 'reconnected' });
+    drive.dispatchEvent({ type: 'retry_reroute' });
     expect(drive.listRequests()).toHaveLength(2);
   });
 
@@ -271,10 +271,10 @@ describe('three re-routes', () => {
     for (let retryCount = 0; retryCount < 2; retryCount++) {
       drive.failRequest();
       drive.waitAt([1120, 45], intervalS);
-      drive.dispatchEvent({ type: 'reconnected' });
+      drive.dispatchEvent({ type: 'retry_reroute' });
     }
     drive.failRequest();
-    drive.dispatchEvent({ type: 'reconnected' });
+    drive.dispatchEvent({ type: 'retry_reroute' });
     return drive;
   }
 

@@ -26,7 +26,8 @@ const route = createRoute({
 const getDownloads = app => app.context.downloads.getState();
 const getDownload = app => getDownloads(app).downloads.get(route.id);
 const startDownload = app => getDownloads(app).startDownload(route, 'North Wharf');
-const getRequestedPackIndexes = app => app.tilePacks.requestedNames.map(name => name.split('/').at(-1));
+const getRequestedPackIndexes = app =>
+  app.tilePacks.requestedNames.map(name => name.split('/').at(-1));
 
 function listStoredParts({ disk }) {
   const names = [...disk.items.keys(), ...disk.files.keys(), ...disk.packs.keys()];
@@ -72,7 +73,7 @@ describe('a complete download', () => {
       route: { ...route, offline: true },
       overlays: createOverlays([4]),
     });
-    const { closedStructures } = await app.context.routing.verifyRoute(route);
+    const { closedStructures } = app.context.routing.lastChecks.getState()[route.id];
     expect(closedStructures).toEqual([closedStructure]);
   });
 
@@ -104,7 +105,9 @@ describe('a complete download', () => {
     app.connectivity.setOnline(true);
     await flushPromises();
     const { context } = await app.restart({ isOnline: false });
-    expect(context.routing.verifyRouteLocally(route).violations).toMatchObject([{ rule: 'excluded' }]);
+    expect(context.routing.verifyRouteLocally(route).violations).toMatchObject([
+      { rule: 'excluded' },
+    ]);
   });
 
   test('is checked after the fleet data changes', async () => {
@@ -112,7 +115,9 @@ describe('a complete download', () => {
     app.clock.advanceTime(60_000);
     await flushPromises();
     excludeBridgeOnBackend(app);
-    await app.context.fleetData.getState().updateRecord('structures', riverBridge, { name: 'Renamed' });
+    await app.context.fleetData
+      .getState()
+      .updateRecord('structures', riverBridge, { name: 'Renamed' });
     app.clock.advanceTime(5000);
     await flushPromises();
     expect(app.context.routing.verifyRouteLocally(route).violations).toHaveLength(1);
@@ -136,7 +141,10 @@ describe('a complete download', () => {
 describe('a running download', () => {
   test('reports its progress and size, and has no audio paths', async () => {
     const app = await createAppDuringDownload();
-    expect(getDownload(app)).toMatchObject({ status: 'downloading', fraction: expect.closeTo(0.55) });
+    expect(getDownload(app)).toMatchObject({
+      status: 'downloading',
+      fraction: expect.closeTo(0.55),
+    });
     expect(getDownload(app).sizeBytes).toBeGreaterThan(1.5 * TILE_PACK_BYTES);
     expect(getDownloads(app).getAudioPaths(route.id)).toBeNull();
   });
@@ -165,16 +173,19 @@ describe('a running download', () => {
 });
 
 describe('a failing download', () => {
-  test.each(['checkRoute', 'getOverlays'])('resumes on reconnecting after %s fails', async method => {
-    const app = await createTestApp();
-    app.api.failNext(method, 'unreachable');
-    await startDownload(app);
-    expect(getDownload(app).status).toBe('interrupted');
-    app.connectivity.setOnline(false);
-    app.connectivity.setOnline(true);
-    await flushPromises();
-    expect(getDownload(app).status).toBe('complete');
-  });
+  test.each(['checkRoute', 'getOverlays'])(
+    'resumes on reconnecting after %s fails',
+    async method => {
+      const app = await createTestApp();
+      app.api.failNext(method, 'unreachable');
+      await startDownload(app);
+      expect(getDownload(app).status).toBe('interrupted');
+      app.connectivity.setOnline(false);
+      app.connectivity.setOnline(true);
+      await flushPromises();
+      expect(getDownload(app).status).toBe('complete');
+    },
+  );
 
   test.each(['disk_full', 'pack_limit'])('leaves nothing after a %s pack error', async reason => {
     const app = await createTestApp();
@@ -222,4 +233,18 @@ test('a truncated overlay response is requested again in halves', async () => {
   app.api.setHandler('getOverlays', () => responses.shift() ?? createOverlays([]));
   await startDownload(app);
   expect(getDownload(app).overlays).toEqual(createOverlays([3, 4]));
+});
+
+test('a download that cannot be removed does not prevent signing in', async () => {
+  const app = await createTestApp();
+  const { startDownload, deleteDownload } = app.context.downloads.getState();
+  const breakTileStore = ({ tilePacks }) => {
+    tilePacks.deletePacks = () => Promise.reject(new Error('The tile store is locked'));
+  };
+  await startDownload(route, 'North Wharf');
+  breakTileStore(app);
+  await expect(deleteDownload(route.id)).rejects.toThrow('locked');
+
+  const restarted = await app.restart({ prepareServices: breakTileStore });
+  expect(restarted.context.session.getState().status).toBe('ready');
 });

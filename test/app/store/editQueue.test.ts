@@ -18,7 +18,11 @@ import {
 const getFleetData = app => app.context.fleetData.getState();
 const getLocalRecord = (app, collection, id) => getFleetData(app).recordsById[collection].get(id);
 const getEditStatuses = app => getFleetData(app).edits.map(edit => edit.status);
-const duplicateFields = createStructureFields({ lat: riverBridge.lat, lon: riverBridge.lon, maxMassT: 30 });
+const duplicateFields = createStructureFields({
+  lat: riverBridge.lat,
+  lon: riverBridge.lon,
+  maxMassT: 30,
+});
 
 function updateLocalRecord(app, collection, id, fields) {
   return getFleetData(app).updateRecord(collection, getLocalRecord(app, collection, id), fields);
@@ -38,7 +42,10 @@ async function reconnect(app) {
 describe('an online edit', () => {
   test('sends only the changed fields, with the version', async () => {
     const app = await createTestApp();
-    const result = await getFleetData(app).updateRecord('vehicles', crane, { ...crane, heightM: 4.5 });
+    const result = await getFleetData(app).updateRecord('vehicles', crane, {
+      ...crane,
+      heightM: 4.5,
+    });
     expect(result).toEqual({ status: 'saved', recordId: crane.id });
     expect(app.api.getCalls('updateRecord')[0][2]).toEqual({ heightM: 4.5, version: 1 });
   });
@@ -95,7 +102,10 @@ describe('an online edit', () => {
     app.api.failNext('getFleetChanges', 'unreachable');
     await updateLocalRecord(app, 'vehicles', crane.id, { heightM: 4.5 });
     const restarted = await app.restart({ isOnline: false });
-    expect(getLocalRecord(restarted, 'vehicles', crane.id)).toMatchObject({ heightM: 4.5, version: 2 });
+    expect(getLocalRecord(restarted, 'vehicles', crane.id)).toMatchObject({
+      heightM: 4.5,
+      version: 2,
+    });
   });
 });
 
@@ -120,7 +130,9 @@ describe('an offline edit', () => {
   test('rejects and does not show when the device cannot store it', async () => {
     const app = await createOfflineApp();
     app.disk.freeBytes = 0;
-    await expect(updateLocalRecord(app, 'vehicles', crane.id, { heightM: 4.5 })).rejects.toThrow('ENOSPC');
+    await expect(updateLocalRecord(app, 'vehicles', crane.id, { heightM: 4.5 })).rejects.toThrow(
+      'ENOSPC',
+    );
     expect(getLocalRecord(app, 'vehicles', crane.id)).toEqual(crane);
   });
 
@@ -153,7 +165,9 @@ describe('an offline edit', () => {
     const app = await createOfflineApp();
     await getFleetData(app).mergeStructure(riverBridge.id, { duplicateId: millBridge.id });
     expect(getLocalRecord(app, 'structures', millBridge.id)).toBeUndefined();
-    expect(getLocalRecord(app, 'permits', cranePermit.id).excludedStructureIds).toEqual([riverBridge.id]);
+    expect(getLocalRecord(app, 'permits', cranePermit.id).excludedStructureIds).toEqual([
+      riverBridge.id,
+    ]);
   });
 });
 
@@ -182,7 +196,10 @@ describe('an edit that meets a newer version', () => {
   test('overwrites only its own fields when it is retried', async () => {
     const app = await createConflict();
     await getFleetData(app).retryEdit(getFleetData(app).edits[0].id);
-    expect(app.backend.getRecord('structures', railOverpass.id)).toMatchObject({ maxHeightM: 5, restricted: true });
+    expect(app.backend.getRecord('structures', railOverpass.id)).toMatchObject({
+      maxHeightM: 5,
+      restricted: true,
+    });
   });
 
   test('conflicts again when the record changed after the user saw it', async () => {
@@ -199,7 +216,10 @@ describe('an edit that meets a newer version', () => {
     expect(result.status).toBe('needs_decision');
     await getFleetData(app).discardEdit(getFleetData(app).edits[0].id);
     await flushPromises();
-    expect(app.backend.getRecord('structures', railOverpass.id)).toMatchObject({ name: 'Renamed', maxHeightM: 4.1 });
+    expect(app.backend.getRecord('structures', railOverpass.id)).toMatchObject({
+      name: 'Renamed',
+      maxHeightM: 4.1,
+    });
   });
 });
 
@@ -207,12 +227,15 @@ describe('a refused creation', () => {
   async function createRefusedDuplicate() {
     const app = await createOfflineApp();
     await getFleetData(app).createRecord('structures', duplicateFields, 'duplicate');
-    await updateLocalRecord(app, 'permits', tankerPermit.id, { excludedStructureIds: ['duplicate'] });
+    await updateLocalRecord(app, 'permits', tankerPermit.id, {
+      excludedStructureIds: ['duplicate'],
+    });
     await reconnect(app);
     return app;
   }
 
-  const getExcludedIds = app => app.backend.getRecord('permits', tankerPermit.id).excludedStructureIds;
+  const getExcludedIds = app =>
+    app.backend.getRecord('permits', tankerPermit.id).excludedStructureIds;
 
   test('blocks an edit that refers to it', async () => {
     expect(getEditStatuses(await createRefusedDuplicate())).toEqual(['refused', 'waiting']);
@@ -248,4 +271,40 @@ test('a retry after a server error keeps the idempotency key', async () => {
   await getFleetData(app).retryEdit(getFleetData(app).edits[0].id);
   const [firstCall, secondCall] = app.api.getCalls('createRecord');
   expect(secondCall).toEqual(firstCall);
+});
+
+describe('a permit edit that is queued after a merge of its structure', () => {
+  const excludedStructureIds = [riverBridge.id, railOverpass.id];
+
+  async function queueMergeAndPermitEdit() {
+    const app = await createOfflineApp();
+    await getFleetData(app).mergeStructure(riverBridge.id, { duplicateId: millBridge.id });
+    await updateLocalRecord(app, 'permits', cranePermit.id, { excludedStructureIds });
+    return app;
+  }
+
+  test('is saved', async () => {
+    const app = await queueMergeAndPermitEdit();
+    await reconnect(app);
+    expect(app.backend.getRecord('permits', cranePermit.id)).toMatchObject({
+      excludedStructureIds,
+    });
+  });
+
+  test('is saved after a restart between the two', async () => {
+    const app = await queueMergeAndPermitEdit();
+    app.api.delayNext('getFleetChanges');
+    await reconnect(app);
+    await app.restart();
+    expect(app.backend.getRecord('permits', cranePermit.id)).toMatchObject({
+      excludedStructureIds,
+    });
+  });
+
+  test('needs a decision when another user also changed the permit', async () => {
+    const app = await queueMergeAndPermitEdit();
+    app.backend.putRecord('permits', { id: cranePermit.id, speedLimitKmh: 40 });
+    await reconnect(app);
+    expect(getEditStatuses(app)).toEqual(['refused']);
+  });
 });

@@ -26,6 +26,17 @@ describe('starting a trip', () => {
     expect(app.location.isBackgroundEnabled).toBe(true);
   });
 
+  it('is possible after 5 s when the backend hangs', async () => {
+    const app = await openStartScreen();
+    await runAndFlush(() => app.connectivity.setOnline(false));
+    app.api.delayNext('checkRoute');
+    await runAndFlush(() => app.connectivity.setOnline(true));
+    expect(screen.queryByRole('button', { name: 'Start navigation' })).toBeNull();
+
+    await runAndFlush(() => app.clock.advanceTime(5000));
+    expect(screen.getByRole('button', { name: 'Start navigation' })).toBeEnabled();
+  });
+
   it('needs a pilot requirement to be accepted', async () => {
     const app = await openStartScreen({
       conditions: [{ ...riverBridgeCondition, pilotRequired: true }],

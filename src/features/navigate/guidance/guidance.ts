@@ -195,7 +195,7 @@ export function reduceGuidance(state: GuidanceState, event: GuidanceEvent): Tran
       return handleFix(state, event.fix);
     case 'fix_timeout':
       return handleFixTimeout(state, event.elapsedMs);
-    case 'reconnected':
+    case 'retry_reroute':
       return runSteps(createTransition(allowImmediateRetry(state)), [updateReroute]);
     case 'reroute_succeeded':
       return isCurrentRequest(state, event.requestId)

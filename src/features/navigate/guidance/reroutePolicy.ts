@@ -18,7 +18,7 @@ const RATE_LIMIT_PAUSE_MS = 30_000;
 const RETRY_DISTANCE_M = 150;
 const VIA_REACHED_DISTANCE_M = 40;
 
-export type RerouteFailure = 'no_route' | 'no_answer' | 'rate_limited';
+export type RerouteFailure = 'no_route' | 'no_answer' | 'no_access' | 'rate_limited';
 
 export interface RerouteState {
   /** The id of the latest request. It is in flight while the trip state is `rerouting`. */

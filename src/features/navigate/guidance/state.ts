@@ -45,7 +45,7 @@ export interface RouteCheck {
 }
 
 export type GuidanceEvent =
-  | { type: 'start' | 'pause' | 'resume' | 'end' | 'reconnected' }
+  | { type: 'start' | 'pause' | 'resume' | 'end' | 'retry_reroute' }
   | { type: 'fix'; fix: LocationFix }
   /** `elapsedMs` is the time since the last accepted fix. */
   | { type: 'fix_timeout'; elapsedMs: number }

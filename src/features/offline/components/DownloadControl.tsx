@@ -2,10 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import type { Route } from '@spanwise/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmDialog, Icon, Notice, Row, Text } from '../../../shared/components';
-import { useDownloads, useIsOnline } from '../../../store/hooks';
+import { ConfirmDialog, Icon, Notice, Row, Text } from '../../../shared/components';
+import { useDownloads } from '../../../store/hooks';
 import { formatSize } from '../formatSize';
 import { useStorageErrorToast } from '../hooks/useStorageErrorToast';
+import { DownloadButton } from './DownloadButton';
 import { DownloadProgress } from './DownloadProgress';
 import { OfflineVoiceNotice } from './OfflineVoiceNotice';
 
@@ -18,7 +19,6 @@ interface DownloadControlProps {
 
 export function DownloadControl({ route, destinationName, onStart }: DownloadControlProps) {
   const { t } = useTranslation('offline');
-  const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const showStorageError = useStorageErrorToast();
   const download = useDownloads(state => state.downloads.get(route.id));
@@ -37,15 +37,7 @@ export function DownloadControl({ route, destinationName, onStart }: DownloadCon
   }
 
   if (!download) {
-    return (
-      <Button
-        label={t(isOnline ? 'download.start' : 'download.needsConnection')}
-        icon="download-outline"
-        variant="secondary"
-        isDisabled={!isOnline}
-        onPress={handleDownload}
-      />
-    );
+    return <DownloadButton route={route} onPress={handleDownload} />;
   }
   if (download.status !== 'complete') {
     const cancelDownload = () => void deleteDownload(route.id).catch(showStorageError);
