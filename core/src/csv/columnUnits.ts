@@ -45,6 +45,10 @@ export function findHeightUnit(header: string): ColumnUnit | undefined {
 
 function findMassUnit(header: string, region: Region): ColumnUnit | undefined {
   const words = splitHeader(header);
+  // US lists write short tons as "(T)". "Mass" is the metric term, so there it stays tonnes.
+  if (region === 'US' && header.includes('(T)') && !words.includes('mass')) {
+    return 'st';
+  }
   const wordPairs = words.slice(1).map((word, index) => `${words[index]} ${word}`);
   return [...wordPairs, ...words]
     .map(text => toMassUnit(parseMassUnit(text, getTonUnit(region))))

@@ -67,6 +67,8 @@ describe('a mass column', () => {
     ['Load limit in tons', '20', 'NZ', 20],
     ['Load limit in tons', '20', 'US', 18.143695],
     ['Load limit (metric tons)', '20', 'US', 20],
+    ['Weight limit (T)', '20', 'US', 18.143695],
+    ['MASS LIMIT (T)', '20', 'US', 20],
     ['GVW', '80000', 'US', 36.28739],
     ['Weight limit', '20 T', 'US', 18.143695],
     ['Capacity (t)', '20', 'NZ', 20],
