@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Geolocation from '@react-native-community/geolocation';
 import NetInfo from '@react-native-community/netinfo';
 import * as documentPicker from '@react-native-documents/picker';
+import * as keepAwake from '@sayem314/react-native-keep-awake';
 import { Platform } from 'react-native';
 import Config from 'react-native-config';
 import * as keychain from 'react-native-keychain';
@@ -26,7 +27,7 @@ import { createLocationService } from './location';
 import { createAndroidLocationPermission, createIosLocationPermission } from './locationPermission';
 import { createMapServices } from './map/createMapServices';
 import { NativeDatePicker } from './NativeDatePicker';
-import { screenLock } from './screenLock';
+import { createScreenLock } from './screenLock';
 import { shareSheet } from './shareSheet';
 import { createSpeech } from './speech';
 import { createStorage } from './storage';
@@ -57,7 +58,7 @@ export async function createNativeServices(): Promise<Services> {
       clock,
     }),
     haptics,
-    screenLock,
+    screenLock: createScreenLock(keepAwake, appVisibility),
     keychain: createKeychain(keychain, AsyncStorage),
     storage: createStorage(AsyncStorage),
     files: createFileStore(fileSystem),

@@ -11,7 +11,8 @@ export function createAndroidForegroundService(library: typeof NotifeeLibrary): 
   const notifee = library.default;
   // Displaying the notification after a stop would start the service again, so calls run in order.
   const runInOrder = pLimit(1);
-  let isRunning = false;
+  /** Null while the service is not running. */
+  let currentNotification: TripNotification | null = null;
 
   // The pending task keeps JavaScript timers running while the activity is paused.
   notifee.registerForegroundService(() => new Promise(() => {}));
@@ -38,30 +39,40 @@ export function createAndroidForegroundService(library: typeof NotifeeLibrary): 
   }
 
   async function startService(notification: TripNotification) {
-    // If this is refused, the service still runs with its notification hidden.
-    await notifee.requestPermission();
     await notifee.createChannel({
       id: CHANNEL_ID,
       name: notification.channelName,
       importance: library.AndroidImportance.LOW,
     });
     await displayNotification(notification);
-    isRunning = true;
+    currentNotification = notification;
+  }
+
+  async function refreshNotification() {
+    if (currentNotification) {
+      await displayNotification(currentNotification);
+    }
   }
 
   async function updateNotification(notification: TripNotification) {
-    if (isRunning) {
+    if (currentNotification) {
+      currentNotification = notification;
       await displayNotification(notification);
     }
   }
 
   async function stopService() {
-    isRunning = false;
+    currentNotification = null;
     await notifee.stopForegroundService();
   }
 
   return {
-    startService: notification => runInOrder(startService, notification),
+    async startService(notification) {
+      // The service needs no permission, and must run even if the prompt is never answered.
+      await runInOrder(startService, notification);
+      await notifee.requestPermission();
+      await runInOrder(refreshNotification);
+    },
     updateNotification: notification => runInOrder(updateNotification, notification),
     stopService: () => runInOrder(stopService),
   };

@@ -11,6 +11,9 @@ const WATCH_OPTIONS = {
   maximumAge: 0,
 };
 const PERMISSION_DENIED_CODE = 1;
+/** Android sends this when location is switched off, and then never starts the watch. */
+const LOCATION_OFF_MESSAGE = 'Location not available (FusedLocationProvider/settings).';
+const RETRY_DELAY_MS = 3000;
 const MIN_HEADING_SPEED_MPS = 1.5;
 const MAX_FIX_AGE_MS = 15_000;
 
@@ -48,6 +51,7 @@ export function createLocationService(
   let isBackgroundEnabled = false;
   let isFirstPosition = true;
   let lastPositionTimeMs = 0;
+  let cancelRetry = () => {};
 
   function handlePosition(position: GeolocationResponse) {
     lastPositionTimeMs = clock.getTimeMs();
@@ -65,10 +69,13 @@ export function createLocationService(
   function handleError(error: GeolocationError) {
     if (error.code === PERMISSION_DENIED_CODE) {
       listeners.forEach(listener => listener.onPermissionLost?.());
+    } else if (error.message === LOCATION_OFF_MESSAGE) {
+      cancelRetry = clock.startTimer(restartWatch, RETRY_DELAY_MS);
     }
   }
 
   function restartWatch() {
+    cancelRetry();
     if (watchId !== null) {
       geolocation.clearWatch(watchId);
       watchId = null;

@@ -4,6 +4,8 @@ import type { Clock } from '../shared/services/system';
 
 /** An interrupted utterance may never report its end. */
 const UTTERANCE_TIMEOUT_MS = 30_000;
+/** The same after a stop, when a warning is waiting for the utterance to end. */
+const STOP_TIMEOUT_MS = 1000;
 
 /** iOS lists novelty voices, such as Bells and Zarvox, under this prefix as ordinary en-US ones. */
 const IOS_NOVELTY_VOICE_PREFIX = 'com.apple.speech.synthesis.voice.';
@@ -47,44 +49,67 @@ export function createSpeech(tts: ReactNativeTts, platform: string, clock: Clock
     return voice;
   }
 
-  function waitForEnd(utteranceId: string | number): Promise<void> {
-    return new Promise((resolve, reject) => {
-      const cancelTimeout = clock.startTimer(() => handleEnd('timeout'), UTTERANCE_TIMEOUT_MS);
-      const subscriptions = endEvents.map(eventName =>
-        tts.addListener(eventName, (event: TtsEvent) => {
-          if (String(event.utteranceId) === String(utteranceId)) {
-            handleEnd(eventName);
-          }
-        }),
-      );
-
-      function handleEnd(cause: TtsEvents | 'timeout') {
-        cancelTimeout();
-        subscriptions.forEach(subscription => subscription.remove());
-        if (cause === 'tts-finish' || cause === 'tts-cancel') {
-          resolve();
-        } else {
-          reject(new Error(`Utterance ${utteranceId} ended with ${cause}.`));
-        }
-      }
-    });
+  async function selectVoice(language: VoiceLanguage): Promise<void> {
+    const voice = await findOfflineVoice(language);
+    await (voice ? tts.setDefaultVoice(voice.id) : tts.setDefaultLanguage(language));
   }
 
   let stopCount = 0;
+  let handleStop: (() => void) | null = null;
+
+  function waitForEnd(utteranceId: Promise<string | number>): Promise<void> {
+    const cleanups: (() => void)[] = [];
+    const end = new Promise<void>((resolve, reject) => {
+      const rejectWith = (cause: string) => reject(new Error(`The utterance ended with ${cause}.`));
+
+      // An event can arrive before `utteranceId` resolves.
+      async function handleEndEvent(eventName: TtsEvents, event: TtsEvent) {
+        if (String(event.utteranceId) !== String(await utteranceId)) {
+          return;
+        }
+        if (eventName === 'tts-error') {
+          rejectWith(eventName);
+        } else {
+          resolve();
+        }
+      }
+
+      // The engine queues utterances, so one that is stuck would block every later one.
+      function handleTimeout() {
+        rejectWith('timeout');
+        tts.stop(false).catch(reject);
+      }
+
+      for (const eventName of endEvents) {
+        const subscription = tts.addListener(eventName, (event: TtsEvent) => {
+          handleEndEvent(eventName, event).catch(reject);
+        });
+        cleanups.push(() => subscription.remove());
+      }
+      cleanups.push(clock.startTimer(handleTimeout, UTTERANCE_TIMEOUT_MS));
+      handleStop = () => cleanups.push(clock.startTimer(resolve, STOP_TIMEOUT_MS));
+      utteranceId.catch(reject);
+    });
+    return end.finally(() => {
+      handleStop = null;
+      cleanups.forEach(cleanUp => cleanUp());
+    });
+  }
 
   return {
     async speakText(text, language) {
       const stopCountAtStart = stopCount;
       await engineReady;
-      const voice = await findOfflineVoice(language);
-      await (voice ? tts.setDefaultVoice(voice.id) : tts.setDefaultLanguage(language));
+      // A warning in the engine's default voice is better than none.
+      await selectVoice(language).catch(() => undefined);
       if (stopCount === stopCountAtStart) {
         // `speak` returns a promise, although its type says otherwise.
-        await waitForEnd(await Promise.resolve(tts.speak(text)));
+        await waitForEnd(Promise.resolve(tts.speak(text)));
       }
     },
     async stopSpeaking() {
       stopCount++;
+      handleStop?.();
       if (await hasEngine) {
         await tts.stop(false);
       }

@@ -27,7 +27,8 @@ function createFixture() {
     };
     handlePosition({ coords, timestamp: clock.getTimeMs() - ageMs });
   }
-  const emitError = code => geolocation.watchPosition.mock.lastCall[1]({ code });
+  const emitError = (code, message?) =>
+    geolocation.watchPosition.mock.lastCall[1]({ code, message });
   const showApp = () => appVisibility.subscribe.mock.lastCall[0](true);
 
   return {
@@ -103,5 +104,12 @@ test('a watch without recent positions restarts when the app becomes visible', (
   emitPosition();
   clock.advanceTime(60_000);
   showApp();
+  expect(geolocation.watchPosition).toHaveBeenCalledTimes(2);
+});
+
+test('a watch that starts while location is switched off is started again', () => {
+  const { geolocation, clock, emitError } = createFixture();
+  emitError(2, 'Location not available (FusedLocationProvider/settings).');
+  clock.advanceTime(3000);
   expect(geolocation.watchPosition).toHaveBeenCalledTimes(2);
 });

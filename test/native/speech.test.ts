@@ -15,7 +15,7 @@ function createFixture({
     setDucking: vi.fn(),
     voices: async () => voices,
     setDefaultVoice: vi.fn(),
-    stop: vi.fn(),
+    stop: vi.fn(async () => true),
     speak: vi.fn(async () => {
       setTimeout(() => events.emit(endEvent, { utteranceId: 7 }));
       return 7;
@@ -76,4 +76,37 @@ test('a stop cancels an utterance whose voice is still being selected', async ()
 test('a phone without an engine has no offline voice', async () => {
   const { speech } = createFixture({ getInitStatus: () => Promise.reject(new Error('no_engine')) });
   expect(await speech.hasOfflineVoice('en-NZ')).toBe(false);
+});
+
+async function startEndlessUtterance() {
+  const fixture = createFixture({ endEvent: 'tts-start' });
+  const utterance = fixture.speech.speakText('Turn left', 'en-NZ');
+  await vi.waitFor(() => expect(fixture.tts.speak).toHaveBeenCalled());
+  return { ...fixture, utterance };
+}
+
+test('a stopped utterance ends after 1 s when the engine reports nothing', async () => {
+  const { speech, clock, utterance } = await startEndlessUtterance();
+  await speech.stopSpeaking();
+  clock.advanceTime(1000);
+  await expect(utterance).resolves.toBeUndefined();
+});
+
+test('an utterance that times out is removed from the engine', async () => {
+  const { tts, clock, utterance } = await startEndlessUtterance();
+  clock.advanceTime(30_000);
+  await Promise.allSettled([utterance]);
+  expect(tts.stop).toHaveBeenCalledOnce();
+});
+
+test('speaks in the default voice when the engine lacks the language', async () => {
+  const setDefaultLanguage = () => Promise.reject(new Error('lang_missing_data'));
+  const { speech, tts } = createFixture({ voices: [], setDefaultLanguage });
+  await speech.speakText('Turn left', 'en-NZ');
+  expect(tts.speak).toHaveBeenCalledWith('Turn left');
+});
+
+test('rejects when the engine refuses the utterance', async () => {
+  const { speech } = createFixture({ speak: () => Promise.reject(new Error('no audio focus')) });
+  await expect(speech.speakText('Turn left', 'en-NZ')).rejects.toThrow('no audio focus');
 });

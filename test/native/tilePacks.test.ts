@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
 import { createTilePacks } from '../../src/native/map/tilePacks';
 import { createManualClock } from '../standIns/manualClock';
@@ -81,6 +82,19 @@ test('an existing pack is resumed, not created again', async () => {
   });
   expect(await startDownload()).toBe(900);
   expect(manager.createPack).not.toHaveBeenCalled();
+});
+
+test('a pack that completes without an event is found by polling', async () => {
+  const { startDownload, clock } = createFixture(vi.fn(), {
+    subscribe: vi.fn(),
+    getPack: async () => ({ resume: vi.fn(), status: async () => COMPLETE }),
+  });
+  const download = startDownload();
+  for (let styleIndex = 0; styleIndex < 2; styleIndex++) {
+    clock.advanceTime(5000);
+    await flushPromises();
+  }
+  expect(await download).toBe(900);
 });
 
 test('deletes only the packs with the prefix', async () => {

@@ -1,4 +1,4 @@
-import { Camera, Images, MapView, type MapState } from '@rnmapbox/maps';
+import { Camera, Images, MapView } from '@rnmapbox/maps';
 import { toGeoJsonPosition, type LatLon } from '@spanwise/core';
 import {
   useCallback,
@@ -21,6 +21,8 @@ import type {
   MapViewProps,
   PuckPosition,
 } from '../../shared/services/map';
+import { systemClock } from '../../shared/services/systemClock';
+import { createCameraListener } from './cameraListener';
 import { toCameraStop } from './cameraStop';
 import { MapboxPuck } from './MapboxPuck';
 import { MapboxSource } from './MapboxSource';
@@ -35,22 +37,10 @@ const ICONS: Record<MapIconName, ImageRequireSource> = {
 const ORNAMENT_MARGIN = 8;
 const LOGO_WIDTH = 88;
 
-function toLatLon([lon, lat]: number[]): LatLon {
-  return { lat, lon };
-}
-
 export function MapboxMapView({ ref, ...props }: MapViewProps) {
-  const {
-    accessibilityLabel,
-    appearance,
-    sources,
-    camera,
-    attributionBottomInset = 0,
-    onPan,
-    onIdle,
-  } = props;
+  const { accessibilityLabel, appearance, sources, camera, attributionBottomInset = 0 } = props;
   const cameraRef = useRef<Camera>(null);
-  const puckRef = useRef<MapViewHandle>(null);
+  const [puck, setPuck] = useState<MapViewHandle | null>(null);
   const puckPosition = useRef<PuckPosition>(null);
   const [initialStop] = useState(() => toCameraStop(camera, null));
 
@@ -66,20 +56,26 @@ export function MapboxMapView({ ref, ...props }: MapViewProps) {
       cameraRef.current?.setCamera(stop);
     }
   }, []);
-  useEffect(moveCamera, [camera, moveCamera]);
+  // `MapView` mounts the puck and the camera after its first layout, so earlier moves apply then.
+  useEffect(moveCamera, [camera, puck, moveCamera]);
+  useEffect(() => {
+    if (puckPosition.current) {
+      puck?.movePuck(puckPosition.current);
+    }
+  }, [puck]);
 
   useImperativeHandle(
     ref,
     () => ({
       movePuck(position) {
         puckPosition.current = position;
-        puckRef.current?.movePuck(position);
+        puck?.movePuck(position);
         if (latestProps.current.camera.mode === 'follow') {
           moveCamera();
         }
       },
     }),
-    [moveCamera],
+    [puck, moveCamera],
   );
 
   const handlePress = useCallback((press: MapPress) => latestProps.current.onPress?.(press), []);
@@ -92,17 +88,10 @@ export function MapboxMapView({ ref, ...props }: MapViewProps) {
     latestProps.current.onPan?.();
   }, []);
 
-  function handleCameraChange({ gestures }: MapState) {
-    if (gestures.isGestureActive) {
-      onPan?.();
-    }
-  }
-
-  function handleIdle({ properties: { bounds, center, zoom } }: MapState) {
-    const [east, north] = bounds.ne;
-    const [west, south] = bounds.sw;
-    onIdle?.({ box: { west, south, east, north }, center: toLatLon(center), zoom });
-  }
+  const [cameraListener] = useState(() =>
+    createCameraListener(() => latestProps.current, systemClock),
+  );
+  useEffect(() => cameraListener.stopListening, [cameraListener]);
 
   const ornamentBottom = attributionBottomInset + ORNAMENT_MARGIN;
   const sourceElements = sources.map((source, index) => (
@@ -124,16 +113,17 @@ export function MapboxMapView({ ref, ...props }: MapViewProps) {
       scaleBarEnabled={false}
       logoPosition={{ left: ORNAMENT_MARGIN, bottom: ornamentBottom }}
       attributionPosition={{ left: ORNAMENT_MARGIN + LOGO_WIDTH, bottom: ornamentBottom }}
-      onPress={({ geometry }) =>
-        handlePress({ point: toLatLon(geometry.coordinates), feature: null })
-      }
-      onCameraChanged={handleCameraChange}
-      onMapIdle={handleIdle}
+      onPress={({ geometry }) => {
+        const [lon, lat] = geometry.coordinates;
+        handlePress({ point: { lat, lon }, feature: null });
+      }}
+      onCameraChanged={cameraListener.handleCameraChange}
+      onMapIdle={cameraListener.handleIdle}
     >
       <Camera ref={cameraRef} defaultSettings={initialStop} maxZoomLevel={19} />
       <Images images={ICONS} />
       {/* Top to bottom, so that each belowLayerId already exists when a layer is added. */}
-      <MapboxPuck ref={puckRef} />
+      <MapboxPuck ref={setPuck} />
       {sourceElements.reverse()}
     </MapView>
   );

@@ -1,4 +1,5 @@
 import { useEffect, useImperativeHandle, useState, type Ref } from 'react';
+import { AppState } from 'react-native';
 import { createPuckAnimator } from '../../shared/map/puckAnimator';
 import { createPuckSource } from '../../shared/map/puckSource';
 import type { MapViewHandle } from '../../shared/services/map';
@@ -11,7 +12,20 @@ export function MapboxPuck({ ref }: { ref: Ref<MapViewHandle> }) {
     createPuckAnimator(position => setSource(createPuckSource(position))),
   );
 
-  useImperativeHandle(ref, () => ({ movePuck: animator.animateTo }), [animator]);
+  useImperativeHandle(
+    ref,
+    () => ({
+      movePuck(position) {
+        // In the background, iOS runs animation frames without a delay, which would use a whole core.
+        if (AppState.currentState === 'active') {
+          animator.animateTo(position);
+        } else {
+          animator.jumpTo(position);
+        }
+      },
+    }),
+    [animator],
+  );
   useEffect(() => animator.stopAnimation, [animator]);
 
   return <MapboxSource source={source} />;

@@ -1,6 +1,6 @@
 import { CircleLayer, FillLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import type { LatLon } from '@spanwise/core';
-import { memo, useRef, type ComponentProps } from 'react';
+import { memo, useMemo, useRef, type ComponentProps } from 'react';
 import type { MapLayer, MapPress, MapSource } from '../../shared/services/map';
 import { LABEL_FONT_STACK } from './mapboxStyles';
 
@@ -51,6 +51,11 @@ function renderLayer(layer: MapLayer, belowLayerID?: string) {
 export const MapboxSource = memo(
   ({ source, belowLayerId, onPress, onClusterPress }: MapboxSourceProps) => {
     const sourceRef = useRef<ShapeSource>(null);
+    // The puck's data changes on every frame, and converting its styles each time is slow.
+    const layerElements = useMemo(
+      () => source.layers.map(layer => renderLayer(layer, belowLayerId)),
+      [source.layers, belowLayerId],
+    );
 
     async function handlePress({ features: [feature], coordinates }: SourcePressEvent) {
       const point = { lat: coordinates.latitude, lon: coordinates.longitude };
@@ -74,7 +79,7 @@ export const MapboxSource = memo(
           source.isPressable || source.cluster ? event => void handlePress(event) : undefined
         }
       >
-        {source.layers.map(layer => renderLayer(layer, belowLayerId))}
+        {layerElements}
       </ShapeSource>
     );
   },

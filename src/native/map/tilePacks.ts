@@ -11,6 +11,7 @@ import { STYLE_URLS } from './mapboxStyles';
 /** Higher zoom levels are drawn from these tiles. */
 const MAX_ZOOM = 14;
 const STALL_TIMEOUT_MS = 60_000;
+const POLL_INTERVAL_MS = 5000;
 // The library does not expose the SDK's estimate, so these two are assumptions.
 const STYLE_AND_OVERVIEW_BYTES = 50_000_000;
 const BYTES_PER_ROUTE_METER = 500;
@@ -31,6 +32,30 @@ function classifyFailure(message: string): TilePackFailure {
   return /maximum allowed|tile count|\b750\b/i.test(message) ? 'pack_limit' : 'failed';
 }
 
+/**
+ * The library sends no event for a pack whose tiles are already stored, and drops its listeners
+ * after an event of 0 of 0 resources. Returns a function that stops polling.
+ */
+function pollPackStatus(
+  manager: typeof offlineManager,
+  clock: Clock,
+  name: string,
+  onStatus: (status: PackStatus) => void,
+): () => void {
+  let cancelTimer = clock.startTimer(requestStatus, POLL_INTERVAL_MS);
+
+  function requestStatus() {
+    cancelTimer = clock.startTimer(requestStatus, POLL_INTERVAL_MS);
+    manager
+      .getPack(name)
+      .then(async pack => pack && onStatus(await pack.status()))
+      // If this keeps failing, the stall timeout ends the download.
+      .catch(() => undefined);
+  }
+
+  return () => cancelTimer();
+}
+
 export function createTilePacks(manager: typeof offlineManager, clock: Clock): TilePacks {
   /** Resolves when the SDK reports the pack complete. */
   function loadPack(
@@ -38,6 +63,7 @@ export function createTilePacks(manager: typeof offlineManager, clock: Clock): T
     styleURL: string,
   ): Promise<PackStatus> {
     let cancelStallTimeout = () => {};
+    let stopPolling = () => {};
     let handleAbort = () => {};
 
     const completion = new Promise<PackStatus>((resolve, reject) => {
@@ -53,7 +79,7 @@ export function createTilePacks(manager: typeof offlineManager, clock: Clock): T
         );
       }
 
-      function handleProgress(_pack: unknown, status: PackStatus) {
+      function handleStatus(status: PackStatus) {
         if (status.completedResourceCount > completedCount) {
           completedCount = status.completedResourceCount;
           restartStallTimeout();
@@ -65,6 +91,14 @@ export function createTilePacks(manager: typeof offlineManager, clock: Clock): T
         if (status.state === 'complete' && status.requiredResourceCount > 0) {
           resolve(status);
         }
+      }
+
+      // Polling ends once events arrive, because a polled pack can no longer be paused.
+      function handleProgress(_pack: unknown, status: PackStatus) {
+        if (status.requiredResourceCount > 0) {
+          stopPolling();
+        }
+        handleStatus(status);
       }
 
       function handleError(_pack: unknown, { message }: { message: string }) {
@@ -94,6 +128,7 @@ export function createTilePacks(manager: typeof offlineManager, clock: Clock): T
       handleAbort = () => rejectWith('canceled', 'canceled');
       signal.addEventListener('abort', handleAbort);
       restartStallTimeout();
+      stopPolling = pollPackStatus(manager, clock, name, handleStatus);
       startLoading().catch((error: Error) => handleError(null, error));
     });
 

@@ -41,5 +41,11 @@ export function createPuckAnimator(drawPuck: (position: PuckPosition) => void) {
     drawFrame();
   }
 
-  return { animateTo, stopAnimation };
+  function jumpTo(target: PuckPosition) {
+    stopAnimation();
+    drawnPosition = target;
+    drawPuck(target);
+  }
+
+  return { animateTo, jumpTo, stopAnimation };
 }

@@ -6,7 +6,7 @@ import {
   measureLine,
   offsetPoint,
 } from '@spanwise/core';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import {
   closedStructure,
   createRoute,
@@ -245,6 +245,7 @@ test('a download that cannot be removed does not prevent signing in', async () =
   breakTileStore(app);
   await expect(deleteDownload(route.id)).rejects.toThrow('locked');
 
+  vi.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const restarted = await app.restart({ prepareServices: breakTileStore });
   expect(restarted.context.session.getState().status).toBe('ready');
 });
