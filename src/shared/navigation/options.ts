@@ -1,5 +1,6 @@
 import type { Theme } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 import { flatTheme, fonts, textStyles } from '../constants/theme';
 
 const { colors } = flatTheme;
@@ -25,5 +26,10 @@ export const navigationTheme: Theme = {
 export const defaultScreenOptions: NativeStackNavigationOptions = {
   headerBackButtonDisplayMode: 'minimal',
   headerTintColor: colors.text,
-  headerTitleStyle: { fontFamily: fonts.bold, fontSize: textStyles.heading.fontSize },
+  headerTitleStyle: {
+    fontFamily: fonts.bold,
+    fontSize: textStyles.heading.fontSize,
+    // iOS selects the face by this weight. Android would look for a font file that does not exist.
+    fontWeight: Platform.OS === 'ios' ? 'bold' : 'normal',
+  },
 };
