@@ -48,6 +48,11 @@ describe('turning back', () => {
     expect((await planTrip(scenario)).route.notices).toEqual([{ type: 'turn_back', at: 'origin' }]);
   });
 
+  it('is not disguised as a turn onto a duplicate of the road', async () => {
+    const scenario = { drawing: 'A-2---1-B--C', ways: { ABC: {}, BC: {} }, headingDeg: 90 };
+    expect((await planTrip(scenario)).route.notices).toEqual([{ type: 'turn_back', at: 'origin' }]);
+  });
+
   it('is not reported when the vehicle faces its destination', async () => {
     expect((await planTrip({ ...deadEnd, headingDeg: 90 })).route.notices).toEqual([]);
   });
@@ -108,6 +113,14 @@ describe('a hairpin at a junction', () => {
 });
 
 describe('a long combination', () => {
+  it('may drive south through two nodes at the same point', async () => {
+    const gap = '\n'.repeat(5000);
+    const drawing = ['A', '1', 'B\nC', '2', 'D'].join(gap);
+    const ways = { AB: {}, BC: {}, CD: {} };
+    const scenario = { drawing, cellM: [1, 0.01], ways, vehicle: LONG_COMBINATION };
+    expect(await planPaths(scenario)).toHaveLength(1);
+  });
+
   it('may cross a staggered junction', async () => {
     const drawing = `
       A-1---B--P

@@ -12,6 +12,7 @@ import { HAIRPIN_ANGLE_DEG } from './hairpins.ts';
 
 const TURN_ANGLE_DEG = 45;
 const SHARP_TURN_ANGLE_DEG = 112;
+const REVERSAL_ANGLE_DEG = 180;
 const TURN_TIME_S = 10;
 const SHARP_TURN_TIME_S = 20;
 const LONG_VEHICLE_TURN_TIME_FACTOR = 1.5;
@@ -74,8 +75,16 @@ export function getTurnCost(
   if (isFerry(graph, from) || isFerry(graph, to)) {
     return getTurnTimeS(graph, profile, from, to);
   }
+  // An edge whose nodes round to the same point has no direction.
+  if (graph.lengthM[getEdge(from)] === 0 || graph.lengthM[getEdge(to)] === 0) {
+    return 0;
+  }
   const signedAngleDeg = getJunctionAngleDeg(graph, from, to);
   const angleDeg = Math.abs(signedAngleDeg);
+  // Where the map draws one road twice, this would be turning back in the road.
+  if (angleDeg === REVERSAL_ANGLE_DEG) {
+    return Infinity;
+  }
   const timeS = getSteeringTimeS(profile, angleDeg);
   const maneuverDeg = getManeuverAngleDeg(graph, from, to, signedAngleDeg + recentTurnDeg);
   const isHairpin = Math.max(angleDeg, maneuverDeg) >= HAIRPIN_ANGLE_DEG;
