@@ -5,12 +5,14 @@ import { createDrivingProfile, Router, type RouterOptions } from '../routing/ind
 import { calculateRoutes } from './calculateRoutes.ts';
 import { checkRoute, type EarlierRoute } from './checkRoute.ts';
 import type { PlanningContext, TripTerms } from './planningContext.ts';
+import { ROUTE_LABEL_BUDGET } from './searchLimits.ts';
 import type { TripPoints } from './snapTrip.ts';
 import { traceCorridor } from './traceCorridor.ts';
 
 /**
  * Answers the routing requests for one graph. The caller keeps `catalog` current and has already
- * checked the permit's dates. `calculate` and `trace` throw NoRoadNearbyError.
+ * checked the permit's dates. `calculate` and `trace` throw NoRoadNearbyError and
+ * SearchLimitError.
  */
 export class RoutePlanner {
   private readonly graph: RoadGraph;
@@ -38,6 +40,7 @@ export class RoutePlanner {
   private createContext(terms: TripTerms): PlanningContext {
     const { graph, router } = this;
     const { vehicle, permit, networks } = terms;
+    router.setLabelBudget(ROUTE_LABEL_BUDGET);
     const rules = this.catalog.getTripRules({ fleetId: permit.fleetId, vehicle, permit, networks });
     const searchTerms = {
       profile: createDrivingProfile(vehicle, permit),

@@ -16,13 +16,7 @@ import {
   type CheckedPath,
   type PlanningContext,
 } from './planningContext.ts';
-
-/** Once a compliant route is known to exist, the least extreme objective that finds one is used. */
-const FALLBACK_OBJECTIVES = [
-  STRONGLY_PREFER_NETWORK,
-  FEW_OFF_NETWORK_METERS,
-  FEWEST_OFF_NETWORK_METERS,
-];
+import { assertSearchComplete } from './searchLimits.ts';
 
 interface Attempt {
   search: TripSearch;
@@ -37,33 +31,34 @@ export interface CompliantPaths {
   closest: CheckedPath | null;
 }
 
-function runAttempt(
-  context: PlanningContext,
-  stops: TripStops,
-  objective: Objective,
-): Attempt | null {
-  const search = context.router.createSearch(stops, context.searchTerms, objective);
+function runAttempt(context: PlanningContext, search: TripSearch): Attempt | null {
   const route = search.findBestRoute();
   return route && { search, route, checked: checkPath(context, route.legs) };
 }
 
 /** Null when no way is open. Not compliant when no way meets the network share. */
 function findBestAttempt(context: PlanningContext, stops: TripStops): Attempt | null {
-  const preferred = runAttempt(context, stops, PREFER_NETWORK);
+  const createSearch = (objective: Objective) =>
+    context.router.createSearch(stops, context.searchTerms, objective);
+  const preferred = runAttempt(context, createSearch(PREFER_NETWORK));
   if (!preferred || isCompliant(preferred.checked)) {
     return preferred;
   }
-  const fewest = runAttempt(context, stops, FEWEST_OFF_NETWORK_METERS);
-  if (!fewest || !isCompliant(fewest.checked)) {
+  // A charge by the meter floods the network when a turn rule forces a route off it.
+  const fewest = runAttempt(context, createSearch(FEWEST_OFF_NETWORK_METERS).limitEffort());
+  if (fewest && !isCompliant(fewest.checked) && !fewest.search.hasGivenUp) {
     return fewest;
   }
-  for (const objective of FALLBACK_OBJECTIVES) {
-    const attempt = runAttempt(context, stops, objective);
-    if (attempt && isCompliant(attempt.checked)) {
-      return attempt;
-    }
+  // The least extreme objective that finds a compliant route is used.
+  const strong = runAttempt(context, createSearch(STRONGLY_PREFER_NETWORK));
+  if (strong && isCompliant(strong.checked)) {
+    return strong;
   }
-  return null;
+  const few = runAttempt(context, createSearch(FEW_OFF_NETWORK_METERS).limitEffort());
+  if (few && isCompliant(few.checked)) {
+    return few;
+  }
+  return runAttempt(context, createSearch(FEWEST_OFF_NETWORK_METERS));
 }
 
 function addAlternatives(context: PlanningContext, best: Attempt): CheckedPath[] {
@@ -90,5 +85,6 @@ export function findCompliantPaths(
     }
     closest = attempt?.checked ?? closest;
   }
+  assertSearchComplete(context.router);
   return { paths: [], closest };
 }

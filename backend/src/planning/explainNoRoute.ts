@@ -16,6 +16,7 @@ import {
   type TripStops,
 } from '../routing/index.ts';
 import { checkPath, type CheckedPath, type PlanningContext } from './planningContext.ts';
+import { EXPLANATION_LABEL_BUDGET } from './searchLimits.ts';
 
 export type NoRouteExplanation = Pick<RouteResponse, 'blockingStructures' | 'noRoute'>;
 
@@ -149,6 +150,7 @@ export function explainNoRoute(
   closest: CheckedPath | null,
   unrestrictedPaths: readonly CheckedPath[],
 ): NoRouteExplanation {
+  context.router.setLabelBudget(EXPLANATION_LABEL_BUDGET);
   const paths = findExplainingPaths(context, stops, closest, unrestrictedPaths);
   const violations = [
     ...deduplicateViolations(paths.flatMap(path => path.violations.filter(isObstacle))),

@@ -15,6 +15,7 @@ import {
 import { encodePath } from './encodePath.ts';
 import { explainNoRoute } from './explainNoRoute.ts';
 import { checkPath, type PlanningContext } from './planningContext.ts';
+import { assertSearchComplete } from './searchLimits.ts';
 import {
   getTurnBacks,
   listTripVariants,
@@ -53,6 +54,7 @@ function findOpenPath(context: PlanningContext, variants: readonly TripStops[]):
       return route.legs;
     }
   }
+  assertSearchComplete(context.router);
   return null;
 }
 

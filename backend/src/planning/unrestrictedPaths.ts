@@ -6,6 +6,7 @@ import {
   type TripStops,
 } from '../routing/index.ts';
 import { checkPath, type CheckedPath, type PlanningContext } from './planningContext.ts';
+import { EXPLANATION_LABEL_BUDGET } from './searchLimits.ts';
 
 function hasSameEdges(first: RoadPath, second: RoadPath): boolean {
   return first.every(({ edges }, legIndex) => {
@@ -27,6 +28,7 @@ export function findUnrestrictedPaths(
 ): CheckedPath[] {
   const { profile, turnBanMask } = context.searchTerms;
   const searchTerms = { profile, turnBanMask, rules: getUnrestrictedRules(context.graph) };
+  context.router.setLabelBudget(EXPLANATION_LABEL_BUDGET);
   for (const stops of variants) {
     const search = context.router.createSearch(stops, searchTerms, IGNORE_NETWORK);
     const best = search.findBestRoute();

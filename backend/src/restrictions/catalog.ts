@@ -10,6 +10,7 @@ import type { RoadGraph } from '../roads/index.ts';
 import { FleetRestrictions, type FleetUpdate } from './fleetRestrictions.ts';
 import { bindMapStructures } from './mapStructures.ts';
 import { buildCoverage, type CountedLayer, type NetworkCoverage } from './networks/coverage.ts';
+import type { Partition, PartitionMatch } from './networks/matchPartition.ts';
 import type { NetworkData } from './networks/networkData.ts';
 import { OperatorSource } from './networks/operatorSource.ts';
 import { selectLayers } from './networks/selectLayers.ts';
@@ -36,6 +37,9 @@ export interface NetworkSourceInput {
   /** Required unless `hasNetworkSource(key)`. */
   data?: NetworkData;
 }
+
+/** By the key of the network source. */
+export type SourceMatches = Record<string, PartitionMatch | null>;
 
 export interface TripTerms {
   fleetId: string;
@@ -109,10 +113,24 @@ export class RestrictionCatalog {
     }
   }
 
-  /** Does now the matching that the first trip would otherwise wait for. */
-  matchNetworkSources(): void {
-    this.sourcesByKey.forEach(source => source.getLayer());
-    getEnclosedEdges(this.graph);
+  /** Matches one partition of each source, so that several catalogs can divide the work. */
+  matchNetworkPartition(partition: Partition): SourceMatches {
+    return Object.fromEntries(
+      [...this.sourcesByKey].map(([key, source]) => [key, source.matchPartition(partition)]),
+    );
+  }
+
+  /**
+   * `partitions` has the result for each partition, from catalogs of the same graph. A source that
+   * one of them lacks is matched when it is first needed.
+   */
+  addNetworkPartitions(partitions: readonly SourceMatches[]): void {
+    for (const [key, source] of this.sourcesByKey) {
+      const matches = partitions.map(partition => partition[key] ?? null);
+      if (matches.every(match => match !== null)) {
+        source.buildLayer(matches);
+      }
+    }
   }
 
   /** Null when the fleet is not held, so that its next update must be a full snapshot. */

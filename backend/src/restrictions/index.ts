@@ -10,6 +10,7 @@ export {
   findMapStructuresInBox,
 } from './mapStructures.ts';
 export { isLineUnmatched } from './matching/matchLine.ts';
+export type { Partition } from './networks/matchPartition.ts';
 export type { NetworkData, NetworkFeature } from './networks/networkData.ts';
 export * from './reports/bindingReport.ts';
 export { formatMatchReport, measureNetworkMatch } from './reports/matchReport.ts';

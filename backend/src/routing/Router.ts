@@ -40,6 +40,15 @@ export class Router {
     });
   }
 
+  /** Bounds the work of the searches that follow. Past it, one that needs a restart finds no route. */
+  setLabelBudget(labelCount: number): void {
+    this.buffers.labelBudget = labelCount;
+  }
+
+  get isBudgetExhausted(): boolean {
+    return this.buffers.labelBudget <= 0;
+  }
+
   createSearch(stops: TripStops, terms: SearchTerms, objective: Objective): TripSearch {
     const baseCosts = this.baseCosts.memo(getProfileKey(terms.profile), { context: terms.profile });
     const costModel = new CostModel(this.graph, terms, objective, baseCosts);

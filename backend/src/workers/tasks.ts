@@ -6,6 +6,7 @@ import {
   isLineUnmatched,
 } from '../restrictions/index.ts';
 import { calculateRoutes, checkRoute, traceCorridor } from './planningTasks.ts';
+import { addNetworkPartitions, matchNetworkPartition } from './preloadTasks.ts';
 import type { CacheKeys } from './protocol.ts';
 import { prepareStructureImport } from './structureImportTask.ts';
 import type { WorkerCache } from './workerCache.ts';
@@ -48,10 +49,6 @@ function isSegmentUnmatched(
   return isLineUnmatched(cache.getRegionCache(version).graph, polyline);
 }
 
-function preloadRegion(cache: WorkerCache, region: Region): Promise<void> {
-  return cache.loadRegion(region);
-}
-
 export const TASKS = {
   calculateRoutes,
   checkRoute,
@@ -60,5 +57,6 @@ export const TASKS = {
   findMapStructures,
   isSegmentUnmatched,
   prepareStructureImport,
-  preloadRegion,
+  matchNetworkPartition,
+  addNetworkPartitions,
 };

@@ -1,7 +1,7 @@
 import { workerData } from 'piscina';
 import { isTransientDatabaseError } from '../db/connection.ts';
 import { createDatabaseUnavailableError, createFieldError, RequestError } from '../errors.ts';
-import { NoRoadNearbyError } from '../planning/index.ts';
+import { NoRoadNearbyError, SearchLimitError } from '../planning/index.ts';
 import type { TaskInput, TaskMessage, TaskName, TaskOutcome, WorkerSettings } from './protocol.ts';
 import { TASKS } from './tasks.ts';
 import { MissingGraphError, WorkerCache } from './workerCache.ts';
@@ -24,6 +24,9 @@ function toOutcome(error: unknown): TaskOutcome {
   }
   if (error instanceof NoRoadNearbyError) {
     return toOutcome(createFieldError(error.field, 'no_road_nearby', error.message));
+  }
+  if (error instanceof SearchLimitError) {
+    return toOutcome(createFieldError('destination', 'search_limit', error.message));
   }
   if (isTransientDatabaseError(error)) {
     return toOutcome(createDatabaseUnavailableError());

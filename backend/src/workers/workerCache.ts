@@ -76,11 +76,8 @@ export class WorkerCache {
     return regionCache;
   }
 
-  async loadRegion(region: Region): Promise<void> {
-    const { catalog } = await readSnapshot(this.database, snapshot =>
-      this.updateRegion(snapshot, region),
-    );
-    catalog.matchNetworkSources();
+  loadRegion(region: Region): Promise<RegionCache> {
+    return readSnapshot(this.database, snapshot => this.updateRegion(snapshot, region));
   }
 
   /** Returns the region's cache, holding the fleet's structures and segments. */

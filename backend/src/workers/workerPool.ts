@@ -37,12 +37,19 @@ export class WorkerPool {
     return this.sendMessage({ name, input });
   }
 
-  /** Sends one task for each worker. While all are idle, each of them receives one. */
+  /** Each step sends one task for each worker. While all are idle, each of them receives one. */
   async preloadRegion(version: RegionVersion): Promise<void> {
     const attachment = { version, graph: await this.graphs.getGraph(version) };
-    const message = { name: 'preloadRegion', input: version.region, attachment } as const;
+    const { region } = version;
+    const count = this.threads.options.workerCount;
+    const partitionsJson = await Promise.all(
+      Array.from({ length: count }, (_, index) => {
+        const input = { region, partition: { index, count } };
+        return this.sendMessage({ name: 'matchNetworkPartition', input, attachment });
+      }),
+    );
     await Promise.all(
-      Array.from({ length: this.threads.options.workerCount }, () => this.sendMessage(message)),
+      partitionsJson.map(() => this.runTask('addNetworkPartitions', { region, partitionsJson })),
     );
   }
 

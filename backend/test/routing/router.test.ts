@@ -107,8 +107,8 @@ test('does not flood the graph when closures cut it in two', () => {
 });
 
 describe('the metric cache', () => {
-  function getMetric(router, closedEdges) {
-    return router.createSearch(createStops(0, 1), createTerms(closedEdges), PREFER_NETWORK).metric;
+  function getMetric(router, closedEdges, objective = PREFER_NETWORK) {
+    return router.createSearch(createStops(0, 1), createTerms(closedEdges), objective).metric;
   }
 
   test('shares one metric between rules that close the same edges', () => {
@@ -137,5 +137,18 @@ describe('the metric cache', () => {
     const [oldest, , newest] = [2, 4, 6].map(edge => getMetric(router, [edge]));
     expect(getMetric(router, [6])).toBe(newest);
     expect(getMetric(router, [2])).not.toBe(oldest);
+  });
+
+  test('evicts a metric that it can derive again before one that it would have to build', () => {
+    const metricCacheBytes = 2 * getMetricByteLength(getMetric(new Router(graph), []));
+    const router = new Router(graph, { metricCacheBytes });
+    const onlyOfItsObjective = getMetric(router, [], IGNORE_NETWORK);
+    [2, 4, 6].forEach(edge => getMetric(router, [edge]));
+    expect(getMetric(router, [], IGNORE_NETWORK)).toBe(onlyOfItsObjective);
+  });
+
+  test('keeps a metric that is larger than its byte limit', () => {
+    const router = new Router(graph, { metricCacheBytes: 1000 });
+    expect(getMetric(router, [8])).toBe(getMetric(router, [8]));
   });
 });

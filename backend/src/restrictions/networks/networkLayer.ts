@@ -44,7 +44,7 @@ function extendToNodes(graph: RoadGraph, edge: number, { startM, endM }: Interva
   };
 }
 
-function coversWholeEdge(graph: RoadGraph, edge: number, interval: Interval): boolean {
+export function coversWholeEdge(graph: RoadGraph, edge: number, interval: Interval): boolean {
   const { startM, endM } = extendToNodes(graph, edge, interval);
   return startM === 0 && endM === graph.lengthM[edge];
 }

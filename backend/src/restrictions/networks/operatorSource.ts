@@ -1,6 +1,11 @@
 import type { Network } from '@spanwise/core';
 import type { RoadGraph } from '../../roads/index.ts';
-import { matchFeature } from './matchFeature.ts';
+import {
+  matchPartition,
+  toFeatureMatch,
+  type Partition,
+  type PartitionMatch,
+} from './matchPartition.ts';
 import { hasLimits, type NetworkData, type NetworkFeature } from './networkData.ts';
 import { buildNetworkLayer, type NetworkLayer } from './networkLayer.ts';
 
@@ -24,17 +29,24 @@ export class OperatorSource {
     this.features = features;
   }
 
-  private *matchFeatures() {
-    for (const feature of this.features) {
-      yield matchFeature(this.graph, feature);
-    }
+  /** Null once the source is matched, because its features have then been released. */
+  matchPartition(partition: Partition): PartitionMatch | null {
+    return this.layer ? null : matchPartition(this.graph, this.features, partition);
+  }
+
+  /** `matches` must hold every partition, matched to this source's graph. */
+  buildLayer(matches: readonly PartitionMatch[]): NetworkLayer {
+    const { graph, coversAllRoads } = this;
+    const featureMatches = matches.map(match => toFeatureMatch(graph, match));
+    this.layer ??= buildNetworkLayer(graph, featureMatches, coversAllRoads);
+    this.features = [];
+    return this.layer;
   }
 
   getLayer(): NetworkLayer {
-    if (!this.layer) {
-      this.layer = buildNetworkLayer(this.graph, this.matchFeatures(), this.coversAllRoads);
-      this.features = [];
-    }
-    return this.layer;
+    return (
+      this.layer ??
+      this.buildLayer([matchPartition(this.graph, this.features, { index: 0, count: 1 })])
+    );
   }
 }

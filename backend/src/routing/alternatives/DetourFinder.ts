@@ -61,7 +61,8 @@ export class DetourFinder {
     buffers.forkPotential.setSeeds(metric, this.forks, 'from_seeds');
     buffers.rejoinPotential.setSeeds(metric, this.rejoins, 'to_seeds');
     this.trySideEdges();
-    for (const rank of buffers.rejoinPotential.touchedRanks) {
+    for (let index = 0; index < buffers.rejoinPotential.touchedCount; index++) {
+      const rank = buffers.rejoinPotential.touchedRanks[index];
       this.tryDetour(rank, ANY_EDGE, rank);
     }
     return [...this.detours.values()].flatMap(detoursByRejoin => [...detoursByRejoin.values()]);

@@ -114,7 +114,7 @@ export class CostModel {
     const isPlain =
       flags === 0 &&
       (this.allowanceM === 0 || this.offNetworkM[edge] === 0) &&
-      !this.hairpins?.has(edge);
+      !this.hairpins?.hasHairpin[edge];
     return isPlain
       ? this.baseCosts[directedEdge]
       : this.getSpanCost(directedEdge, 0, this.graph.lengthM[edge], Infinity, Infinity);

@@ -1,7 +1,13 @@
 /** Hairpins in the shape of one edge. Those at junctions are judged with the turn costs. */
-import { getBearingDeg, getTurnAngleDeg } from '@spanwise/core';
+import {
+  getBearingDeg,
+  getMetersPerLongitudeDegree,
+  getTurnAngleDeg,
+  METERS_PER_DEGREE,
+} from '@spanwise/core';
 import { memoizeByObject } from '../../restrictions/memoize.ts';
 import {
+  COORDINATE_SCALE,
   getEdge,
   getPoint,
   toEdgeOffsetM,
@@ -14,8 +20,14 @@ export const HAIRPIN_ANGLE_DEG = 150;
 /** Reversing within this length of road means a radius under 10 m. */
 const HAIRPIN_LENGTH_M = 25;
 
-/** By edge, for the few that have any: the offsets of its hairpins. */
-export type HairpinOffsets = ReadonlyMap<number, number[]>;
+/** The cosine of 70 degrees, which is safely under half of HAIRPIN_ANGLE_DEG. */
+const MIN_STRAIGHT_ALIGNMENT = 0.34;
+
+export interface HairpinOffsets {
+  /** By edge: 1 for the few that are in `offsetsByEdge`. It spares the others a hash lookup. */
+  hasHairpin: Uint8Array;
+  offsetsByEdge: ReadonlyMap<number, number[]>;
+}
 
 interface Bend {
   offsetM: number;
@@ -41,6 +53,24 @@ function getBends(graph: RoadGraph, edge: number): Bend[] {
   return bends;
 }
 
+/** A quick test that rules out most edges: every segment runs roughly as the first one does. */
+function keepsDirection({ firstPoint, pointLatE5, pointLonE5 }: RoadGraph, edge: number): boolean {
+  const start = firstPoint[edge];
+  const eastScale =
+    getMetersPerLongitudeDegree(pointLatE5[start] / COORDINATE_SCALE) / METERS_PER_DEGREE;
+  const firstEast = (pointLonE5[start + 1] - pointLonE5[start]) * eastScale;
+  const firstNorth = pointLatE5[start + 1] - pointLatE5[start];
+  for (let point = start + 1; point < firstPoint[edge + 1] - 1; point++) {
+    const east = (pointLonE5[point + 1] - pointLonE5[point]) * eastScale;
+    const north = pointLatE5[point + 1] - pointLatE5[point];
+    const lengthProduct = Math.sqrt((east ** 2 + north ** 2) * (firstEast ** 2 + firstNorth ** 2));
+    if (east * firstEast + north * firstNorth <= MIN_STRAIGHT_ALIGNMENT * lengthProduct) {
+      return false;
+    }
+  }
+  return true;
+}
+
 function findEdgeHairpins(graph: RoadGraph, edge: number): number[] {
   const bends = getBends(graph, edge);
   const offsetsM: number[] = [];
@@ -59,15 +89,17 @@ function findEdgeHairpins(graph: RoadGraph, edge: number): number[] {
 }
 
 function findHairpins(graph: RoadGraph): HairpinOffsets {
+  const hasHairpin = new Uint8Array(graph.edgeCount);
   const offsetsByEdge = new Map<number, number[]>();
   for (let edge = 0; edge < graph.edgeCount; edge++) {
     const isExempt = hasEdgeFlag(graph, edge, EdgeFlag.Roundabout | EdgeFlag.Ferry);
-    const offsetsM = isExempt ? [] : findEdgeHairpins(graph, edge);
+    const offsetsM = isExempt || keepsDirection(graph, edge) ? [] : findEdgeHairpins(graph, edge);
     if (offsetsM.length > 0) {
+      hasHairpin[edge] = 1;
       offsetsByEdge.set(edge, offsetsM);
     }
   }
-  return offsetsByEdge;
+  return { hasHairpin, offsetsByEdge };
 }
 
 /** Reads the whole geometry on the first call for a graph. */
@@ -81,11 +113,14 @@ export function containsHairpin(
   fromM: number,
   toM: number,
 ): boolean {
-  const offsetsM = hairpins.get(getEdge(directedEdge));
-  return (
-    offsetsM !== undefined &&
-    offsetsM
-      .map(offsetM => toEdgeOffsetM(graph, directedEdge, offsetM))
-      .some(offsetM => offsetM > fromM && offsetM < toM)
-  );
+  if (!hairpins.hasHairpin[getEdge(directedEdge)]) {
+    return false;
+  }
+  for (const edgeOffsetM of hairpins.offsetsByEdge.get(getEdge(directedEdge)) ?? []) {
+    const offsetM = toEdgeOffsetM(graph, directedEdge, edgeOffsetM);
+    if (offsetM > fromM && offsetM < toM) {
+      return true;
+    }
+  }
+  return false;
 }

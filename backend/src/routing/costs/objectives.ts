@@ -33,7 +33,12 @@ export const FEWEST_OFF_NETWORK_METERS: Objective = {
   potentialWeight: 1,
 };
 
-export const FEWEST_CLOSURES: Objective = { ...PREFER_NETWORK, closureCost: 1_000_000 };
+/** Its route is never driven, so only the number of closures needs to be the least. */
+export const FEWEST_CLOSURES: Objective = {
+  ...PREFER_NETWORK,
+  closureCost: 1_000_000,
+  potentialWeight: 1.5,
+};
 
 /** Passes through a closure rather than drive 100 m off the network. */
 export const FEWEST_CLOSURES_ON_NETWORK: Objective = {

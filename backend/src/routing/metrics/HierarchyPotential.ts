@@ -24,8 +24,9 @@ export const ZERO_POTENTIAL: Potential = { setSeeds() {}, getCost: () => 0 };
  * 2021). A rank's cost depends only on its ancestors in the elimination tree.
  */
 export class HierarchyPotential implements Potential {
-  /** The ranks that have been reached or evaluated since `setSeeds`. */
-  readonly touchedRanks: number[] = [];
+  /** The first `touchedCount` are the ranks reached or evaluated since `setSeeds`. */
+  readonly touchedRanks: Int32Array;
+  touchedCount = 0;
   private readonly hierarchy: Hierarchy;
   private readonly states: Uint8Array;
   private readonly costs: Float64Array;
@@ -39,15 +40,16 @@ export class HierarchyPotential implements Potential {
     this.states = new Uint8Array(rankCount);
     this.costs = new Float64Array(rankCount);
     this.seedIndexes = new Int32Array(rankCount);
+    this.touchedRanks = new Int32Array(rankCount);
     this.stack = new Int32Array(rankCount);
   }
 
   setSeeds(metric: Metric, seeds: Seeds, direction: 'to_seeds' | 'from_seeds'): void {
     const { states, costs, touchedRanks } = this;
-    for (const rank of touchedRanks) {
-      states[rank] = RankState.Untouched;
+    for (let index = 0; index < this.touchedCount; index++) {
+      states[touchedRanks[index]] = RankState.Untouched;
     }
-    touchedRanks.length = 0;
+    this.touchedCount = 0;
     for (let index = 0; index < seeds.nodes.length; index++) {
       const rank = this.hierarchy.nodeRank[seeds.nodes[index]];
       this.reachAncestors(rank);
@@ -96,7 +98,7 @@ export class HierarchyPotential implements Potential {
   private reachRank(rank: number): void {
     this.states[rank] = RankState.Reached;
     this.costs[rank] = Infinity;
-    this.touchedRanks.push(rank);
+    this.touchedRanks[this.touchedCount++] = rank;
   }
 
   /** Appends to `touchedRanks` from the top down, so each rank follows all of its ancestors. */
@@ -109,7 +111,7 @@ export class HierarchyPotential implements Potential {
   private propagateSeeds(arcCosts: Float32Array): void {
     const { firstArc, arcHead } = this.hierarchy;
     const { costs, seedIndexes, touchedRanks } = this;
-    for (let index = touchedRanks.length - 1; index >= 0; index--) {
+    for (let index = this.touchedCount - 1; index >= 0; index--) {
       const rank = touchedRanks[index];
       const rankCost = costs[rank];
       const endArc = firstArc[rank + 1];

@@ -16,11 +16,16 @@ import {
 const MAX_UPDATED_EDGE_SHARE = 0.01;
 /** Keeps the metrics that edits leave behind from filling the byte limit on a small graph. */
 const MAX_METRIC_COUNT = 128;
+/** Every request uses two metrics, so that many are kept however large the graph is. */
+const MIN_METRIC_COUNT = 2;
+/** A metric is idle once the cache has served this many others since its last use. */
+const MAX_IDLE_USE_COUNT = 1000;
 
 interface CacheEntry extends Pick<RoadRules, 'flags' | 'offNetworkM'> {
   /** Metrics of one family differ only in their closed and off-network edges. */
   familyKey: string;
   metric: Metric;
+  lastUse: number;
 }
 
 /** The directed edges whose rules differ, or null when there are too many for a partial update. */
@@ -65,12 +70,14 @@ function deriveMetric(costModel: CostModel, similar: CacheEntry): Metric {
 /** Keyed on content, so vehicles and permits that close the same edges share a metric. */
 export class MetricCache {
   private readonly entries: LRUCache<string, CacheEntry>;
+  private useCount = 0;
 
   constructor(maxBytes: number) {
     this.entries = new LRUCache({
       max: MAX_METRIC_COUNT,
       maxSize: maxBytes,
-      sizeCalculation: entry => getMetricByteLength(entry.metric),
+      sizeCalculation: entry =>
+        Math.min(getMetricByteLength(entry.metric), Math.floor(maxBytes / MIN_METRIC_COUNT)),
     });
   }
 
@@ -89,9 +96,29 @@ export class MetricCache {
     if (!entry) {
       const similar = this.entries.find(other => other.familyKey === familyKey);
       const metric = similar ? deriveMetric(costModel, similar) : buildMetric(costModel);
-      entry = { familyKey, metric, flags: terms.rules.flags, offNetworkM: terms.rules.offNetworkM };
+      const { flags, offNetworkM } = terms.rules;
+      entry = { familyKey, metric, flags, offNetworkM, lastUse: 0 };
+      this.evictDerivable(entry);
       this.entries.set(key, entry);
     }
+    entry.lastUse = ++this.useCount;
     return entry.metric;
+  }
+
+  /** Makes room for `added` by evicting, if it can, a metric that is quick to derive again or idle. */
+  private evictDerivable(added: CacheEntry): void {
+    const { entries } = this;
+    if (entries.calculatedSize + getMetricByteLength(added.metric) <= entries.maxSize) {
+      return;
+    }
+    const familyKeys = [added, ...entries.values()].map(entry => entry.familyKey);
+    const victim = [...entries.entries()].findLast(
+      ([, { familyKey, lastUse }]) =>
+        familyKeys.indexOf(familyKey) !== familyKeys.lastIndexOf(familyKey) ||
+        this.useCount - lastUse > MAX_IDLE_USE_COUNT,
+    );
+    if (victim) {
+      entries.delete(victim[0]);
+    }
   }
 }

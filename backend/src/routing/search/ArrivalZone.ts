@@ -1,4 +1,3 @@
-import type FlatQueue from 'flatqueue';
 import { RuleFlag } from '../../restrictions/index.ts';
 import {
   getEdge,
@@ -10,6 +9,7 @@ import {
 } from '../../roads/index.ts';
 import type { CostModel } from '../costs/CostModel.ts';
 import type { Seeds } from '../metrics/HierarchyPotential.ts';
+import type { LabelQueue } from './LabelQueue.ts';
 import type { GoalPosition } from './stops.ts';
 
 export const NO_ENTRY = -1;
@@ -28,12 +28,12 @@ export class ArrivalZone {
   readonly nextEntries: number[] = [];
   readonly remainingCosts: number[] = [];
   private readonly remainingLengthsM: number[] = [];
-  private readonly queue: FlatQueue<number>;
+  private readonly queue: LabelQueue;
   private readonly costModel: CostModel;
   private readonly entryByEdge: Int32Array;
 
   /** `entryByEdge` is a buffer by directed edge. It needs no clearing between zones. */
-  constructor(costModel: CostModel, entryByEdge: Int32Array, queue: FlatQueue<number>) {
+  constructor(costModel: CostModel, entryByEdge: Int32Array, queue: LabelQueue) {
     this.queue = queue;
     this.costModel = costModel;
     this.entryByEdge = entryByEdge;

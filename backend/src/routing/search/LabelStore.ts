@@ -1,14 +1,20 @@
 export const NO_LABEL = -1;
 export const NO_POSITION = -1;
-const INITIAL_CAPACITY = 1 << 14;
+const INITIAL_CAPACITY = 1 << 16;
+/** The memory of a larger search is released before the next one. */
+const MAX_RETAINED_CAPACITY = 1 << 18;
 
-function doubleCapacity<Values extends Uint8Array | Int32Array | Float64Array>(
+/** A label is replaced by a cheaper one that has the same turn state and variant. */
+export const LabelStatus = { Replaceable: 0, Replaced: 1, Final: 2 } as const;
+
+function resizeArray<Values extends Uint8Array | Int32Array | Float64Array>(
   values: Values,
   ArrayType: new (length: number) => Values,
+  length: number,
 ): Values {
-  const grown = new ArrayType(2 * values.length);
-  grown.set(values);
-  return grown;
+  const resized = new ArrayType(length);
+  resized.set(values.subarray(0, length));
+  return resized;
 }
 
 /**
@@ -27,8 +33,7 @@ export class LabelStore {
   positionIndex = new Int32Array(INITIAL_CAPACITY);
   cost = new Float64Array(INITIAL_CAPACITY);
   distanceM = new Float64Array(INITIAL_CAPACITY);
-  /** 1 once a cheaper label has the same turn state and variant. */
-  isReplaced = new Uint8Array(INITIAL_CAPACITY);
+  status = new Uint8Array(INITIAL_CAPACITY);
   private variant = new Int32Array(INITIAL_CAPACITY);
   private previousInState = new Int32Array(INITIAL_CAPACITY);
   /** By turn state. An entry is valid only if that label is of this search and has that state. */
@@ -41,6 +46,9 @@ export class LabelStore {
 
   clear(): void {
     this.count = 0;
+    if (this.parent.length > MAX_RETAINED_CAPACITY) {
+      this.resize(INITIAL_CAPACITY);
+    }
   }
 
   /** Earlier labels stay readable, but no longer compete with new ones. */
@@ -51,14 +59,14 @@ export class LabelStore {
   /** The caller sets `goalIndex`, `accessPhase`, `cost` and `distanceM`. */
   append(parent: number, directedEdge: number, turnState: number): number {
     if (this.count === this.parent.length) {
-      this.grow();
+      this.resize(2 * this.count);
     }
     const label = this.count++;
     this.parent[label] = parent;
     this.directedEdge[label] = directedEdge;
     this.turnState[label] = turnState;
     this.positionIndex[label] = NO_POSITION;
-    this.isReplaced[label] = 0;
+    this.status[label] = LabelStatus.Replaceable;
     return label;
   }
 
@@ -80,12 +88,16 @@ export class LabelStore {
     while (rival !== NO_LABEL && this.variant[rival] !== variant) {
       rival = this.previousInState[rival];
     }
-    if (this.cost[label] >= (rival === NO_LABEL ? Infinity : this.cost[rival])) {
+    const isKept =
+      rival === NO_LABEL
+        ? this.cost[label] < Infinity
+        : this.cost[label] < this.cost[rival] && this.status[rival] !== LabelStatus.Final;
+    if (!isKept) {
       this.count--;
       return false;
     }
     if (rival !== NO_LABEL) {
-      this.isReplaced[rival] = 1;
+      this.status[rival] = LabelStatus.Replaced;
     }
     this.variant[label] = variant;
     this.previousInState[label] = latest;
@@ -94,17 +106,17 @@ export class LabelStore {
     return true;
   }
 
-  private grow(): void {
-    this.parent = doubleCapacity(this.parent, Int32Array);
-    this.directedEdge = doubleCapacity(this.directedEdge, Int32Array);
-    this.turnState = doubleCapacity(this.turnState, Int32Array);
-    this.goalIndex = doubleCapacity(this.goalIndex, Uint8Array);
-    this.accessPhase = doubleCapacity(this.accessPhase, Uint8Array);
-    this.positionIndex = doubleCapacity(this.positionIndex, Int32Array);
-    this.cost = doubleCapacity(this.cost, Float64Array);
-    this.distanceM = doubleCapacity(this.distanceM, Float64Array);
-    this.isReplaced = doubleCapacity(this.isReplaced, Uint8Array);
-    this.variant = doubleCapacity(this.variant, Int32Array);
-    this.previousInState = doubleCapacity(this.previousInState, Int32Array);
+  private resize(capacity: number): void {
+    this.parent = resizeArray(this.parent, Int32Array, capacity);
+    this.directedEdge = resizeArray(this.directedEdge, Int32Array, capacity);
+    this.turnState = resizeArray(this.turnState, Int32Array, capacity);
+    this.goalIndex = resizeArray(this.goalIndex, Uint8Array, capacity);
+    this.accessPhase = resizeArray(this.accessPhase, Uint8Array, capacity);
+    this.positionIndex = resizeArray(this.positionIndex, Int32Array, capacity);
+    this.cost = resizeArray(this.cost, Float64Array, capacity);
+    this.distanceM = resizeArray(this.distanceM, Float64Array, capacity);
+    this.status = resizeArray(this.status, Uint8Array, capacity);
+    this.variant = resizeArray(this.variant, Int32Array, capacity);
+    this.previousInState = resizeArray(this.previousInState, Int32Array, capacity);
   }
 }

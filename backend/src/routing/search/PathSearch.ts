@@ -1,4 +1,3 @@
-import type FlatQueue from 'flatqueue';
 import { RuleFlag } from '../../restrictions/index.ts';
 import {
   getEdge,
@@ -11,7 +10,8 @@ import {
 import type { CostModel } from '../costs/CostModel.ts';
 import { ACCESS_PHASE_COUNT, AccessPhase, getNextAccessPhase } from './accessPhase.ts';
 import { estimateRemainingCost, type Goal } from './goal.ts';
-import { NO_LABEL, NO_POSITION, type LabelStore } from './LabelStore.ts';
+import type { LabelQueue } from './LabelQueue.ts';
+import { LabelStatus, NO_LABEL, NO_POSITION, type LabelStore } from './LabelStore.ts';
 import { getRecentTurnDeg } from './recentTurn.ts';
 import { ANY_EDGE, type SearchBuffers } from './SearchBuffers.ts';
 import type { StopPosition } from './stops.ts';
@@ -26,7 +26,12 @@ export type SearchOutcome = { label: number } | 'no_route' | 'label_limit';
  * one-ways, turn bans and local access; every other rule is in the cost model.
  */
 export class PathSearch {
-  private readonly queue: FlatQueue<number>;
+  /**
+   * Whether a cheaper label replaces one that has been expanded. Weighted A* keeps its bound without
+   * that (Likhachev, Gordon and Thrun, 2003), and a large search would repeat much of its work.
+   */
+  reopensLabels = true;
+  private readonly queue: LabelQueue;
   private readonly graph: RoadGraph;
   private readonly costModel: CostModel;
   private readonly goals: readonly Goal[];
@@ -72,7 +77,7 @@ export class PathSearch {
     const maxKey = maxCost * this.costModel.objective.potentialWeight;
     const endLabelCount = labels.count + maxLabelCount;
     while (labels.count < endLabelCount) {
-      const key = queue.peekValue() ?? Infinity;
+      const key = queue.getLeastKey();
       const label = queue.pop();
       if (label === undefined || key > maxKey) {
         return 'no_route';
@@ -82,7 +87,10 @@ export class PathSearch {
       }
       if (labels.positionIndex[label] !== NO_POSITION) {
         this.leaveGoal(label);
-      } else if (!labels.isReplaced[label]) {
+      } else if (labels.status[label] !== LabelStatus.Replaced) {
+        if (!this.reopensLabels && key > labels.cost[label]) {
+          labels.status[label] = LabelStatus.Final;
+        }
         this.leaveJunction(label);
       }
     }
@@ -146,10 +154,10 @@ export class PathSearch {
     const { labels } = this;
     const { positions, zone } = this.goals[labels.goalIndex[parent]];
     for (let index = 0; index < positions.length; index++) {
-      const { directedEdge: goalEdge, offsetM, onwardM } = positions[index];
-      if (goalEdge === directedEdge && offsetM >= fromM) {
+      const position = positions[index];
+      if (position.directedEdge === directedEdge && position.offsetM >= fromM) {
         const label = labels.append(parent, directedEdge, turnState);
-        this.driveSpan(label, fromM, offsetM, onwardM, turnCost);
+        this.driveSpan(label, fromM, position.offsetM, position.onwardM, turnCost);
         this.reachGoal(label, index);
       }
     }

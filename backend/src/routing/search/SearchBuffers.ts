@@ -1,6 +1,6 @@
-import FlatQueue from 'flatqueue';
 import type { RoadGraph } from '../../roads/index.ts';
 import { HierarchyPotential, type Potential } from '../metrics/HierarchyPotential.ts';
+import { LabelQueue } from './LabelQueue.ts';
 import { LabelStore } from './LabelStore.ts';
 
 export const ANY_EDGE = -1;
@@ -8,7 +8,9 @@ export const ANY_EDGE = -1;
 /** Everything of the graph's size that a search writes to. It is allocated once, not for each trip. */
 export class SearchBuffers {
   readonly labels: LabelStore;
-  readonly queue = new FlatQueue<number>();
+  readonly queue = new LabelQueue();
+  /** How many more labels the restarted searches may create in all. */
+  labelBudget = Infinity;
   /** Costs from and to the routes found so far, for finding alternatives. */
   readonly forkPotential: HierarchyPotential;
   readonly rejoinPotential: HierarchyPotential;

@@ -3,7 +3,7 @@ import type { Metric } from '../metrics/metric.ts';
 import { ArrivalZone } from './ArrivalZone.ts';
 import { readFoundRoute, type FoundRoute } from './foundRoute.ts';
 import { createWaypointPosition, estimateRemainingCost, type Goal } from './goal.ts';
-import { NO_POSITION } from './LabelStore.ts';
+import { LabelStatus, NO_POSITION } from './LabelStore.ts';
 import { PathSearch } from './PathSearch.ts';
 import type { SearchBuffers } from './SearchBuffers.ts';
 import {
@@ -15,12 +15,12 @@ import {
   type TripStops,
 } from './stops.ts';
 
+const FIRST_ATTEMPT = { zoneEdgeCount: 32, maxLabelCount: 30_000 };
 /**
  * A search that turn rules keep from its goal would flood the graph. It is restarted with a larger
  * arrival zone, which knows those rules, each time that it reaches the label limit.
  */
-const SEARCH_ATTEMPTS = [
-  { zoneEdgeCount: 32, maxLabelCount: 30_000 },
+const RESTARTS = [
   { zoneEdgeCount: 10_000, maxLabelCount: 200_000 },
   { zoneEdgeCount: 100_000, maxLabelCount: Infinity },
 ];
@@ -44,8 +44,10 @@ export class TripSearch {
   stopGoals: Goal[] = [];
   /** The best search's labels whose edge begins inside the first allowance, parents first. */
   departureLabels: number[] = [];
+  /** Whether a search has stopped at a label limit, so that its result proves nothing. */
+  hasGivenUp = false;
   private readonly stops: TripStops;
-  private attempts = SEARCH_ATTEMPTS;
+  private restarts = RESTARTS;
   private destination: { goal: Goal; zoneEdgeCount: number } | null = null;
 
   constructor(stops: TripStops, costModel: CostModel, metric: Metric, buffers: SearchBuffers) {
@@ -56,8 +58,9 @@ export class TripSearch {
   }
 
   /** From now on, a search that reaches the first label limit gives up instead of restarting. */
-  limitEffort(): void {
-    this.attempts = SEARCH_ATTEMPTS.slice(0, 1);
+  limitEffort(): this {
+    this.restarts = [];
+    return this;
   }
 
   findBestRoute(): FoundRoute | null {
@@ -109,25 +112,43 @@ export class TripSearch {
     drivenM: number,
     via: GoalPosition[] | null,
   ): FoundRoute | null {
-    const { labels } = this.buffers;
-    for (const { zoneEdgeCount, maxLabelCount } of this.attempts) {
-      const destinationGoal = this.getDestinationGoal(zoneEdgeCount);
-      this.stopGoals = via
-        ? [this.createStopGoal(via, VIA_BUFFER_INDEX, zoneEdgeCount), destinationGoal]
-        : [destinationGoal];
-      labels.clear();
-      const search = new PathSearch(this.costModel, this.stopGoals, this.buffers);
-      search.addOrigins(origin, drivenM);
-      const outcome = search.run(Infinity, maxLabelCount);
-      if (outcome === 'no_route') {
+    const { buffers } = this;
+    const { labels } = buffers;
+    let outcome = this.startSearch(origin, drivenM, via, FIRST_ATTEMPT.zoneEdgeCount).run(
+      Infinity,
+      FIRST_ATTEMPT.maxLabelCount,
+    );
+    for (const { zoneEdgeCount, maxLabelCount } of this.restarts) {
+      if (outcome !== 'label_limit' || buffers.labelBudget <= 0) {
         break;
       }
-      if (outcome !== 'label_limit') {
-        this.departureLabels = this.findDepartureLabels();
-        return readFoundRoute(this.costModel.graph, labels, outcome.label, origin, this.stopGoals);
-      }
+      const search = this.startSearch(origin, drivenM, via, zoneEdgeCount);
+      search.reopensLabels = false;
+      outcome = search.run(Infinity, Math.min(maxLabelCount, buffers.labelBudget));
+      buffers.labelBudget -= labels.count;
     }
-    return null;
+    if (typeof outcome === 'string') {
+      this.hasGivenUp ||= outcome === 'label_limit';
+      return null;
+    }
+    this.departureLabels = this.findDepartureLabels();
+    return readFoundRoute(this.costModel.graph, labels, outcome.label, origin, this.stopGoals);
+  }
+
+  private startSearch(
+    origin: StopPosition[],
+    drivenM: number,
+    via: GoalPosition[] | null,
+    zoneEdgeCount: number,
+  ): PathSearch {
+    const destinationGoal = this.getDestinationGoal(zoneEdgeCount);
+    this.stopGoals = via
+      ? [this.createStopGoal(via, VIA_BUFFER_INDEX, zoneEdgeCount), destinationGoal]
+      : [destinationGoal];
+    this.buffers.labels.clear();
+    const search = new PathSearch(this.costModel, this.stopGoals, this.buffers);
+    search.addOrigins(origin, drivenM);
+    return search;
   }
 
   /** Measures the trip from a via position. Empty when the destination is out of its reach. */
@@ -205,11 +226,11 @@ export class TripSearch {
   }
 
   private isAffordableExit(label: number, maxCost: number): boolean {
-    const { distanceM, isReplaced, directedEdge, cost } = this.buffers.labels;
+    const { distanceM, status, directedEdge, cost } = this.buffers.labels;
     const node = this.metric.headNode[directedEdge[label]];
     return (
       distanceM[label] >= this.costModel.allowanceM &&
-      !isReplaced[label] &&
+      status[label] !== LabelStatus.Replaced &&
       cost[label] + estimateRemainingCost(this.stopGoals[0], directedEdge[label], node) <= maxCost
     );
   }

@@ -4,7 +4,6 @@ import {
   getEdge,
   getEndBearingDeg,
   getJunctionAngleDeg,
-  getOutgoingEdges,
   hasEdgeFlag,
   type RoadGraph,
 } from '../../roads/index.ts';
@@ -32,15 +31,24 @@ function isOnRoundabout(graph: RoadGraph, directedEdge: number): boolean {
   return hasEdgeFlag(graph, getEdge(directedEdge), EdgeFlag.Roundabout);
 }
 
+function findNextRingEdge(graph: RoadGraph, directedEdge: number): number | null {
+  const node = graph.headNode[directedEdge];
+  for (let slot = graph.firstOutgoing[node]; slot < graph.firstOutgoing[node + 1]; slot++) {
+    const next = graph.outgoing[slot];
+    if (graph.isDirectionOpen[next] === 1 && isOnRoundabout(graph, next)) {
+      return next;
+    }
+  }
+  return null;
+}
+
 function isOnSmallRoundabout(graph: RoadGraph, startEdge: number): boolean {
   let lengthM = 0;
-  let directedEdge: number | undefined = startEdge;
-  while (directedEdge !== undefined && lengthM <= MAX_SMALL_ROUNDABOUT_LENGTH_M) {
+  let directedEdge: number | null = startEdge;
+  while (directedEdge !== null && lengthM <= MAX_SMALL_ROUNDABOUT_LENGTH_M) {
     // At least a meter for each edge, so that a ring of zero-length edges ends the loop too.
     lengthM += Math.max(1, graph.lengthM[getEdge(directedEdge)]);
-    directedEdge = getOutgoingEdges(graph, graph.headNode[directedEdge]).find(
-      next => graph.isDirectionOpen[next] === 1 && isOnRoundabout(graph, next),
-    );
+    directedEdge = findNextRingEdge(graph, directedEdge);
     if (directedEdge === startEdge) {
       return lengthM <= MAX_SMALL_ROUNDABOUT_LENGTH_M;
     }
