@@ -6,6 +6,7 @@ import {
   formatDuration,
   formatError,
   getLimitSign,
+  keepUnitsTogether,
 } from '../../src/shared/wording';
 import { createViolation, riverBridge } from '../standIns';
 
@@ -98,4 +99,9 @@ describe('formatError', () => {
       'Something went wrong on this device. Try again.',
     );
   });
+});
+
+test('a line can break between measures and dates, but not inside one', () => {
+  const words = keepUnitsTogether('44 t until 8 Jan 2027').split(' ');
+  expect(words).toEqual(['44\u00a0t', 'until', '8\u00a0Jan\u00a02027']);
 });

@@ -8,6 +8,7 @@ import {
   renderApp,
   runAndFlush,
 } from './support';
+import { getSourceProperties } from './support/mapSources';
 import { calculateRoutes } from './support/planning';
 
 const HOUR_MS = 3_600_000;
@@ -36,6 +37,18 @@ describe('Route detail', () => {
     await pressControl('Download for offline');
     await pressControl('Start now');
     expect(screen.getByRole('button', { name: 'Start navigation' })).toBeVisible();
+  });
+
+  test('draws the overlays of a downloaded route', async () => {
+    const { api } = await openRouteDetail();
+    const geometry = { type: 'Point', coordinates: [railOverpass.lon, railOverpass.lat] };
+    const features = [
+      { type: 'Feature', geometry, properties: { overlay: 'height', maxHeightM: 4.35 } },
+    ];
+    api.setHandler('getOverlays', () => ({ features, isTruncated: false }));
+    await pressControl('Download for offline');
+    await pressControl('Later');
+    expect(getSourceProperties('overlays')).toMatchObject([{ figure: '4.35' }]);
   });
 
   test('pauses and resumes a download', async () => {

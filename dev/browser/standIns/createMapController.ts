@@ -145,6 +145,9 @@ export function createMapController(
     }
     addMapSource(map, createPuckSource(puckPosition));
     syncMapSources(map, [], props.sources);
+    if (props.appearance !== initialProps.appearance) {
+      replaceBaseLayers(map, createBaseLayers(props.appearance));
+    }
     isStyleReady = true;
     reportViewport();
   }

@@ -66,6 +66,7 @@ export const navigate = {
     currentUnknown: 'Speed unknown',
     advisory: 'Speed advisory {{speed}}',
     advisoryUnknown: 'Speed advisory unknown',
+    limit: 'Limit',
     slowDown: 'Slow down',
     sources: { structure: 'Condition', permit: 'Permit', heavy_vehicle: 'Truck max', road: 'Road' },
   },

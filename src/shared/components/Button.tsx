@@ -14,6 +14,9 @@ const CONTENT_COLORS: Record<ButtonVariant, ColorRole> = {
   plain: 'accent',
 };
 
+/** Beyond this scale, the label of a half-width button breaks inside a word. */
+const MAX_FONT_SCALE = 1.5;
+
 export interface ButtonAction {
   label: string;
   onPress: () => void;
@@ -55,7 +58,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={colors[color]} />}
       {!isLoading && icon && <Icon name={icon} color={color} size={isLarge ? 24 : 20} />}
-      <Text variant={isLarge ? 'heading' : 'bodyStrong'} color={color} align="center">
+      <Text
+        variant={isLarge ? 'heading' : 'bodyStrong'}
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </Container>
@@ -78,7 +86,7 @@ const Container = styled(Touchable)<{
   align-items: center;
   justify-content: center;
   gap: ${spacing.sm}px;
-  min-height: ${({ $isLarge }) => ($isLarge ? sizes.drivingTouchTarget : sizes.touchTarget)}px;
+  ${({ $isLarge }) => ($isLarge ? `min-height: ${sizes.drivingTouchTarget}px;` : '')}
   padding: ${spacing.sm}px ${spacing.md}px;
   border-radius: ${({ theme }) => theme.buttonRadius}px;
   background-color: ${({ theme, $variant }) => getBackgroundColor(theme, $variant)};

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Switch } from 'react-native';
 import styled, { css, useTheme } from 'styled-components/native';
 import { sizes, spacing, type Tone } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -11,6 +12,7 @@ import { Touchable } from './Touchable';
 interface RowContentProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
+  /** Decorative, so it gives its width to large text. */
   icon?: IconName;
   /** Colors `icon`. */
   tone?: Tone;
@@ -22,9 +24,10 @@ interface RowContentProps extends PropsWithChildren {
 }
 
 function RowContent({ title, subtitle, icon, tone, leading, trailing, children }: RowContentProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <>
-      {leading ?? (icon && <IconDisc name={icon} tone={tone} />)}
+      {leading ?? (icon && !hasLargeText && <IconDisc name={icon} tone={tone} />)}
       <Column $fill $gap="none">
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? (

@@ -5,6 +5,7 @@ import styled from 'styled-components/native';
 import { glowStyle, radii, spacing, themeColor } from '../constants/theme';
 import { GlassThemeProvider } from './GlassPanel';
 import { Column, ContentColumn } from './layout';
+import { StatusBarBackdrop } from './StatusBarBackdrop';
 
 const LANDSCAPE_COLUMN_WIDTH = 380;
 
@@ -54,6 +55,7 @@ export function MapOverlay({ top, side, bottom, sheet, onClearAreaLayout }: MapO
   const { column, clearArea } = useOverlayStyles(Boolean(sheet));
   return (
     <GlassThemeProvider>
+      <StatusBarBackdrop />
       <Column $gap="none" style={[StyleSheet.absoluteFill, passThroughStyle, column]}>
         <TopControls style={passThroughStyle}>{top}</TopControls>
         <Column $fill style={[passThroughStyle, clearArea]} onLayout={onClearAreaLayout}>

@@ -5,6 +5,9 @@ export const radii = { field: 8, card: 12, panel: 16, sheet: 24, pill: 999 } as 
 
 export const sizes = { touchTarget: 48, drivingTouchTarget: 56, maxContentWidth: 560 } as const;
 
+/** For text that is fixed over a map, where more scaling would hide the map or a warning. */
+export const MAX_OVERLAY_FONT_SCALE = 1.2;
+
 export const SLIDE_DURATION_MS = 250;
 
 /** Each weight is its own family. Setting `fontWeight` as well makes Android use the system font. */

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Column, Row } from '../components';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+import { useHasLargeText } from '../hooks/useHasLargeText';
 
 /** Two controls of equal width, stacked when the system's text size is large. */
 export function FieldRow({ children }: { children: [ReactNode, ReactNode] }) {
-  const { fontScale } = useWindowDimensions();
-  if (fontScale > MAX_TWO_COLUMN_FONT_SCALE) {
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText) {
     return <Column $gap="md">{children}</Column>;
   }
   return (

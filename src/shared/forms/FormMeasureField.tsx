@@ -1,11 +1,13 @@
 import type { MeasureRole, NumberRange } from '@spanwise/core';
+import { useRef } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, type KeyboardTypeOptions } from 'react-native';
+import { Platform, type KeyboardTypeOptions, type TextInput } from 'react-native';
 import { useSettings } from '../../store/hooks';
 import { TextField } from '../components';
 import type { ControlProps } from './fieldProps';
 import { createCodec, formatRange, type Quantity } from './quantities';
+import { ScrollTarget } from './ScrollTarget';
 import { useMeasureText } from './useMeasureText';
 
 const KEYBOARD_TYPES: Record<Quantity, KeyboardTypeOptions> = {
@@ -48,6 +50,7 @@ export function FormMeasureField<Values extends FieldValues>({
   const { t } = useTranslation('forms');
   const units = useSettings(settings => settings.units);
   const { field, fieldState } = useController({ control, name });
+  const inputRef = useRef<TextInput>(null);
   const value: number | null = field.value ?? null;
   const codec = createCodec(quantity, units, measureRole);
   const { text, isEdited, changeText } = useMeasureText(value, codec, field.onChange);
@@ -76,19 +79,21 @@ export function FormMeasureField<Values extends FieldValues>({
   }
 
   return (
-    <TextField
-      ref={field.ref}
-      label={label}
-      value={text}
-      placeholder={placeholder}
-      suffix={isBareNumber ? codec.unit : undefined}
-      hint={getHint()}
-      error={getErrorMessage()}
-      keyboardType={KEYBOARD_TYPES[quantity]}
-      autoCapitalize="none"
-      autoCorrect={false}
-      onChangeText={changeText}
-      onBlur={field.onBlur}
-    />
+    <ScrollTarget fieldRef={field.ref} inputRef={inputRef}>
+      <TextField
+        ref={inputRef}
+        label={label}
+        value={text}
+        placeholder={placeholder}
+        suffix={isBareNumber ? codec.unit : undefined}
+        hint={getHint()}
+        error={getErrorMessage()}
+        keyboardType={KEYBOARD_TYPES[quantity]}
+        autoCapitalize="none"
+        autoCorrect={false}
+        onChangeText={changeText}
+        onBlur={field.onBlur}
+      />
+    </ScrollTarget>
   );
 }

@@ -1,6 +1,9 @@
+import { useRef } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { TextField, type TextFieldProps } from '../components';
 import type { ControlProps } from './fieldProps';
+import { ScrollTarget } from './ScrollTarget';
 
 interface FormTextFieldProps<Values extends FieldValues>
   extends ControlProps<Values, string | null>, TextFieldProps {
@@ -15,14 +18,17 @@ export function FormTextField<Values extends FieldValues>({
   ...rest
 }: FormTextFieldProps<Values>) {
   const { field, fieldState } = useController({ control, name });
+  const inputRef = useRef<TextInput>(null);
   return (
-    <TextField
-      ref={field.ref}
-      value={field.value ?? ''}
-      onChangeText={text => field.onChange(isOptional && text.trim() === '' ? null : text)}
-      onBlur={field.onBlur}
-      error={fieldState.error?.message}
-      {...rest}
-    />
+    <ScrollTarget fieldRef={field.ref} inputRef={inputRef}>
+      <TextField
+        ref={inputRef}
+        value={field.value ?? ''}
+        onChangeText={text => field.onChange(isOptional && text.trim() === '' ? null : text)}
+        onBlur={field.onBlur}
+        error={fieldState.error?.message}
+        {...rest}
+      />
+    </ScrollTarget>
   );
 }

@@ -149,8 +149,9 @@ function createNameLayer(
     layout: {
       'text-field': ['get', 'name'],
       'text-size': 12,
-      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+      'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
       'text-radial-offset': ['case', isHeightSign, 1.9, 1.4],
+      'text-justify': 'auto',
       'text-max-width': 9,
     },
     paint: {

@@ -1,6 +1,7 @@
 import type { Permit, Structure, Vehicle } from '@spanwise/core';
 import { useDeferredValue, useMemo } from 'react';
 import { useRecords, useSettings } from '../../store/hooks';
+import { useFocusedValue } from '../hooks/useFocusedValue';
 import { getSignText } from '../wording';
 import { createStructureAssessor } from './structureAssessor';
 import { createClusteredStructureSource } from './structureSource';
@@ -9,8 +10,9 @@ const NO_STRUCTURES: readonly Structure[] = [];
 
 /** The region's structures, marked by what they mean for `vehicle` and `permit`. */
 export function useStructureMarkers(vehicle: Vehicle | null, permit: Permit | null) {
+  const records = useFocusedValue(useRecords('structures'));
   // The screen appears before the markers of a large fleet are built.
-  const structures = useDeferredValue(useRecords('structures'), NO_STRUCTURES);
+  const structures = useDeferredValue(records, NO_STRUCTURES);
   const region = useSettings(settings => settings.region);
   const units = useSettings(settings => settings.units);
   const showsHeights = useSettings(settings => settings.overlays.height);

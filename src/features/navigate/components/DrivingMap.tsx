@@ -1,9 +1,6 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
 import { shallow } from 'zustand/shallow';
-import { themeColor } from '../../../shared/constants/theme';
 import {
   AppMap,
   createEndpointSource,
@@ -89,7 +86,6 @@ interface DrivingMapProps {
 
 export function DrivingMap({ isFollowing, padding, attributionInset, onPan }: DrivingMapProps) {
   const { t } = useTranslation('navigate');
-  const insets = useSafeAreaInsets();
   const mapRef = usePuck();
   const sources = useDrivingSources();
   const view = useGuidance(getCameraView);
@@ -99,21 +95,13 @@ export function DrivingMap({ isFollowing, padding, attributionInset, onPan }: Dr
     [isFollowing, view, padding],
   );
   return (
-    <>
-      <AppMap
-        ref={mapRef}
-        accessibilityLabel={t('mapLabel')}
-        sources={sources}
-        camera={camera}
-        attributionBottomInset={attributionInset}
-        onPan={onPan}
-      />
-      <StatusBarBackdrop style={{ height: insets.top }} />
-    </>
+    <AppMap
+      ref={mapRef}
+      accessibilityLabel={t('mapLabel')}
+      sources={sources}
+      camera={camera}
+      attributionBottomInset={attributionInset}
+      onPan={onPan}
+    />
   );
 }
-
-/** The status bar has light content, which the day map would hide. */
-const StatusBarBackdrop = styled.View`
-  background-color: ${themeColor('page')};
-`;

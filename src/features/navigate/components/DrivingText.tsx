@@ -1,16 +1,14 @@
 import type { ComponentProps } from 'react';
 import styled from 'styled-components/native';
 import { Text } from '../../../shared/components';
-import { fonts, type ColorRole } from '../../../shared/constants/theme';
+import { fonts, MAX_OVERLAY_FONT_SCALE, type ColorRole } from '../../../shared/constants/theme';
 import type { GuidanceState } from '../guidance/state';
 import { useDistanceText } from '../hooks/useTrip';
 
-/** Driving text is already large, and more scaling would push warnings off the screen. */
-const MAX_FONT_SCALE = 1.2;
 const UNIT_SIZE_RATIO = 0.6;
 
 export function DrivingText(props: ComponentProps<typeof Text>) {
-  return <Text maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
+  return <Text maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE} {...props} />;
 }
 
 /** A number that is read at a glance. Its digits have equal widths, so that it does not jitter. */

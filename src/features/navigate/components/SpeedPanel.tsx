@@ -28,6 +28,7 @@ function SpeedDial() {
         accessible
         role="img"
         aria-label={label}
+        $size={DIAL_SIZE}
         $ring={isOver ? 'onBright' : ringColor}
         $fill={isOver ? 'danger' : 'page'}
       >
@@ -61,12 +62,21 @@ function AdvisoryBadge() {
   const units = useSettings(settings => settings.units);
   const advice = useGuidance(getSpeedAdvice);
   if (advice === null) {
+    // A dash inside a roundel would look like a no-entry sign.
     return (
-      <LimitRoundel
-        size={ROUNDEL_SIZE}
-        figure={UNKNOWN_FIGURE}
-        accessibilityLabel={t('speed.advisoryUnknown')}
-      />
+      <Dial
+        accessible
+        role="img"
+        aria-label={t('speed.advisoryUnknown')}
+        $size={ROUNDEL_SIZE}
+        $ring="controlBorder"
+        $fill="page"
+      >
+        <Figure $size={28}>{UNKNOWN_FIGURE}</Figure>
+        <DrivingText variant="label" color="secondary">
+          {t('speed.limit')}
+        </DrivingText>
+      </Dial>
     );
   }
   return (
@@ -96,11 +106,11 @@ export function SpeedPanel() {
   );
 }
 
-const Dial = styled.View<{ $ring: ColorRole; $fill: ColorRole }>`
+const Dial = styled.View<{ $size: number; $ring: ColorRole; $fill: ColorRole }>`
   align-items: center;
   justify-content: center;
-  width: ${DIAL_SIZE}px;
-  height: ${DIAL_SIZE}px;
+  width: ${({ $size }) => $size}px;
+  height: ${({ $size }) => $size}px;
   border: 5px solid ${({ theme, $ring }) => theme.colors[$ring]};
   border-radius: ${radii.pill}px;
   background-color: ${({ theme, $fill }) => theme.colors[$fill]};

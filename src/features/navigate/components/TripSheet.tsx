@@ -14,7 +14,7 @@ import {
   SlideIn,
   Touchable,
 } from '../../../shared/components';
-import { sizes, spacing } from '../../../shared/constants/theme';
+import { spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/navigation/stack';
 import { formatDuration, formatVehicleSize } from '../../../shared/wording';
 import { useRecord, useSettings } from '../../../store/hooks';
@@ -159,6 +159,5 @@ const EndSlot = styled.View`
 const Toggle = styled(Touchable)`
   align-items: center;
   justify-content: center;
-  min-height: ${sizes.drivingTouchTarget}px;
-  margin-left: ${-spacing.sm}px;
+  margin-left: ${-spacing.md}px;
 `;

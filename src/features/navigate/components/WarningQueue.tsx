@@ -75,6 +75,5 @@ const Queue = styled(Touchable)`
   align-self: flex-start;
   gap: ${spacing.xs}px;
   max-width: 100%;
-  min-height: ${sizes.drivingTouchTarget}px;
   margin: ${(PILL_HEIGHT - sizes.drivingTouchTarget) / 2}px 0px;
 `;

@@ -1,7 +1,14 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, ConfirmDialog, GlassThemeProvider } from '../../../shared/components';
+import {
+  Column,
+  ConfirmDialog,
+  GlassThemeProvider,
+  StatusBarBackdrop,
+  TouchTargetContext,
+} from '../../../shared/components';
+import { sizes } from '../../../shared/constants/theme';
 import type { ScreenProps } from '../../../shared/navigation/stack';
 import { useServices } from '../../../store/hooks';
 import { ArrivalSheet } from '../components/ArrivalSheet';
@@ -56,7 +63,8 @@ export function NavigateScreen({ navigation }: ScreenProps<'Navigate'>) {
         />
         {hasArrived && <ArrivalSheet layout={layout} />}
         {hasTrip && !hasArrived && (
-          <>
+          <TouchTargetContext value={sizes.drivingTouchTarget}>
+            <StatusBarBackdrop />
             <DrivingOverlay
               layout={layout}
               isFollowing={isFollowing}
@@ -73,7 +81,7 @@ export function NavigateScreen({ navigation }: ScreenProps<'Navigate'>) {
               onConfirm={dismissTrip}
               onCancel={() => setIsConfirmingEnd(false)}
             />
-          </>
+          </TouchTargetContext>
         )}
       </Column>
     </GlassThemeProvider>

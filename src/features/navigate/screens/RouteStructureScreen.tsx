@@ -24,6 +24,7 @@ import {
 import { radii } from '../../../shared/constants/theme';
 import { AppMap, createRouteSource, createTripStructureSource } from '../../../shared/map';
 import type { ScreenProps } from '../../../shared/navigation/stack';
+import { RecordHeading } from '../../../shared/records';
 import type { MapCamera } from '../../../shared/services/map';
 import { formatHazard, formatStructureKind, getStructureSigns } from '../../../shared/wording';
 import { useRecord, useSettings } from '../../../store/hooks';
@@ -111,13 +112,12 @@ function StructurePass({ route, structure }: StructureProps) {
     <>
       <Column $gap="md">
         <Row>
-          <Column $fill $gap="none">
-            <Text role="heading" variant="title">
-              {structure.name}
-            </Text>
-            <Text color="secondary">
-              {t(`passages.${passage}`, { kind: formatStructureKind(structure.kind) })}
-            </Text>
+          <Column $fill>
+            <RecordHeading title={structure.name}>
+              <Text color="secondary">
+                {t(`passages.${passage}`, { kind: formatStructureKind(structure.kind) })}
+              </Text>
+            </RecordHeading>
           </Column>
           {getStructureSigns(structure, units).map(sign => (
             <LimitRoundel key={sign.accessibilityLabel} {...sign} />

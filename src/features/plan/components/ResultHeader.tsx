@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Column, IconButton, IconDisc, Row, Text } from '../../../shared/components';
+import { MAX_OVERLAY_FONT_SCALE } from '../../../shared/constants/theme';
 import { useActiveSelection } from '../hooks/useActiveSelection';
 
 interface ResultHeaderProps {
@@ -20,10 +21,20 @@ export function ResultHeader({ title, isCompliant, onChangeInputs }: ResultHeade
         size={40}
       />
       <Column $fill $gap="none">
-        <Text role="heading" aria-live="polite" variant="heading">
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="heading"
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+        >
           {title}
         </Text>
-        <Text variant="caption" color="secondary" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="secondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+        >
           {vehicle?.label} · {permit?.reference}
         </Text>
       </Column>

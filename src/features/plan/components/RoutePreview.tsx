@@ -39,7 +39,7 @@ export function RoutePreview({ route }: { route: Route }) {
 
 /** Ignores touches, so that a drag on it scrolls the page. */
 const Frame = styled.View`
-  min-height: 140px;
+  min-height: 176px;
   overflow: hidden;
   border-radius: ${radii.card}px;
   pointer-events: none;

@@ -11,7 +11,7 @@ import {
   Text,
   Touchable,
 } from '../../../shared/components';
-import { spacing } from '../../../shared/constants/theme';
+import { MAX_OVERLAY_FONT_SCALE, spacing } from '../../../shared/constants/theme';
 import type { DevicePosition } from '../../../shared/hooks/useDevicePosition';
 import { useAppNavigation } from '../../../shared/navigation/stack';
 import type { StopRole, Stops } from '../utils/stops';
@@ -38,7 +38,12 @@ function StopRow({ stopRole, name, onEdit, children }: StopRowProps) {
         onPress={() => onEdit(stopRole)}
       >
         <Icon {...STOP_ICONS[stopRole]} size={18} />
-        <Text variant="bodyStrong" color={name ? 'text' : 'accent'} numberOfLines={1}>
+        <Text
+          variant="bodyStrong"
+          color={name ? 'text' : 'accent'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+        >
           {text}
         </Text>
       </StopButton>

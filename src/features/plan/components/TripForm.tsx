@@ -1,13 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Column,
-  MultiChipGroup,
-  Notice,
-  Row,
-  SelectField,
-} from '../../../shared/components';
+import { Button, MultiChipGroup, Notice, SelectField } from '../../../shared/components';
+import { FieldRow } from '../../../shared/forms';
 import { useAppNavigation } from '../../../shared/navigation/stack';
 import { formatNetwork, formatRegion } from '../../../shared/wording';
 import { useIsOnline, useSettings } from '../../../store/hooks';
@@ -100,25 +94,21 @@ export function TripForm({ networks, calculation, onCalculate }: TripFormProps) 
         <FailureNotice title={t('failed')} error={calculation.error} />
       )}
       {calculation.status === 'outdated' && <Notice message={t('outdated')} />}
-      <Row $align="flex-start">
-        <Column $fill>
-          <SelectField
-            label={t('vehicle.label')}
-            value={vehicle?.label ?? null}
-            placeholder={t('choose')}
-            onPress={() => setStep('vehicle')}
-          />
-        </Column>
-        <Column $fill>
-          <SelectField
-            label={t('permit.label')}
-            value={permit?.reference ?? null}
-            placeholder={t('choose')}
-            error={vehicle && !hasValidPermit ? t('permit.none') : undefined}
-            onPress={() => setStep('permit')}
-          />
-        </Column>
-      </Row>
+      <FieldRow>
+        <SelectField
+          label={t('vehicle.label')}
+          value={vehicle?.label ?? null}
+          placeholder={t('choose')}
+          onPress={() => setStep('vehicle')}
+        />
+        <SelectField
+          label={t('permit.label')}
+          value={permit?.reference ?? null}
+          placeholder={t('choose')}
+          error={vehicle && !hasValidPermit ? t('permit.none') : undefined}
+          onPress={() => setStep('permit')}
+        />
+      </FieldRow>
       <NetworkChips {...networks} />
       <SelectionSheet step={step} onStepChange={setStep} />
     </PlanSheet>

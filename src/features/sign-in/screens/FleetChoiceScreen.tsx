@@ -6,7 +6,6 @@ import {
   Column,
   FormScreen,
   MenuRow,
-  Row,
   Text,
 } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation/stack';
@@ -18,21 +17,8 @@ export function FleetChoiceScreen({ navigation }: ScreenProps<'FleetChoice'>) {
   const { t } = useTranslation('signIn');
   const { account, signOut } = useSession(session => session);
 
-  const footer = (
-    <Row $justify="space-between">
-      <Text variant="caption" color="secondary">
-        {t('choice.signedInAs', { email: account?.email ?? '' })}
-      </Text>
-      <Button
-        label={t('choice.signOut')}
-        variant="plain"
-        onPress={() => void signOut().catch(logError)}
-      />
-    </Row>
-  );
-
   return (
-    <FormScreen footer={footer}>
+    <FormScreen>
       <BrandMark />
       <BridgeScene />
       <Column>
@@ -58,6 +44,16 @@ export function FleetChoiceScreen({ navigation }: ScreenProps<'FleetChoice'>) {
             onPress={() => navigation.navigate('JoinFleet')}
           />
         </RowCard>
+      </Column>
+      <Column $gap="none">
+        <Text variant="caption" color="secondary" align="center">
+          {t('choice.signedInAs', { email: account?.email ?? '' })}
+        </Text>
+        <Button
+          label={t('choice.signOut')}
+          variant="plain"
+          onPress={() => void signOut().catch(logError)}
+        />
       </Column>
     </FormScreen>
   );

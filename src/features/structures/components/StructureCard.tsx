@@ -2,6 +2,7 @@ import type { Structure } from '@spanwise/core';
 import { memo } from 'react';
 import { Column, Icon, PressableCard, Row, Text } from '../../../shared/components';
 import { STRUCTURE_ICONS } from '../../../shared/constants/icons';
+import { useHasLargeText } from '../../../shared/hooks/useHasLargeText';
 import { useAppNavigation } from '../../../shared/navigation/stack';
 import { formatStructureKind } from '../../../shared/wording';
 import { useSettings } from '../../../store/hooks';
@@ -13,6 +14,8 @@ import { StructureBadges } from './StructureBadges';
 function StructureCardContent({ structure }: { structure: Structure }) {
   const navigation = useAppNavigation();
   const units = useSettings(settings => settings.units);
+  const hasLargeText = useHasLargeText();
+  const Layout = hasLargeText ? Column : Row;
   const { id, name, kind, externalId } = structure;
   return (
     <PressableCard
@@ -20,8 +23,8 @@ function StructureCardContent({ structure }: { structure: Structure }) {
       accessibilityHint={describeStructure(structure, units)}
       onPress={() => navigation.navigate('StructureDetail', { structureId: id })}
     >
-      <Row>
-        <Column $fill $gap="xs">
+      <Layout>
+        <Column $fill={!hasLargeText} $gap="xs">
           <Text variant="bodyStrong" numberOfLines={2}>
             {name}
           </Text>
@@ -37,7 +40,7 @@ function StructureCardContent({ structure }: { structure: Structure }) {
           </Row>
         </Column>
         <LimitSigns structure={structure} />
-      </Row>
+      </Layout>
     </PressableCard>
   );
 }

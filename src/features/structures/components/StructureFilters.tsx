@@ -1,6 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
-import { spacing } from '../../../shared/constants/theme';
 import type { StructureFilter } from '../../../shared/navigation/stack';
 import { FilterChips } from '../../../shared/records';
 import type { StructureList } from '../hooks/useStructureList';
@@ -20,23 +18,5 @@ export function StructureFilters({ list }: { list: StructureList }) {
   if (options.length === 1) {
     return null;
   }
-  return (
-    <FullWidthScroll
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-    >
-      <Content>
-        <FilterChips options={options} value={filter} onChange={list.setFilter} />
-      </Content>
-    </FullWidthScroll>
-  );
+  return <FilterChips options={options} value={filter} onChange={list.setFilter} />;
 }
-
-const FullWidthScroll = styled.ScrollView`
-  margin: 0px -${spacing.md}px;
-`;
-
-const Content = styled.View`
-  padding: 0px ${spacing.md}px;
-`;
