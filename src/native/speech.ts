@@ -1,11 +1,13 @@
 import type { ReactNativeTts, TtsEvent, TtsEvents, Voice } from 'react-native-tts';
 import type { Speech, VoiceLanguage } from '../shared/services/feedback';
 import type { Clock } from '../shared/services/system';
+import { waitWithTimeout } from './waitWithTimeout';
 
 /** An interrupted utterance may never report its end. */
 const UTTERANCE_TIMEOUT_MS = 30_000;
 /** The same after a stop, when a warning is waiting for the utterance to end. */
 const STOP_TIMEOUT_MS = 1000;
+const ENGINE_TIMEOUT_MS = 5000;
 
 /** iOS lists novelty voices, such as Bells and Zarvox, under this prefix as ordinary en-US ones. */
 const IOS_NOVELTY_VOICE_PREFIX = 'com.apple.speech.synthesis.voice.';
@@ -99,7 +101,7 @@ export function createSpeech(tts: ReactNativeTts, platform: string, clock: Clock
   return {
     async speakText(text, language) {
       const stopCountAtStart = stopCount;
-      await engineReady;
+      await waitWithTimeout(engineReady, ENGINE_TIMEOUT_MS, clock);
       // A warning in the engine's default voice is better than none.
       await selectVoice(language).catch(() => undefined);
       if (stopCount === stopCountAtStart) {

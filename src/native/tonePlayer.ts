@@ -1,10 +1,13 @@
 import type SoundClass from 'react-native-sound';
 import type { TonePlayer } from '../shared/services/feedback';
 import type { Clock } from '../shared/services/system';
+import { waitWithTimeout } from './waitWithTimeout';
 
 const BUNDLED_TONE_FILE = 'warning_tone.wav';
 /** An interrupted sound may never report its end. */
 const PLAYBACK_TIMEOUT_MS = 3000;
+/** On Android the library never calls back when preparing a sound throws. */
+const LOAD_TIMEOUT_MS = 2000;
 
 interface TonePlayerOptions {
   platform: string;
@@ -23,11 +26,12 @@ export function createTonePlayer(
   }
 
   function loadSound(fileName: string, basePath: string): Promise<SoundClass | null> {
-    return new Promise(resolve => {
+    const loading = new Promise<SoundClass | null>(resolve => {
       const sound: SoundClass = new Sound(fileName, basePath, error =>
         resolve(error ? null : sound),
       );
     });
+    return waitWithTimeout(loading, LOAD_TIMEOUT_MS, clock);
   }
 
   function playToEnd(sound: SoundClass): Promise<void> {

@@ -110,3 +110,10 @@ test('rejects when the engine refuses the utterance', async () => {
   const { speech } = createFixture({ speak: () => Promise.reject(new Error('no audio focus')) });
   await expect(speech.speakText('Turn left', 'en-NZ')).rejects.toThrow('no audio focus');
 });
+
+test('rejects when the engine never starts', async () => {
+  const { speech, clock } = createFixture({ getInitStatus: () => new Promise(() => {}) });
+  const utterance = speech.speakText('Turn left', 'en-NZ');
+  clock.advanceTime(5000);
+  await expect(utterance).rejects.toThrow('5000 ms');
+});

@@ -40,3 +40,16 @@ test('plays the bundled tone when the downloaded one is missing', async () => {
   await player.playTone('route/tone.wav');
   expect(calls).toEqual(['play warning_tone.wav', 'release']);
 });
+
+test('rejects when a sound never finishes loading', async () => {
+  class UnresponsiveSound {}
+  const clock = createManualClock();
+  const player = createTonePlayer(UnresponsiveSound, {
+    platform: 'ios',
+    filesDirectory: '/files',
+    clock,
+  });
+  const playback = player.playTone();
+  clock.advanceTime(2000);
+  await expect(playback).rejects.toThrow('2000 ms');
+});
