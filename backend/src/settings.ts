@@ -5,8 +5,8 @@ import { OperatorError } from './errors.ts';
 
 type Environment = Record<string, string | undefined>;
 
-/** One core is left for the HTTP thread. Each worker has its own caches, so more use more memory. */
-const DEFAULT_WORKER_COUNT = Math.min(4, Math.max(2, availableParallelism() - 1));
+/** Half of the cores are left for the HTTP thread and PostgreSQL. Each worker has its own caches. */
+const DEFAULT_WORKER_COUNT = Math.min(4, Math.max(2, Math.floor(availableParallelism() / 2)));
 
 const integerSchema = z.coerce.number('must be a number').int('must be an integer');
 const booleanSchema = z.stringbool('must be true or false');
@@ -34,6 +34,7 @@ const serverSchema = z
     TRUSTED_PROXY_COUNT: integerSchema.nonnegative().default(0),
     WORKER_COUNT: integerSchema.positive().default(DEFAULT_WORKER_COUNT),
     WORKER_QUEUE_LIMIT: integerSchema.positive().default(256),
+    METRIC_CACHE_MB: integerSchema.positive().default(680),
   })
   .transform(values => ({
     smtpUrl: values.SMTP_URL,
@@ -45,6 +46,7 @@ const serverSchema = z
     trustedProxyCount: values.TRUSTED_PROXY_COUNT,
     workerCount: values.WORKER_COUNT,
     workerQueueLimit: values.WORKER_QUEUE_LIMIT,
+    metricCacheBytes: 1e6 * values.METRIC_CACHE_MB,
   }));
 
 const settingsSchema = storageSchema.and(serverSchema);

@@ -2,7 +2,7 @@
 import type { Router } from '../routing/index.ts';
 
 /** For finding the routes. A search of every road of a million junctions stays within it. */
-export const ROUTE_LABEL_BUDGET = 4_000_000;
+export const ROUTE_LABEL_BUDGET = 3_000_000;
 /** For the hidden routes, and again for explaining a missing route. */
 export const EXPLANATION_LABEL_BUDGET = 250_000;
 

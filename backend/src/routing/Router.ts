@@ -32,7 +32,7 @@ export class Router {
       createPotential = () => new HierarchyPotential(graph.hierarchy),
     } = options;
     this.graph = graph;
-    this.metrics = new MetricCache(metricCacheBytes);
+    this.metrics = new MetricCache(graph, metricCacheBytes);
     this.buffers = new SearchBuffers(graph, createPotential);
     this.baseCosts = new LRUCache({
       max: MAX_CACHED_PROFILE_COUNT,

@@ -6,15 +6,13 @@ import type { TaskInput, TaskMessage, TaskName, TaskOutcome, WorkerSettings } fr
 import { ThreadPool } from './threadPool.ts';
 
 const TASK_TIMEOUT_MS = 120_000;
-/** For each region, divided among the workers. */
-const METRIC_CACHE_BYTES = 768 * 2 ** 20;
 
 export type WorkerThreads = ThreadPool<TaskMessage, TaskOutcome>;
 
 export function startWorkerThreads(settings: Settings): WorkerThreads {
   const workerData: WorkerSettings = {
     databaseUrl: settings.databaseUrl,
-    metricCacheBytes: Math.floor(METRIC_CACHE_BYTES / settings.workerCount),
+    metricCacheBytes: Math.floor(settings.metricCacheBytes / settings.workerCount),
   };
   return new ThreadPool({
     entryUrl: new URL('./worker.ts', import.meta.url),

@@ -1,10 +1,16 @@
 import { describe, expect, test } from 'vitest';
 import { HierarchyPotential } from '../../src/routing/metrics/HierarchyPotential.ts';
-import { customizeMetric, updateMetric } from '../../src/routing/metrics/metric.ts';
+import { allocateMetric, customizeMetric, updateMetric } from '../../src/routing/metrics/metric.ts';
 import { createRandomGraph } from '../support/randomGraph.ts';
 
 function pickCost(random) {
   return random() < 0.1 ? Infinity : Math.floor(100 * random());
+}
+
+function createMetric(graph, edgeCosts) {
+  const metric = allocateMetric(graph);
+  customizeMetric(metric, edge => edgeCosts[edge]);
+  return metric;
 }
 
 /** Dijkstra's algorithm on the plain edge list. */
@@ -30,7 +36,7 @@ function computeReferenceCosts({ nodeCount, headNode }, edgeCosts, seeds, direct
 describe.each([1, 2, 3, 4, 5, 6, 7, 8])('a random graph with seed %i', seed => {
   test('has potentials that equal the costs of Dijkstra’s algorithm', () => {
     const { graph, random, pickNode } = createRandomGraph(seed);
-    const metric = customizeMetric(
+    const metric = createMetric(
       graph,
       Float32Array.from(graph.headNode, () => pickCost(random)),
     );
@@ -45,7 +51,7 @@ describe.each([1, 2, 3, 4, 5, 6, 7, 8])('a random graph with seed %i', seed => {
 
   test('has the same metric after partial updates as after a full customization', () => {
     const { graph, random } = createRandomGraph(seed);
-    const metric = customizeMetric(
+    const metric = createMetric(
       graph,
       Float32Array.from(graph.headNode, () => pickCost(random)),
     );
@@ -55,7 +61,7 @@ describe.each([1, 2, 3, 4, 5, 6, 7, 8])('a random graph with seed %i', seed => {
         pickCost(random),
       ]);
       updateMetric(metric, new Map(changes));
-      const expected = customizeMetric(graph, metric.edgeCosts.slice());
+      const expected = createMetric(graph, metric.edgeCosts.slice());
       expect([metric.upwardCosts, metric.downwardCosts]).toEqual([
         expected.upwardCosts,
         expected.downwardCosts,

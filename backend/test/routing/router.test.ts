@@ -131,12 +131,17 @@ describe('the metric cache', () => {
     expect(original.edgeCosts[8]).toBeLessThan(Infinity);
   });
 
-  test('evicts the least recently used metric at its byte limit', () => {
+  test('reuses the memory of the least recently used metric at its byte limit', () => {
     const metricCacheBytes = 2 * getMetricByteLength(getMetric(new Router(graph), []));
     const router = new Router(graph, { metricCacheBytes });
     const [oldest, , newest] = [2, 4, 6].map(edge => getMetric(router, [edge]));
-    expect(getMetric(router, [6])).toBe(newest);
-    expect(getMetric(router, [2])).not.toBe(oldest);
+    expect(newest).toBe(oldest);
+  });
+
+  test('leaves none of an evicted metric’s costs in the memory that it reuses', () => {
+    const router = new Router(graph, { metricCacheBytes: 1000 });
+    [2, 4].forEach(edge => getMetric(router, [edge]));
+    expect(getMetric(router, [6])).toEqual(getMetric(new Router(graph), [6]));
   });
 
   test('evicts a metric that it can derive again before one that it would have to build', () => {

@@ -4,6 +4,7 @@
  */
 import { buildAdjacency, type Adjacency } from './adjacency.ts';
 import { splitCell, type Cell } from './cell.ts';
+import { groupRanksByNode } from './groupRanks.ts';
 import type { Topology } from './hierarchy.ts';
 import { findBestVertexCut } from './vertexCut.ts';
 
@@ -99,5 +100,5 @@ export function computeNodeRanks(topology: Topology): Int32Array {
     }
     pendingCells.push(...splitCell(cell, separator));
   }
-  return ranks;
+  return groupRanksByNode(ranks, buildAdjacency(nodeCount, topology.edgeHead));
 }

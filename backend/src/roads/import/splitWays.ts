@@ -1,5 +1,5 @@
 /** Splits the road ways into edges at their junctions. */
-import { COORDINATE_SCALE } from '../graph/roadGraph.ts';
+import { COORDINATE_SCALE, RoadClass } from '../graph/roadGraph.ts';
 import type { MapData } from './collectMapData.ts';
 import { NumberList } from './columns.ts';
 import { NO_NODE, splitAtMissingNodes, type NodeStore } from './nodeStore.ts';
@@ -28,6 +28,11 @@ function getZOrder(nodes: NodeStore, node: number): number {
     zOrder |= ((column & (1 << bit)) << bit) | ((row & (1 << bit)) << (bit + 1));
   }
   return zOrder;
+}
+
+/** 0 for the few roads that carry most of every long route. */
+function getTier(roadClass: number): number {
+  return [RoadClass.Primary, RoadClass.Tertiary, Infinity].findIndex(last => roadClass <= last);
 }
 
 /** The positions in `run` at which an edge ends. A loop is cut in two, so no edge is a self-loop. */
@@ -63,8 +68,11 @@ export function splitWays({ roads, nodes }: MapData): EdgeSources {
       }
     }
   }
-  // Roads that are near each other get nearby indexes, so a search has fewer cache misses.
-  const orderedWays = zOrders.map((_, way) => way).sort((a, b) => zOrders[a] - zOrders[b]);
+  // The roads of one route get nearby indexes, so a search has fewer cache misses.
+  const tiers = Uint8Array.from(roads.profiles, profile => getTier(profile.roadClass));
+  const orderedWays = zOrders
+    .map((_, way) => way)
+    .sort((a, b) => tiers[a] - tiers[b] || zOrders[a] - zOrders[b]);
 
   const edgeWay = new NumberList(Uint32Array);
   const firstPoint = new NumberList(Uint32Array);

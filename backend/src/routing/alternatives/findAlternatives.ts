@@ -36,7 +36,7 @@ function isDistinctRoute(
 ): boolean {
   return (
     known.getLargestOverlap(route) <= MAX_OVERLAP &&
-    !hasLoop(search.metric, route, known.routes[0]) &&
+    !hasLoop(search, route, known.routes[0]) &&
     !waypoints.some(waypoint => hasPointlessDetour(search, route, waypoint))
   );
 }

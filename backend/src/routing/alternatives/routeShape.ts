@@ -1,4 +1,3 @@
-import type { Metric } from '../metrics/metric.ts';
 import type { FoundLeg, FoundRoute } from '../search/foundRoute.ts';
 import type { TripSearch, Waypoint } from '../search/TripSearch.ts';
 
@@ -6,21 +5,31 @@ import type { TripSearch, Waypoint } from '../search/TripSearch.ts';
 const WINDOW_SHARE = 0.05;
 const MAX_WINDOW_STRETCH = 1.25;
 
-function findRepeatedNodes({ headNode }: Metric, { edges }: FoundLeg): Uint32Array {
-  const nodes = new Uint32Array(edges.slice(0, -1))
-    .map(directedEdge => headNode[directedEdge])
-    .sort();
-  return nodes.filter((node, index) => index > 0 && node === nodes[index - 1]);
+function findRepeatedNodes({ metric, buffers }: TripSearch, { edges }: FoundLeg): number[] {
+  const { headNode } = metric;
+  const { isNodeVisited } = buffers;
+  const repeatedNodes: number[] = [];
+  for (let index = 0; index < edges.length - 1; index++) {
+    const node = headNode[edges[index]];
+    if (isNodeVisited[node]) {
+      repeatedNodes.push(node);
+    }
+    isNodeVisited[node] = 1;
+  }
+  for (const directedEdge of edges) {
+    isNodeVisited[headNode[directedEdge]] = 0;
+  }
+  return repeatedNodes;
 }
 
 /** A loop that the best route makes too, such as round a block to face the other way, is allowed. */
-export function hasLoop(metric: Metric, route: FoundRoute, best: FoundRoute): boolean {
+export function hasLoop(search: TripSearch, route: FoundRoute, best: FoundRoute): boolean {
   return route.legs.some((leg, legIndex) => {
-    const repeatedNodes = findRepeatedNodes(metric, leg);
+    const repeatedNodes = findRepeatedNodes(search, leg);
     if (repeatedNodes.length === 0) {
       return false;
     }
-    const allowedNodes = findRepeatedNodes(metric, best.legs[legIndex]);
+    const allowedNodes = findRepeatedNodes(search, best.legs[legIndex]);
     return repeatedNodes.some(node => !allowedNodes.includes(node));
   });
 }

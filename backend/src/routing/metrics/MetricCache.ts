@@ -1,10 +1,11 @@
 import { LRUCache } from 'lru-cache';
-import { getEdge } from '../../roads/index.ts';
+import { getEdge, type RoadGraph } from '../../roads/index.ts';
 import type { CostModel } from '../costs/CostModel.ts';
 import { getProfileKey } from '../costs/drivingProfile.ts';
 import { countsNetwork } from '../costs/objectives.ts';
 import type { RoadRules } from '../costs/roadRules.ts';
 import {
+  allocateMetric,
   copyMetric,
   customizeMetric,
   getMetricByteLength,
@@ -49,22 +50,14 @@ function findChangedEdges(
   return changedEdges;
 }
 
-function buildMetric(costModel: CostModel): Metric {
-  const edgeCosts = new Float32Array(2 * costModel.graph.edgeCount);
-  for (let directedEdge = 0; directedEdge < edgeCosts.length; directedEdge++) {
-    edgeCosts[directedEdge] = costModel.getThroughCost(directedEdge);
+function setCosts(metric: Metric, costModel: CostModel, similar?: CacheEntry): void {
+  const changedEdges = similar && findChangedEdges(similar, costModel.terms.rules);
+  if (changedEdges) {
+    copyMetric(similar.metric, metric);
+    updateMetric(metric, new Map(changedEdges.map(edge => [edge, costModel.getThroughCost(edge)])));
+  } else {
+    customizeMetric(metric, edge => costModel.getThroughCost(edge));
   }
-  return customizeMetric(costModel.graph, edgeCosts);
-}
-
-function deriveMetric(costModel: CostModel, similar: CacheEntry): Metric {
-  const changedEdges = findChangedEdges(similar, costModel.terms.rules);
-  if (!changedEdges) {
-    return buildMetric(costModel);
-  }
-  const metric = copyMetric(similar.metric);
-  updateMetric(metric, new Map(changedEdges.map(edge => [edge, costModel.getThroughCost(edge)])));
-  return metric;
 }
 
 /** Keyed on content, so vehicles and permits that close the same edges share a metric. */
@@ -72,15 +65,14 @@ export class MetricCache {
   private readonly entries: LRUCache<string, CacheEntry>;
   private useCount = 0;
 
-  constructor(maxBytes: number) {
+  constructor(graph: RoadGraph, maxBytes: number) {
+    const count = Math.floor(maxBytes / getMetricByteLength(graph));
     this.entries = new LRUCache({
-      max: MAX_METRIC_COUNT,
-      maxSize: maxBytes,
-      sizeCalculation: entry =>
-        Math.min(getMetricByteLength(entry.metric), Math.floor(maxBytes / MIN_METRIC_COUNT)),
+      max: Math.min(MAX_METRIC_COUNT, Math.max(MIN_METRIC_COUNT, count)),
     });
   }
 
+  /** The metric is valid until the next call, which may evict it and reuse its memory. */
   getMetric(costModel: CostModel): Metric {
     const { objective, terms } = costModel;
     const { offNetworkFactor, offNetworkCostPerM, closureCost } = objective;
@@ -94,31 +86,34 @@ export class MetricCache {
     const key = [familyKey, terms.rules.flagsKey, networkKey].join();
     let entry = this.entries.get(key);
     if (!entry) {
-      const similar = this.entries.find(other => other.familyKey === familyKey);
-      const metric = similar ? deriveMetric(costModel, similar) : buildMetric(costModel);
-      const { flags, offNetworkM } = terms.rules;
-      entry = { familyKey, metric, flags, offNetworkM, lastUse: 0 };
-      this.evictDerivable(entry);
+      entry = this.createEntry(costModel, familyKey);
       this.entries.set(key, entry);
     }
     entry.lastUse = ++this.useCount;
     return entry.metric;
   }
 
-  /** Makes room for `added` by evicting, if it can, a metric that is quick to derive again or idle. */
-  private evictDerivable(added: CacheEntry): void {
+  private createEntry(costModel: CostModel, familyKey: string): CacheEntry {
     const { entries } = this;
-    if (entries.calculatedSize + getMetricByteLength(added.metric) <= entries.maxSize) {
-      return;
-    }
-    const familyKeys = [added, ...entries.values()].map(entry => entry.familyKey);
-    const victim = [...entries.entries()].findLast(
+    const similar = entries.find(other => other.familyKey === familyKey);
+    const metric =
+      entries.size < entries.max ? allocateMetric(costModel.graph) : this.evictMetric(familyKey);
+    setCosts(metric, costModel, similar);
+    const { flags, offNetworkM } = costModel.terms.rules;
+    return { familyKey, metric, flags, offNetworkM, lastUse: 0 };
+  }
+
+  /** The least recently used of those that are idle or quick to derive again, or else of all. */
+  private evictMetric(addedFamilyKey: string): Metric {
+    const oldestFirst = [...this.entries.entries()].reverse();
+    const familyKeys = [addedFamilyKey, ...oldestFirst.map(([, entry]) => entry.familyKey)];
+    const expendable = oldestFirst.find(
       ([, { familyKey, lastUse }]) =>
         familyKeys.indexOf(familyKey) !== familyKeys.lastIndexOf(familyKey) ||
         this.useCount - lastUse > MAX_IDLE_USE_COUNT,
     );
-    if (victim) {
-      entries.delete(victim[0]);
-    }
+    const [key, { metric }] = expendable ?? oldestFirst[0];
+    this.entries.delete(key);
+    return metric;
   }
 }

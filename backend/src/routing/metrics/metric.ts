@@ -68,23 +68,26 @@ function customizeRank(metric: Metric, rank: number, arcByHead: Int32Array): voi
   applyLowerTriangles(metric, rank, arcByHead);
 }
 
-/** The metric keeps `edgeCosts` and changes it in `updateMetric`. */
-export function customizeMetric(
-  { hierarchy, headNode }: MetricGraph,
-  edgeCosts: Float32Array,
-): Metric {
-  const metric = {
+/** Its costs are all zero until `customizeMetric` or `copyMetric` sets them. */
+export function allocateMetric({ hierarchy, headNode }: MetricGraph): Metric {
+  return {
     hierarchy,
     headNode,
-    edgeCosts,
+    edgeCosts: new Float32Array(headNode.length),
     upwardCosts: new Float32Array(hierarchy.arcHead.length),
     downwardCosts: new Float32Array(hierarchy.arcHead.length),
   };
+}
+
+export function customizeMetric(metric: Metric, getCost: (directedEdge: number) => number): void {
+  const { hierarchy, edgeCosts } = metric;
+  for (let directedEdge = 0; directedEdge < edgeCosts.length; directedEdge++) {
+    edgeCosts[directedEdge] = getCost(directedEdge);
+  }
   const { arcByHead } = getBuffers(hierarchy);
   for (let rank = 0; rank < hierarchy.nodeRank.length; rank++) {
     customizeRank(metric, rank, arcByHead);
   }
-  return metric;
 }
 
 /** A changed arc is in a lower triangle of its own head and of each lower head of the same tail. */
@@ -122,16 +125,12 @@ export function updateMetric(metric: Metric, costsByEdge: ReadonlyMap<number, nu
   }
 }
 
-export function copyMetric(metric: Metric): Metric {
-  return {
-    hierarchy: metric.hierarchy,
-    headNode: metric.headNode,
-    edgeCosts: metric.edgeCosts.slice(),
-    upwardCosts: metric.upwardCosts.slice(),
-    downwardCosts: metric.downwardCosts.slice(),
-  };
+export function copyMetric(source: Metric, target: Metric): void {
+  target.edgeCosts.set(source.edgeCosts);
+  target.upwardCosts.set(source.upwardCosts);
+  target.downwardCosts.set(source.downwardCosts);
 }
 
-export function getMetricByteLength({ edgeCosts, upwardCosts, downwardCosts }: Metric): number {
-  return edgeCosts.byteLength + upwardCosts.byteLength + downwardCosts.byteLength;
+export function getMetricByteLength({ hierarchy, headNode }: MetricGraph): number {
+  return Float32Array.BYTES_PER_ELEMENT * (headNode.length + 2 * hierarchy.arcHead.length);
 }

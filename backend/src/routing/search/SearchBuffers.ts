@@ -16,6 +16,8 @@ export class SearchBuffers {
   readonly rejoinPotential: HierarchyPotential;
   /** By directed edge: a bit for each of those routes that uses it. */
   readonly routeMasks: Uint8Array;
+  /** By node. All zeros between uses. */
+  readonly isNodeVisited: Uint8Array;
   /** By directed edge: the only edge that a search may take after it, or ANY_EDGE. */
   readonly forcedSuccessors: Int32Array;
   private readonly graph: RoadGraph;
@@ -29,6 +31,7 @@ export class SearchBuffers {
     this.createPotential = createPotential;
     this.labels = new LabelStore(graph.turns.stateCount);
     this.forcedSuccessors = new Int32Array(2 * graph.edgeCount).fill(ANY_EDGE);
+    this.isNodeVisited = new Uint8Array(graph.nodeCount);
     this.routeMasks = new Uint8Array(2 * graph.edgeCount);
     this.forkPotential = new HierarchyPotential(graph.hierarchy);
     this.rejoinPotential = new HierarchyPotential(graph.hierarchy);

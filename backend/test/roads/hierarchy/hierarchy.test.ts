@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildAdjacency } from '../../../src/roads/hierarchy/adjacency.ts';
+import { groupRanksByNode } from '../../../src/roads/hierarchy/groupRanks.ts';
 import { buildHierarchy } from '../../../src/roads/hierarchy/hierarchy.ts';
 import { findBestVertexCut } from '../../../src/roads/hierarchy/vertexCut.ts';
 import { createRandomGraph } from '../../support/randomGraph.ts';
@@ -29,4 +30,10 @@ test('reroutes flow when the shortest path blocks two disjoint ones', () => {
   const disjointPaths = [0, 5, 5, 6, 6, 4, 1, 7, 7, 8, 8, 3];
   const adjacency = buildAdjacency(9, [...shortestPath, ...disjointPaths]);
   expect(findBestVertexCut(adjacency, [{ sources: [0, 1], sinks: [3, 4] }])).toEqual([0, 1]);
+});
+
+test('groups ranks by node, and keeps each node below its parent', () => {
+  const pathOfFive = buildAdjacency(5, [0, 1, 1, 2, 2, 3, 3, 4]);
+  const endsFirst = Int32Array.of(0, 2, 4, 3, 1);
+  expect([...groupRanksByNode(endsFirst, pathOfFive)]).toEqual([2, 3, 4, 1, 0]);
 });
