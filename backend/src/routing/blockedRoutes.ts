@@ -43,7 +43,7 @@ export function visitBlockedRoutes(
       const route = search.findBestRoute();
       const closedEdges = route ? findClosedEdges(costModel, route) : [];
       const obstacleEdges = route && closedEdges.length > 0 ? visitRoute(route) : null;
-      if (!obstacleEdges || count === MAX_BLOCKED_ROUTE_COUNT) {
+      if (!route || !obstacleEdges || count === MAX_BLOCKED_ROUTE_COUNT) {
         return;
       }
       const costsByEdge = new Map<number, number>();
