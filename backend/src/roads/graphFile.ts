@@ -3,8 +3,7 @@
  * the graph itself with every typed array replaced by its location, so a new array needs no code.
  */
 import { createHash, randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { mkdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { RoadGraph } from './graph/roadGraph.ts';
 
@@ -15,7 +14,8 @@ const MANIFEST_LENGTH_OFFSET = 12;
 const PREAMBLE_LENGTH = 16;
 /** A Float64Array must begin at a multiple of 8 bytes. */
 const ALIGNMENT = 8;
-const READ_CHUNK_BYTES = 4 * 1024 * 1024;
+/** One read may not exceed 2 GiB. */
+const READ_CHUNK_BYTES = 2 ** 30;
 
 const ARRAY_TYPES = {
   Int8Array,
@@ -111,15 +111,28 @@ export async function writeGraphFile(directory: string, graph: RoadGraph): Promi
   return fileName;
 }
 
+async function readSharedBuffer(path: string): Promise<SharedArrayBuffer> {
+  const file = await open(path);
+  try {
+    const bytes = new Uint8Array(new SharedArrayBuffer((await file.stat()).size));
+    let byteOffset = 0;
+    while (byteOffset < bytes.length) {
+      const chunk = bytes.subarray(byteOffset, byteOffset + READ_CHUNK_BYTES);
+      const { bytesRead } = await file.read(chunk, 0, chunk.length, byteOffset);
+      if (bytesRead === 0) {
+        throw new Error(`The road graph ${path} was truncated while it was being read.`);
+      }
+      byteOffset += bytesRead;
+    }
+    return bytes.buffer;
+  } finally {
+    await file.close();
+  }
+}
+
 /** Every array of the returned graph is a view of one SharedArrayBuffer. */
 export async function readGraphFile(path: string): Promise<RoadGraph> {
-  const buffer = new SharedArrayBuffer((await stat(path)).size);
-  const chunks: AsyncIterable<Buffer> = createReadStream(path, { highWaterMark: READ_CHUNK_BYTES });
-  let byteOffset = 0;
-  for await (const chunk of chunks) {
-    new Uint8Array(buffer, byteOffset, chunk.length).set(chunk);
-    byteOffset += chunk.length;
-  }
+  const buffer = await readSharedBuffer(path);
   try {
     return decodeGraph(buffer);
   } catch (cause) {
