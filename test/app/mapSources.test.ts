@@ -2,7 +2,7 @@ import { featureFilter, validateStyleMin } from '@maplibre/maplibre-gl-style-spe
 import { measureLine } from '@spanwise/core';
 import { expect, test } from 'vitest';
 import { createEndpointSource } from '../../src/shared/map/endpointSource';
-import { createOverlaySource } from '../../src/shared/map/overlaySource';
+import { createOverlaySources } from '../../src/shared/map/overlaySource';
 import { createRouteSource, getRouteColor } from '../../src/shared/map/routeSource';
 import {
   createClusteredStructureSource,
@@ -13,7 +13,7 @@ import { route } from '../standIns';
 
 test('all the layers together form a valid style', () => {
   const sources = [
-    createOverlaySource([], {}, 'metric'),
+    ...Object.values(createOverlaySources([], {}, 'metric')),
     createRouteSource([route]),
     createClusteredStructureSource([]),
     createTripStructureSource([]),

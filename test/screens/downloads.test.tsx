@@ -48,7 +48,7 @@ describe('Route detail', () => {
     api.setHandler('getOverlays', () => ({ features, isTruncated: false }));
     await pressControl('Download for offline');
     await pressControl('Later');
-    expect(getSourceProperties('overlays')).toMatchObject([{ figure: '4.35' }]);
+    expect(getSourceProperties('overlay-signs')).toMatchObject([{ figure: '4.35' }]);
   });
 
   test('pauses and resumes a download', async () => {

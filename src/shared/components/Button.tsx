@@ -28,6 +28,8 @@ interface ButtonProps extends ButtonAction {
   variant?: ButtonVariant;
   /** Needed only when `label` is ambiguous without its surroundings. */
   accessibilityLabel?: string;
+  /** A smaller second line, such as a download's size. */
+  detail?: string;
   isLoading?: boolean;
   isDisabled?: boolean;
   /** For a map screen's main action, and for use while driving. */
@@ -40,6 +42,7 @@ export function Button({
   icon,
   variant = 'primary',
   accessibilityLabel = label,
+  detail,
   isLoading = false,
   isDisabled = false,
   isLarge = false,
@@ -49,6 +52,7 @@ export function Button({
   return (
     <Container
       accessibilityLabel={accessibilityLabel}
+      accessibilityHint={detail}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
@@ -58,14 +62,21 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={colors[color]} />}
       {!isLoading && icon && <Icon name={icon} color={color} size={isLarge ? 24 : 20} />}
-      <Text
-        variant={isLarge ? 'heading' : 'bodyStrong'}
-        color={color}
-        align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
-        {label}
-      </Text>
+      <Labels>
+        <Text
+          variant={isLarge ? 'heading' : 'bodyStrong'}
+          color={color}
+          align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="label" color={color} align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {detail}
+          </Text>
+        ) : null}
+      </Labels>
     </Container>
   );
 }
@@ -77,6 +88,10 @@ function getBackgroundColor({ colors }: Theme, variant: ButtonVariant): string {
   return variant === 'plain' ? 'transparent' : toTint(colors[CONTENT_COLORS[variant]]);
 }
 
+const Labels = styled.View`
+  flex-shrink: 1;
+`;
+
 const Container = styled(Touchable)<{
   $variant: ButtonVariant;
   $isLarge: boolean;
@@ -87,7 +102,7 @@ const Container = styled(Touchable)<{
   justify-content: center;
   gap: ${spacing.sm}px;
   ${({ $isLarge }) => ($isLarge ? `min-height: ${sizes.drivingTouchTarget}px;` : '')}
-  padding: ${spacing.sm}px ${spacing.md}px;
+  padding: ${spacing.xs}px ${spacing.md}px;
   border-radius: ${({ theme }) => theme.buttonRadius}px;
   background-color: ${({ theme, $variant }) => getBackgroundColor(theme, $variant)};
   opacity: ${({ $isDimmed }) => ($isDimmed ? 0.45 : 1)};

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { css } from 'styled-components/native';
 import { radii, sizes, spacing, themeColor, type ColorRole } from '../constants/theme';
+import { keepUnitsTogether } from '../wording';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -35,7 +36,7 @@ export function FieldError({ message }: { message: string }) {
     <Row $gap="xs" $align="flex-start">
       <Icon name="alert-circle-outline" color="danger" size={18} />
       <Text role="alert" aria-live="polite" variant="caption" color="danger">
-        {message}
+        {keepUnitsTogether(message)}
       </Text>
     </Row>
   );

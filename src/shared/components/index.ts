@@ -6,6 +6,7 @@ export { Card, PressableCard, RowCard } from './Card';
 export { Chip, ChipGroup, MultiChipGroup, type ChipOption } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
 export { Field, FieldError, type FieldProps } from './Field';
+export { FigureRow } from './FigureRow';
 export { GlassPanel, GlassThemeProvider } from './GlassPanel';
 export { Icon, IconDisc, type IconName } from './Icon';
 export { IconButton, MapButton } from './IconButton';

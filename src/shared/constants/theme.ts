@@ -106,7 +106,7 @@ export const mapColors = {
   structure: '#7D8FB3',
   warned: '#FFB020',
   closed: '#FF3B30',
-  network: '#8499CC',
+  network: '#6F8CDE',
   dangerousGoods: '#F472B6',
   label: '#FFFFFF',
 } as const;

@@ -40,13 +40,13 @@ function OverlaySettings() {
           />
         ))}
       </Column>
-      <MapLegend />
       <ChipGroup
         label={t('appearance.label')}
         options={APPEARANCES.map(value => ({ value, label: t(`appearance.${value}`) }))}
         value={mapAppearance}
         onChange={value => updateSettings({ mapAppearance: value })}
       />
+      <MapLegend />
     </Column>
   );
 }

@@ -3,6 +3,7 @@ export { createFitCamera, createRegionCamera } from './cameras';
 export { createEndpointSource } from './endpointSource';
 export { matchProperty, ROUND_LINE_LAYOUT, scaleByZoom } from './expressions';
 export { createFeatureCollection, createLineFeature, createPointFeature } from './features';
+export type { OverlaySources } from './overlaySource';
 export { createRouteSource, getPressedRouteIndex, getRouteColor } from './routeSource';
 export {
   createClusteredStructureSource,

@@ -1,4 +1,3 @@
-import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { OverlayFeature, OverlayKind, UnitSystem } from '@spanwise/core';
 import type { Feature } from 'geojson';
 import { mapColors, signColors } from '../constants/theme';
@@ -6,9 +5,10 @@ import type { MapLayer, MapSource } from '../services/map';
 import { getSignText } from '../wording';
 import { matchProperty, ROUND_LINE_LAYOUT, scaleByZoom } from './expressions';
 import { createFeatureCollection, createPointFeature } from './features';
-import { createHeightSignLayer, isHeightSign } from './heightSignLayer';
+import { createHeightSignLayer } from './heightSignLayer';
 
 const source = 'overlays';
+const SIGN_SOURCE_ID = 'overlay-signs';
 const HEIGHT_SIGN_MIN_ZOOM = 11;
 
 export const OVERLAY_NAMES = ['networks', 'height', 'dangerousGoods'] as const;
@@ -21,13 +21,7 @@ const OVERLAY_NAME_BY_KIND: Record<OverlayKind, OverlayName> = {
   dangerous_goods: 'dangerousGoods',
 };
 
-const isBanPoint: ExpressionSpecification = [
-  'all',
-  ['==', ['geometry-type'], 'Point'],
-  ['!', isHeightSign],
-];
-
-const LAYERS: MapLayer[] = [
+const ROAD_LAYERS: MapLayer[] = [
   {
     source,
     id: 'overlay-network',
@@ -62,7 +56,7 @@ const LAYERS: MapLayer[] = [
     source,
     id: 'overlay-ban-point',
     type: 'circle',
-    filter: isBanPoint,
+    filter: ['==', ['geometry-type'], 'Point'],
     paint: {
       'circle-radius': scaleByZoom(2, 4, 6),
       'circle-color': [
@@ -74,11 +68,13 @@ const LAYERS: MapLayer[] = [
       ],
     },
   },
+];
+
+const SIGN_LAYERS: MapLayer[] = [
   {
-    source,
+    source: SIGN_SOURCE_ID,
     id: 'overlay-height-dot',
     type: 'circle',
-    filter: isHeightSign,
     paint: {
       'circle-radius': 3,
       'circle-color': signColors.disc,
@@ -88,30 +84,40 @@ const LAYERS: MapLayer[] = [
   },
   {
     // Of signs that would overlap, only the one with the lowest clearance is drawn.
-    ...createHeightSignLayer(source, { 'symbol-sort-key': ['get', 'maxHeightM'] }),
+    ...createHeightSignLayer(SIGN_SOURCE_ID, { 'symbol-sort-key': ['get', 'maxHeightM'] }),
     minzoom: HEIGHT_SIGN_MIN_ZOOM,
   },
 ];
 
 /** A height limit is drawn as a sign, at the middle vertex when it covers a line. */
-function toDrawnFeature(feature: OverlayFeature, units: UnitSystem): Feature {
-  const { geometry, properties } = feature;
+function toSignFeatures({ geometry, properties }: OverlayFeature, units: UnitSystem): Feature[] {
   if (properties.overlay !== 'height' || properties.maxHeightM === undefined) {
-    return feature;
+    return [];
   }
   const positions = geometry.type === 'Point' ? [geometry.coordinates] : geometry.coordinates;
   const [lon, lat] = positions[Math.floor(positions.length / 2)];
   const { figure } = getSignText('height', properties.maxHeightM, units);
-  return createPointFeature({ lat, lon }, { figure, maxHeightM: properties.maxHeightM });
+  return [createPointFeature({ lat, lon }, { figure, maxHeightM: properties.maxHeightM })];
 }
 
-export function createOverlaySource(
+/** Routes are drawn between the two, so that they cover a network's lines but never a sign. */
+export interface OverlaySources {
+  roads: MapSource;
+  signs: MapSource;
+}
+
+export function createOverlaySources(
   features: readonly OverlayFeature[],
   visibility: Record<OverlayName, boolean>,
   units: UnitSystem,
-): MapSource {
-  const drawnFeatures = features
-    .filter(({ properties }) => visibility[OVERLAY_NAME_BY_KIND[properties.overlay]])
-    .map(feature => toDrawnFeature(feature, units));
-  return { id: source, data: createFeatureCollection(drawnFeatures), layers: LAYERS };
+): OverlaySources {
+  const visibleFeatures = features.filter(
+    ({ properties }) => visibility[OVERLAY_NAME_BY_KIND[properties.overlay]],
+  );
+  const roadFeatures = visibleFeatures.filter(({ properties }) => properties.overlay !== 'height');
+  const signFeatures = visibleFeatures.flatMap(feature => toSignFeatures(feature, units));
+  return {
+    roads: { id: source, data: createFeatureCollection(roadFeatures), layers: ROAD_LAYERS },
+    signs: { id: SIGN_SOURCE_ID, data: createFeatureCollection(signFeatures), layers: SIGN_LAYERS },
+  };
 }

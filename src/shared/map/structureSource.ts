@@ -51,7 +51,7 @@ const CLUSTER_OPTIONS: MapClusterOptions = {
 const NAME_MIN_ZOOM = 12;
 const MAX_LABEL_LENGTH = 28;
 /** Puts the status of a height sign or a cluster on its rim. */
-const BADGE_OFFSET: [number, number] = [15, -15];
+const BADGE_OFFSET: [number, number] = [14, -14];
 const BADGE_RADIUS = 7;
 
 const isCluster: ExpressionSpecification = ['has', 'point_count'];
@@ -73,7 +73,12 @@ function createClusterLayers(source: string): MapLayer[] {
       paint: {
         'circle-radius': ['step', ['get', 'point_count'], 14, 10, 17, 100, 21],
         'circle-color': mapColors.casing,
-        'circle-stroke-color': glassTheme.colors.accent,
+        'circle-stroke-color': [
+          'case',
+          needsAttention,
+          selectByStatus('color'),
+          glassTheme.colors.accent,
+        ],
         'circle-stroke-width': 2,
       },
     },
@@ -149,7 +154,7 @@ function createNameLayer(
     layout: {
       'text-field': ['get', 'name'],
       'text-size': 12,
-      'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
+      'text-variable-anchor': ['left', 'top', 'bottom', 'right'],
       'text-radial-offset': ['case', isHeightSign, 1.9, 1.4],
       'text-justify': 'auto',
       'text-max-width': 9,

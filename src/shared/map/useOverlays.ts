@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useIsOnline, useRecords, useServices, useSettings } from '../../store/hooks';
 import { useDebouncedRequest } from '../hooks/useDebouncedRequest';
 import type { MapViewport } from '../services/map';
-import { createOverlaySource, OVERLAY_NAMES } from './overlaySource';
+import { createOverlaySources, OVERLAY_NAMES } from './overlaySource';
 
 const REQUEST_DELAY_MS = 250;
 
@@ -37,15 +37,15 @@ export function useOverlays(networks?: readonly Network[]) {
   }, [api, isEnabled, query]);
   const { data, error } = useDebouncedRequest(request, REQUEST_DELAY_MS);
 
-  const source = useMemo(() => {
+  const sources = useMemo(() => {
     const features = (data?.features ?? []).filter(({ properties: { overlay, network } }) => {
       const belongsToNetwork = overlay === 'network' || overlay === 'network_ban';
       return !belongsToNetwork || !network || !networks || networks.includes(network);
     });
-    return createOverlaySource(features, visibility, units);
+    return createOverlaySources(features, visibility, units);
   }, [data, networks, visibility, units]);
   return {
-    source,
+    sources,
     onIdle: setViewport,
     hasFailed: error !== undefined,
     isTruncated: isEnabled && data?.isTruncated === true,

@@ -136,11 +136,11 @@ describe('overlays', () => {
     app.api.setHandler('getOverlays', () => ({ features, isTruncated: false }));
     await runAndFlush(() => getMapProps().onIdle(VIEWPORT));
     await waitFor(() =>
-      expect(getSourceProperties('overlays')).toMatchObject([{ figure: '4.35' }]),
+      expect(getSourceProperties('overlay-signs')).toMatchObject([{ figure: '4.35' }]),
     );
     await pressControl('Map layers');
     await pressControl('Height limits', 'switch');
-    expect(getSourceProperties('overlays')).toEqual([]);
+    expect(getSourceProperties('overlay-signs')).toEqual([]);
   });
 
   test('show only the networks of the active permit', async () => {

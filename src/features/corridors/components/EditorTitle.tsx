@@ -2,7 +2,7 @@ import type { Permit } from '@spanwise/core';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Column, GlassPanel, IconButton, Text } from '../../../shared/components';
-import { spacing } from '../../../shared/constants/theme';
+import { MAX_OVERLAY_FONT_SCALE, spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/navigation/stack';
 
 export function EditorTitle({ permit, onUndo }: { permit: Permit; onUndo?: () => void }) {
@@ -17,10 +17,20 @@ export function EditorTitle({ permit, onUndo }: { permit: Permit; onUndo?: () =>
         onPress={() => navigation.goBack()}
       />
       <Column $fill $gap="none">
-        <Text role="heading" variant="bodyStrong" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="bodyStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+        >
           {t('editor.title')}
         </Text>
-        <Text variant="caption" color="secondary" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="secondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+        >
           {permit.reference}
         </Text>
       </Column>

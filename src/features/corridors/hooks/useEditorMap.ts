@@ -22,7 +22,7 @@ export function useEditorMap(
   position: LatLon | null,
   padding: MapPadding,
 ) {
-  const overlays = useOverlays();
+  const { sources: overlays, onIdle } = useOverlays();
   const idleCamera = useIdleCamera(position, padding);
   const [isCameraFree, setIsCameraFree] = useState(false);
 
@@ -32,8 +32,14 @@ export function useEditorMap(
     [violations],
   );
   const sources = useMemo(
-    () => [overlays.source, routeSource, blockerSource, createPointSource(points, selectedIndex)],
-    [overlays.source, routeSource, blockerSource, points, selectedIndex],
+    () => [
+      overlays.roads,
+      routeSource,
+      overlays.signs,
+      blockerSource,
+      createPointSource(points, selectedIndex),
+    ],
+    [overlays, routeSource, blockerSource, points, selectedIndex],
   );
 
   const automaticCamera = useMemo(() => {
@@ -46,6 +52,6 @@ export function useEditorMap(
     camera: isCameraFree ? FREE_CAMERA : automaticCamera,
     isCameraFree,
     setIsCameraFree,
-    onIdle: overlays.onIdle,
+    onIdle,
   };
 }

@@ -38,8 +38,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const overlays = useOverlays(permit?.networks);
   const markers = useStructureMarkers(vehicle, permit);
   const sources = useMemo(
-    () => [overlays.source, markers.source],
-    [overlays.source, markers.source],
+    () => [overlays.sources.roads, overlays.sources.signs, markers.source],
+    [overlays.sources, markers.source],
   );
   const [structureId, setStructureId] = useState<string | null>(null);
   const structure = useRecord('structures', structureId);

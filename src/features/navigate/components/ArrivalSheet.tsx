@@ -8,11 +8,11 @@ import {
   MapOverlay,
   MapSheet,
   Row,
-  Text,
 } from '../../../shared/components';
 import { formatDuration } from '../../../shared/wording';
 import type { DrivingLayout } from '../hooks/useDrivingLayout';
 import { useTrip } from '../hooks/useTrip';
+import { DrivingText } from './DrivingText';
 
 export function ArrivalSheet({ layout }: { layout: DrivingLayout }) {
   const { t } = useTranslation('navigate');
@@ -27,12 +27,12 @@ export function ArrivalSheet({ layout }: { layout: DrivingLayout }) {
       <Row $gap="md">
         <IconDisc name="flag-checkered" tone="good" size={64} />
         <Column $fill $gap="none">
-          <Text role="heading" variant="title">
+          <DrivingText role="heading" variant="title">
             {t('arrival.title')}
-          </Text>
-          <Text color="secondary" numberOfLines={2}>
+          </DrivingText>
+          <DrivingText color="secondary" numberOfLines={2}>
             {trip.details.destinationName}
-          </Text>
+          </DrivingText>
         </Column>
       </Row>
       <Column $gap="none">

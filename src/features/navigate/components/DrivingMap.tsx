@@ -30,7 +30,7 @@ function useDrivingSources(): MapSource[] {
   const checkedRoute = useGuidance(({ prepared }) => prepared.route);
   const closedStructures = useGuidance(({ closedRoads }) => closedRoads.structures);
 
-  const overlaySource = useDownloadedOverlays(plannedRoute?.id);
+  const overlays = useDownloadedOverlays(plannedRoute?.id);
   const routeSources = useMemo(
     () =>
       plannedRoute
@@ -52,8 +52,8 @@ function useDrivingSources(): MapSource[] {
   }, [checkedRoute, closedStructures]);
 
   return useMemo(
-    () => [overlaySource, ...routeSources, maneuverSource, structureSource],
-    [overlaySource, routeSources, maneuverSource, structureSource],
+    () => [overlays.roads, ...routeSources, maneuverSource, overlays.signs, structureSource],
+    [overlays, routeSources, maneuverSource, structureSource],
   );
 }
 

@@ -1,6 +1,6 @@
 import type { Route } from '@spanwise/core';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Text } from '../../../shared/components';
+import { Button } from '../../../shared/components';
 import { useIsOnline, useServices } from '../../../store/hooks';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
@@ -11,19 +11,13 @@ export function DownloadButton({ route, onPress }: { route: Route; onPress: () =
   const { tilePacks } = useServices();
   const megabytes = Math.ceil(tilePacks.estimateSizeBytes(route.distanceM) / BYTES_PER_MEGABYTE);
   return (
-    <Column $gap="xs">
-      <Button
-        label={t(isOnline ? 'download.start' : 'download.needsConnection')}
-        icon="download-outline"
-        variant="secondary"
-        isDisabled={!isOnline}
-        onPress={onPress}
-      />
-      {megabytes > 0 && (
-        <Text variant="caption" color="secondary" align="center">
-          {t('download.estimate', { megabytes })}
-        </Text>
-      )}
-    </Column>
+    <Button
+      label={t(isOnline ? 'download.start' : 'download.needsConnection')}
+      detail={megabytes > 0 ? t('download.estimate', { megabytes }) : undefined}
+      icon="download-outline"
+      variant="secondary"
+      isDisabled={!isOnline}
+      onPress={onPress}
+    />
   );
 }

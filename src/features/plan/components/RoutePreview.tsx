@@ -20,15 +20,16 @@ export function RoutePreview({ route }: { route: Route }) {
   const { t } = useTranslation('routeDetail');
   const { height: screenHeight } = useSafeAreaFrame();
   const camera = useMemo(() => createFitCamera(decodePolyline(route.polyline)), [route.polyline]);
-  const overlaySource = useDownloadedOverlays(route.id);
+  const overlays = useDownloadedOverlays(route.id);
   const sources = useMemo(
     () => [
-      overlaySource,
+      overlays.roads,
       createRouteSource([route]),
+      overlays.signs,
       createTripStructureSource(getWarnedMarkers(route)),
       createEndpointSource(route),
     ],
-    [overlaySource, route],
+    [overlays, route],
   );
   return (
     <Frame style={{ height: screenHeight * HEIGHT_FRACTION }}>

@@ -1,23 +1,9 @@
 import { formatDistance, type Route } from '@spanwise/core';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, Column, Divider, Row, Text } from '../../../shared/components';
-import type { ColorRole } from '../../../shared/constants/theme';
+import { Badge, Card, Column, Divider, FigureRow, Row, Text } from '../../../shared/components';
 import { formatDuration, formatNetwork, formatVehicleSize } from '../../../shared/wording';
 import { useRecord, useSettings } from '../../../store/hooks';
 import { countWarnedStructures } from '../utils/response';
-
-function Figure({ label, value, color }: { label: string; value: string; color?: ColorRole }) {
-  return (
-    <Column accessible $gap="none">
-      <Text variant="label" color="secondary">
-        {label}
-      </Text>
-      <Text variant="title" color={color}>
-        {value}
-      </Text>
-    </Column>
-  );
-}
 
 interface RouteSummaryProps {
   route: Route;
@@ -36,15 +22,17 @@ export function RouteSummary({ route, destinationName, isCompliant }: RouteSumma
       <Text role="heading" variant="heading">
         {destinationName}
       </Text>
-      <Row $wrap $gap="md" $justify="space-between">
-        <Figure label={t('time')} value={formatDuration(route.durationS)} />
-        <Figure label={t('distance')} value={formatDistance(route.distanceM, units)} />
-        <Figure
-          label={t('warnings')}
-          value={String(warnedCount)}
-          color={warnedCount > 0 ? 'caution' : 'text'}
-        />
-      </Row>
+      <FigureRow
+        figures={[
+          { label: t('time'), value: formatDuration(route.durationS) },
+          { label: t('distance'), value: formatDistance(route.distanceM, units) },
+          {
+            label: t('warnings'),
+            value: String(warnedCount),
+            color: warnedCount > 0 ? 'caution' : 'text',
+          },
+        ]}
+      />
       <Divider />
       {vehicle && permit && (
         <Column $gap="none">

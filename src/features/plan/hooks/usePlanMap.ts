@@ -8,6 +8,7 @@ import {
   getWarnedMarkers,
   useIdleCamera,
   useStructureMarkers,
+  type OverlaySources,
 } from '../../../shared/map';
 import type { MapCamera, MapPadding, MapSource } from '../../../shared/services/map';
 import { getClosedMarkers, listViolations } from '../utils/response';
@@ -36,13 +37,13 @@ function useResultView(response: RouteResponse | null) {
   };
 }
 
-function createResultSources(response: RouteResponse, selectedIndex: number): MapSource[] {
+function createResultStructureSource(response: RouteResponse, selectedIndex: number): MapSource {
   const { routes } = response;
   const warnedMarkers = routes.length > 0 ? getWarnedMarkers(routes[selectedIndex]) : [];
-  return [
-    createRouteSource(routes, selectedIndex),
-    createTripStructureSource([...warnedMarkers, ...getClosedMarkers(listViolations(response))]),
-  ];
+  return createTripStructureSource([
+    ...warnedMarkers,
+    ...getClosedMarkers(listViolations(response)),
+  ]);
 }
 
 function getResultPoints(response: RouteResponse): LatLon[] {
@@ -56,31 +57,34 @@ interface PlanMapInput {
   editor: StopEditor | null;
   position: LatLon | null;
   response: RouteResponse | null;
-  overlaySource: MapSource;
+  overlays: OverlaySources;
   padding: MapPadding;
 }
 
-export function usePlanMap({
-  stops,
-  editor,
-  position,
-  response,
-  overlaySource,
-  padding,
-}: PlanMapInput) {
+export function usePlanMap({ stops, editor, position, response, overlays, padding }: PlanMapInput) {
   const { selectedIndex, focusPoint, selectRoute, showPoint } = useResultView(response);
   const idleCamera = useIdleCamera(position, padding);
   const { vehicle, permit } = useActiveSelection();
   const fleetSource = useStructureMarkers(vehicle, permit).source;
 
-  const contentSources = useMemo(
-    () => (response ? createResultSources(response, selectedIndex) : [fleetSource]),
+  const routeSource = useMemo(
+    () => createRouteSource(response?.routes ?? [], selectedIndex),
+    [response, selectedIndex],
+  );
+  const structureSource = useMemo(
+    () => (response ? createResultStructureSource(response, selectedIndex) : fleetSource),
     [response, selectedIndex, fleetSource],
   );
   const sources = useMemo(() => {
     const drawnStops = editor?.pin ? { ...stops, [editor.stopRole]: editor.pin } : stops;
-    return [overlaySource, ...contentSources, createEndpointSource(drawnStops)];
-  }, [overlaySource, contentSources, stops, editor]);
+    return [
+      overlays.roads,
+      routeSource,
+      overlays.signs,
+      structureSource,
+      createEndpointSource(drawnStops),
+    ];
+  }, [overlays, routeSource, structureSource, stops, editor]);
 
   const tripCamera = useMemo((): MapCamera | null => {
     if (focusPoint) {

@@ -29,7 +29,7 @@ export function PlanScreen({ route: { params } }: ScreenProps<'Plan'>) {
     editor,
     position: position.firstFix,
     response: calculation.status === 'done' ? calculation.response : null,
-    overlaySource: overlays.source,
+    overlays: overlays.sources,
     padding: layout.padding,
   });
 

@@ -2,14 +2,12 @@ import { formatDimension, formatMass, type Vehicle } from '@spanwise/core';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
-  Column,
   DetailRow,
   Divider,
+  FigureRow,
   ListRow,
-  Row,
   RowCard,
   Section,
-  Text,
 } from '../../../shared/components';
 import { useSettings } from '../../../store/hooks';
 import { describeDgClass } from '../utils/dangerousGoods';
@@ -17,36 +15,21 @@ import { RigDrawing } from './RigDrawing';
 
 const DIMENSION_NAMES = ['heightM', 'widthM', 'lengthM'] as const;
 
-function KeyValue({ label, value }: { label: string; value: string }) {
-  return (
-    <Column accessible $gap="none">
-      <Text variant="label" color="secondary">
-        {label}
-      </Text>
-      <Text variant="heading">{value}</Text>
-    </Column>
-  );
-}
-
 export function SizeCard({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useTranslation('vehicles');
   const units = useSettings(settings => settings.units);
+  const dimensions = DIMENSION_NAMES.map(name => ({
+    label: t(`fields.${name}`),
+    value: formatDimension(vehicle[name], units, 'vehicle'),
+  }));
+  const mass = {
+    label: t('fields.grossMassT'),
+    value: formatMass(vehicle.grossMassT, units, 'vehicle'),
+  };
   return (
     <Card>
       <RigDrawing rig={vehicle} />
-      <Row $wrap $justify="space-between">
-        {DIMENSION_NAMES.map(name => (
-          <KeyValue
-            key={name}
-            label={t(`fields.${name}`)}
-            value={formatDimension(vehicle[name], units, 'vehicle')}
-          />
-        ))}
-        <KeyValue
-          label={t('fields.grossMassT')}
-          value={formatMass(vehicle.grossMassT, units, 'vehicle')}
-        />
-      </Row>
+      <FigureRow variant="heading" figures={[...dimensions, mass]} />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { formatNumber } from '@spanwise/core';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Row, Text } from '../../../../shared/components';
+import { Card, FigureRow, Text } from '../../../../shared/components';
 
 const TOTALS = [
   { name: 'added', color: 'good' },
@@ -13,26 +13,14 @@ type ImportTotalsProps = Record<(typeof TOTALS)[number]['name'] | 'unchanged', n
 
 export function ImportTotals(counts: ImportTotalsProps) {
   const { t } = useTranslation('structureImport');
+  const figures = TOTALS.map(({ name, color }) => ({
+    label: t(`totals.${name}`),
+    value: formatNumber(counts[name]),
+    color: counts[name] > 0 ? color : ('secondary' as const),
+  }));
   return (
     <Card>
-      <Row $wrap $justify="space-between">
-        {TOTALS.map(({ name, color }) => (
-          <Column
-            key={name}
-            $gap="none"
-            $align="center"
-            accessible
-            aria-label={`${t(`totals.${name}`)}: ${counts[name]}`}
-          >
-            <Text variant="title" color={counts[name] > 0 ? color : 'secondary'}>
-              {formatNumber(counts[name])}
-            </Text>
-            <Text variant="label" color="secondary">
-              {t(`totals.${name}`)}
-            </Text>
-          </Column>
-        ))}
-      </Row>
+      <FigureRow figures={figures} />
       {counts.unchanged > 0 && (
         <Text variant="caption" color="secondary">
           {t('unchanged', { count: counts.unchanged })}
