@@ -100,7 +100,8 @@ export class CostModel {
   /** Closures are not weighted, or the first one that a search passed would look like the best. */
   weightPotential(cost: number): number {
     const { potentialWeight, closureCost } = this.objective;
-    const drivingCost = this.objective === FEWEST_CLOSURES ? cost % closureCost : cost;
+    // `getClosureCost` returns multiples of half of `closureCost`.
+    const drivingCost = this.objective === FEWEST_CLOSURES ? cost % (closureCost / 2) : cost;
     return cost + (potentialWeight - 1) * drivingCost;
   }
 

@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { getEdge, type RoadGraph } from '../../roads/index.ts';
 import type { CostModel } from '../costs/CostModel.ts';
 import { getProfileKey } from '../costs/drivingProfile.ts';
-import { countsNetwork } from '../costs/objectives.ts';
+import { countsNetwork, IGNORE_NETWORK, PREFER_NETWORK } from '../costs/objectives.ts';
 import type { RoadRules } from '../costs/roadRules.ts';
 import {
   allocateMetric,
@@ -26,6 +26,8 @@ interface CacheEntry extends Pick<RoadRules, 'flags' | 'offNetworkM'> {
   /** Metrics of one family differ only in their closed and off-network edges. */
   familyKey: string;
   metric: Metric;
+  /** False for the objectives that every request searches with. */
+  isFallback: boolean;
   lastUse: number;
 }
 
@@ -100,15 +102,17 @@ export class MetricCache {
       entries.size < entries.max ? allocateMetric(costModel.graph) : this.evictMetric(familyKey);
     setCosts(metric, costModel, similar);
     const { flags, offNetworkM } = costModel.terms.rules;
-    return { familyKey, metric, flags, offNetworkM, lastUse: 0 };
+    const isFallback = ![PREFER_NETWORK, IGNORE_NETWORK].includes(costModel.objective);
+    return { familyKey, metric, flags, offNetworkM, isFallback, lastUse: 0 };
   }
 
-  /** The least recently used of those that are idle or quick to derive again, or else of all. */
+  /** The least recently used of the fallback, derivable and idle metrics, or else of all. */
   private evictMetric(addedFamilyKey: string): Metric {
     const oldestFirst = [...this.entries.entries()].reverse();
     const familyKeys = [addedFamilyKey, ...oldestFirst.map(([, entry]) => entry.familyKey)];
     const expendable = oldestFirst.find(
-      ([, { familyKey, lastUse }]) =>
+      ([, { familyKey, isFallback, lastUse }]) =>
+        isFallback ||
         familyKeys.indexOf(familyKey) !== familyKeys.lastIndexOf(familyKey) ||
         this.useCount - lastUse > MAX_IDLE_USE_COUNT,
     );
