@@ -21,7 +21,7 @@ import type { TripContext } from './rules/tripContext.ts';
 import { TripRules } from './tripRules.ts';
 
 const MEBIBYTE = 2 ** 20;
-const MAX_FLAG_BYTES = 32 * MEBIBYTE;
+const MAX_FLAG_BYTES = 24 * MEBIBYTE;
 const MAX_COVERAGE_BYTES = 32 * MEBIBYTE;
 const MAX_CACHE_ENTRIES = 128;
 /** About 150 MiB. */

@@ -25,13 +25,13 @@ export const ZERO_POTENTIAL: Potential = { setSeeds() {}, getCost: () => 0 };
  */
 export class HierarchyPotential implements Potential {
   /** The first `touchedCount` are the ranks reached or evaluated since `setSeeds`. */
-  readonly touchedRanks: Int32Array;
+  readonly touchedRanks: number[] = [];
   touchedCount = 0;
   private readonly hierarchy: Hierarchy;
   private readonly states: Uint8Array;
   private readonly costs: Float64Array;
   private readonly seedIndexes: Int32Array;
-  private readonly stack: Int32Array;
+  private readonly stack: number[] = [];
   private evaluationCosts: Float32Array = new Float32Array();
 
   constructor(hierarchy: Hierarchy) {
@@ -40,8 +40,6 @@ export class HierarchyPotential implements Potential {
     this.states = new Uint8Array(rankCount);
     this.costs = new Float64Array(rankCount);
     this.seedIndexes = new Int32Array(rankCount);
-    this.touchedRanks = new Int32Array(rankCount);
-    this.stack = new Int32Array(rankCount);
   }
 
   setSeeds(metric: Metric, seeds: Seeds, direction: 'to_seeds' | 'from_seeds'): void {
