@@ -4,7 +4,7 @@ module.exports = {
   testMatch: ['**/*.test.tsx'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['./test/screens/setup.js'],
+  setupFilesAfterEnv: ['./test/screens/setup.ts'],
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|flatbush|flatqueue|ensure-string))',
   ],

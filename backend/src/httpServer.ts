@@ -32,7 +32,7 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-async function listen(server: Server, { host, port }: Settings): Promise<string> {
+async function startListening(server: Server, { host, port }: Settings): Promise<string> {
   await once(server.listen(port, host), 'listening').catch((cause: NodeJS.ErrnoException) => {
     throw new OperatorError(
       `Cannot listen on ${host}:${port} (${cause.code}). Check HOST and PORT.`,
@@ -95,7 +95,7 @@ export async function startHttpServer(
 
   try {
     await preloadRegions(services);
-    return { url: await listen(server, settings), close };
+    return { url: await startListening(server, settings), close };
   } catch (error) {
     await close();
     throw error;
