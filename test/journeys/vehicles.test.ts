@@ -10,6 +10,7 @@ test('acceptance 2: a height of 7.0 m blocks the save with a message about the r
   const client = await backend.signInClient(DEMO_MANAGER_EMAIL);
   const findTruck = async () =>
     (await client.get('/vehicles')).find(({ label }) => label === 'Truck 9');
+  await phone.page.setViewportSize({ width: 360, height: 640 });
   await phone.signIn(DEMO_MANAGER_EMAIL);
   await openMenuItem(phone, 'Vehicles');
   await phone.pressButton('Add vehicle');
@@ -25,7 +26,7 @@ test('acceptance 2: a height of 7.0 m blocks the save with a message about the r
 
   await phone.pressButton('Save');
 
-  await expect(phone.getByText('Height must be 1–6.5 m.')).toBeInViewport();
+  await expect(phone.getByText('Height must be 1–6.5 m.')).toBeInViewport({ ratio: 1 });
   expect(await findTruck()).toBeUndefined();
 
   await fillFields(phone, { Height: '4,3' });

@@ -134,7 +134,7 @@ export const structureImport = {
     merged_other: '{{count, number}} duplicates were merged.',
     unbound_one: '{{count, number}} structure is not on a road',
     unbound_other: '{{count, number}} structures are not on a road',
-    unboundHint: 'Find them under “Not on a road” in Structures, and move each onto its road.',
+    unboundHint: 'In Structures, choose “Not on a road” and move each structure onto its road.',
     unmerged_one: '{{count, number}} stricter duplicate was not merged',
     unmerged_other: '{{count, number}} stricter duplicates were not merged',
     mergeNow: 'Merge now',

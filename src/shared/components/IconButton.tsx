@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { glowStyle, radii, sizes, themeColor, type ColorRole } from '../constants/theme';
 import { GlassThemeProvider } from './GlassPanel';
@@ -22,6 +23,14 @@ export function IconButton({
     <Target accessibilityLabel={accessibilityLabel} onPress={() => onPress()}>
       <Icon name={icon} color={color} />
     </Target>
+  );
+}
+
+/** For a screen that has no stack header. */
+export function BackButton({ onPress }: Pick<IconButtonProps, 'onPress'>) {
+  const { t } = useTranslation();
+  return (
+    <IconButton icon="arrow-left" color="text" accessibilityLabel={t('back')} onPress={onPress} />
   );
 }
 

@@ -59,15 +59,22 @@ export function FormScreen({ scrollRef, children, ...slots }: FormScreenProps) {
   );
 }
 
+/** A virtualized list with a page's gutters and content width. */
+export function ContentList<Item>({ contentContainerStyle, ...rest }: FlatListProps<Item>) {
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...rest}
+    />
+  );
+}
+
 /** A page with a virtualized list. */
 export function ListScreen<Item>({ header, footer, ...list }: ScreenSlots & FlatListProps<Item>) {
   return (
     <Screen header={header} footer={footer}>
-      <FlatList
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        {...list}
-      />
+      <ContentList {...list} />
     </Screen>
   );
 }

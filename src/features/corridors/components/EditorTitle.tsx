@@ -1,21 +1,16 @@
 import type { Permit } from '@spanwise/core';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Column, GlassPanel, IconButton, Text } from '../../../shared/components';
+import { BackButton, Column, GlassPanel, IconButton, Text } from '../../../shared/components';
 import { MAX_OVERLAY_FONT_SCALE, spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/navigation/stack';
 
 export function EditorTitle({ permit, onUndo }: { permit: Permit; onUndo?: () => void }) {
-  const { t } = useTranslation(['corridors', 'common']);
+  const { t } = useTranslation('corridors');
   const navigation = useAppNavigation();
   return (
     <Panel>
-      <IconButton
-        icon="arrow-left"
-        color="text"
-        accessibilityLabel={t('common:back')}
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton onPress={() => navigation.goBack()} />
       <Column $fill $gap="none">
         <Text
           role="heading"

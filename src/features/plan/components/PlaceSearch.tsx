@@ -1,16 +1,11 @@
 import { formatDistance, getDistanceM, type LatLon, type Place } from '@spanwise/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   Column,
   EmptyState,
-  FormScreen,
-  GlassThemeProvider,
-  IconButton,
   MenuRow,
-  Row,
-  SearchField,
+  SearchOverlay,
   Section,
   Text,
   type IconName,
@@ -67,7 +62,7 @@ export function PlaceSearch({
   onPickOnMap,
   onClose,
 }: PlaceSearchProps) {
-  const { t } = useTranslation(['plan', 'common']);
+  const { t } = useTranslation('plan');
   const [query, setQuery] = useState('');
   const near = position.firstFix;
   const { places, error, isLoading, retryRequest } = usePlaceSearch(query, near);
@@ -86,68 +81,50 @@ export function PlaceSearch({
     onSelect(null);
   }
 
-  const header = (
-    <Row $gap="xs">
-      <IconButton
-        icon="arrow-left"
-        color="text"
-        accessibilityLabel={t('common:back')}
-        onPress={onClose}
-      />
-      <Column $fill>
-        <SearchField
-          accessibilityLabel={t(`stops.${stopRole}.search`)}
-          value={query}
-          onChangeText={setQuery}
-          isLoading={isLoading}
-          autoFocus
+  return (
+    <SearchOverlay
+      accessibilityLabel={t(`stops.${stopRole}.search`)}
+      value={query}
+      onChangeText={setQuery}
+      isLoading={isLoading}
+      onClose={onClose}
+    >
+      {error !== undefined && (
+        <FailureNotice error={error} title={t('search.failed')} onRetry={retryRequest} />
+      )}
+      <Column $gap="none">
+        {places && <PlaceList places={places} near={near} onSelect={selectPlace} />}
+        {stopRole === 'origin' && !places && (
+          <MenuRow
+            icon="crosshairs-gps"
+            title={t('stops.currentPosition')}
+            subtitle={hasLocationAccess ? undefined : t('search.needsPermission')}
+            onPress={selectPosition}
+          />
+        )}
+        <MenuRow
+          icon="map-marker-radius-outline"
+          title={t('search.pickOnMap')}
+          onPress={onPickOnMap}
         />
       </Column>
-    </Row>
-  );
-
-  return (
-    <GlassThemeProvider>
-      <View style={StyleSheet.absoluteFill}>
-        <FormScreen header={header}>
-          {error !== undefined && (
-            <FailureNotice error={error} title={t('search.failed')} onRetry={retryRequest} />
-          )}
-          <Column $gap="none">
-            {places && <PlaceList places={places} near={near} onSelect={selectPlace} />}
-            {stopRole === 'origin' && !places && (
-              <MenuRow
-                icon="crosshairs-gps"
-                title={t('stops.currentPosition')}
-                subtitle={hasLocationAccess ? undefined : t('search.needsPermission')}
-                onPress={selectPosition}
-              />
-            )}
-            <MenuRow
-              icon="map-marker-radius-outline"
-              title={t('search.pickOnMap')}
-              onPress={onPickOnMap}
-            />
-          </Column>
-          {places?.length === 0 && !isLoading && (
-            <EmptyState
-              icon="map-search-outline"
-              title={t('search.noMatch')}
-              message={t('search.noMatchHint')}
-            />
-          )}
-          {!places && recentPlaces.length > 0 && (
-            <Section title={t('search.recent')} gap="none">
-              <PlaceList places={recentPlaces} near={near} onSelect={selectPlace} />
-            </Section>
-          )}
-          {!places && (
-            <Text variant="caption" color="secondary">
-              {t('search.hint')}
-            </Text>
-          )}
-        </FormScreen>
-      </View>
-    </GlassThemeProvider>
+      {places?.length === 0 && !isLoading && (
+        <EmptyState
+          icon="map-search-outline"
+          title={t('search.noMatch')}
+          message={t('search.noMatchHint')}
+        />
+      )}
+      {!places && recentPlaces.length > 0 && (
+        <Section title={t('search.recent')} gap="none">
+          <PlaceList places={recentPlaces} near={near} onSelect={selectPlace} />
+        </Section>
+      )}
+      {!places && (
+        <Text variant="caption" color="secondary">
+          {t('search.hint')}
+        </Text>
+      )}
+    </SearchOverlay>
   );
 }

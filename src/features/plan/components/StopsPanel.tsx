@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import {
+  BackButton,
   Column,
   Divider,
   GlassPanel,
@@ -60,18 +61,13 @@ interface StopsPanelProps {
 }
 
 export function StopsPanel({ stops, position, onEdit, onRemoveVia }: StopsPanelProps) {
-  const { t } = useTranslation(['plan', 'common']);
+  const { t } = useTranslation('plan');
   const navigation = useAppNavigation();
   const positionKey = position.hasFix ? 'stops.currentPosition' : 'stops.findingPosition';
   const positionName = position.permission === 'granted' ? t(positionKey) : undefined;
   return (
     <Panel>
-      <IconButton
-        icon="arrow-left"
-        color="text"
-        accessibilityLabel={t('common:back')}
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton onPress={() => navigation.goBack()} />
       <Column $fill $gap="none">
         <StopRow stopRole="origin" name={stops.origin?.name ?? positionName} onEdit={onEdit} />
         <Divider />

@@ -1,25 +1,9 @@
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
-import { sizes, spacing } from '../../../../shared/constants/theme';
+import type { FlatListProps } from 'react-native';
+import { ContentList } from '../../../../shared/components';
+import { spacing } from '../../../../shared/constants/theme';
+
+const contentStyle = { paddingTop: spacing.sm };
 
 export function PickerList<Item>(props: FlatListProps<Item>) {
-  return (
-    <FlatList
-      keyboardShouldPersistTaps="handled"
-      windowSize={5}
-      contentContainerStyle={styles.content}
-      {...props}
-    />
-  );
+  return <ContentList windowSize={5} contentContainerStyle={contentStyle} {...props} />;
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: spacing.sm,
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
-    padding: spacing.md,
-    paddingTop: spacing.sm,
-  },
-});

@@ -1,17 +1,12 @@
 import type { MapStructure, Place, Region } from '@spanwise/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   Column,
   EmptyState,
-  FormScreen,
-  GlassThemeProvider,
-  IconButton,
   MenuRow,
   Notice,
-  Row,
-  SearchField,
+  SearchOverlay,
   Text,
 } from '../../../../shared/components';
 import { STRUCTURE_ICONS } from '../../../../shared/constants/icons';
@@ -71,74 +66,57 @@ export function PlacementSearch({
     onClose();
   }
 
-  const header = (
-    <Row $gap="xs">
-      <IconButton
-        icon="arrow-left"
-        color="text"
-        accessibilityLabel={t('common:back')}
-        onPress={onClose}
-      />
-      <Column $fill>
-        <SearchField
-          accessibilityLabel={t('placement.search')}
-          value={query}
-          onChangeText={setQuery}
-          isLoading={isLoading}
-          autoFocus
-        />
-      </Column>
-    </Row>
-  );
   const hasNoMatch = results?.structures.length === 0 && results.places.length === 0 && !isLoading;
   return (
-    <GlassThemeProvider>
-      <View style={StyleSheet.absoluteFill}>
-        <FormScreen header={header}>
-          {error !== undefined && (
-            <Notice
-              tone="caution"
-              title={t('placement.searchFailed')}
-              message={formatError(error)}
-              action={{ label: t('common:retry'), onPress: retryRequest }}
+    <SearchOverlay
+      accessibilityLabel={t('placement.search')}
+      value={query}
+      onChangeText={setQuery}
+      isLoading={isLoading}
+      onClose={onClose}
+    >
+      {error !== undefined && (
+        <Notice
+          tone="caution"
+          title={t('placement.searchFailed')}
+          message={formatError(error)}
+          action={{ label: t('common:retry'), onPress: retryRequest }}
+        />
+      )}
+      {results ? (
+        <Column $gap="none">
+          {results.structures.map(structure => (
+            <MenuRow
+              key={structure.id}
+              icon={STRUCTURE_ICONS[structure.kind]}
+              title={structure.name}
+              subtitle={describeStructure(structure, units)}
+              onPress={() => selectStructure(structure)}
             />
-          )}
-          {results ? (
-            <Column $gap="none">
-              {results.structures.map(structure => (
-                <MenuRow
-                  key={structure.id}
-                  icon={STRUCTURE_ICONS[structure.kind]}
-                  title={structure.name}
-                  subtitle={describeStructure(structure, units)}
-                  onPress={() => selectStructure(structure)}
-                />
-              ))}
-              {results.places.map(place => (
-                <MenuRow
-                  key={`${place.name} ${place.lat} ${place.lon}`}
-                  icon="map-marker-outline"
-                  tone="secondary"
-                  title={place.name}
-                  subtitle={place.locality ?? undefined}
-                  onPress={() => selectPlace(place)}
-                />
-              ))}
-            </Column>
-          ) : (
-            <Text variant="caption" color="secondary">
-              {t('placement.searchHint')}
-            </Text>
-          )}
-          {hasNoMatch && (
-            <EmptyState
-              icon="map-search-outline"
-              title={t('forms:list.noMatch')}
-              message={t('forms:list.noMatchHint')}
+          ))}
+          {results.places.map(place => (
+            <MenuRow
+              key={`${place.name} ${place.lat} ${place.lon}`}
+              icon="map-marker-outline"
+              tone="secondary"
+              title={place.name}
+              subtitle={place.locality ?? undefined}
+              onPress={() => selectPlace(place)}
             />
-          )}
-        </FormScreen>
-      </View>
-    </GlassThemeProvider>
+          ))}
+        </Column>
+      ) : (
+        <Text variant="caption" color="secondary">
+          {t('placement.searchHint')}
+        </Text>
+      )}
+      {hasNoMatch && (
+        <EmptyState
+          icon="map-search-outline"
+          title={t('forms:list.noMatch')}
+          message={t('forms:list.noMatchHint')}
+        />
+      )}
+    </SearchOverlay>
   );
 }
