@@ -30,6 +30,8 @@ export class CostModel {
   readonly allowanceM: number;
   /** Closed directed edges that stay impassable when the objective has a finite `closureCost`. */
   readonly impassableEdges = new Set<number>();
+  /** Starts as the objective's. */
+  potentialWeight: number;
   private readonly baseCosts: Float32Array;
   private readonly flags: Uint8Array;
   private readonly offNetworkM: Float32Array;
@@ -40,6 +42,7 @@ export class CostModel {
     this.terms = terms;
     this.objective = objective;
     this.allowanceM = countsNetwork(objective) ? LOCAL_ACCESS_ALLOWANCE_M : 0;
+    this.potentialWeight = objective.potentialWeight;
     this.baseCosts = baseCosts;
     this.flags = terms.rules.flags;
     this.offNetworkM = terms.rules.offNetworkM;
@@ -99,10 +102,17 @@ export class CostModel {
 
   /** Closures are not weighted, or the first one that a search passed would look like the best. */
   weightPotential(cost: number): number {
-    const { potentialWeight, closureCost } = this.objective;
+    const { closureCost } = this.objective;
     // `getClosureCost` returns multiples of half of `closureCost`.
     const drivingCost = this.objective === FEWEST_CLOSURES ? cost % (closureCost / 2) : cost;
-    return cost + (potentialWeight - 1) * drivingCost;
+    return cost + (this.potentialWeight - 1) * drivingCost;
+  }
+
+  /** Trades the cost of the route for the time of the search. An exact objective stays exact. */
+  raisePotentialWeight(minWeight: number): void {
+    if (this.potentialWeight > 1) {
+      this.potentialWeight = Math.max(this.potentialWeight, minWeight);
+    }
   }
 
   /** The cost of a whole edge in the middle of a trip, where local-access roads are closed. */

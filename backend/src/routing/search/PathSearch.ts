@@ -74,7 +74,7 @@ export class PathSearch {
 
   run(maxCost: number, maxLabelCount: number): SearchOutcome {
     const { labels, queue } = this;
-    const maxKey = maxCost * this.costModel.objective.potentialWeight;
+    const maxKey = maxCost * this.costModel.potentialWeight;
     const endLabelCount = labels.count + maxLabelCount;
     while (labels.count < endLabelCount) {
       const key = queue.getLeastKey();

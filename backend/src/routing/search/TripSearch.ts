@@ -21,8 +21,8 @@ const FIRST_ATTEMPT = { zoneEdgeCount: 32, maxLabelCount: 30_000 };
  * arrival zone, which knows those rules, each time that it reaches the label limit.
  */
 const RESTARTS = [
-  { zoneEdgeCount: 10_000, maxLabelCount: 200_000 },
-  { zoneEdgeCount: 100_000, maxLabelCount: Infinity },
+  { zoneEdgeCount: 10_000, maxLabelCount: 200_000, minPotentialWeight: 1 },
+  { zoneEdgeCount: 100_000, maxLabelCount: Infinity, minPotentialWeight: 1.25 },
 ];
 
 const DESTINATION_BUFFER_INDEX = 0;
@@ -118,10 +118,11 @@ export class TripSearch {
       Infinity,
       FIRST_ATTEMPT.maxLabelCount,
     );
-    for (const { zoneEdgeCount, maxLabelCount } of this.restarts) {
+    for (const { zoneEdgeCount, maxLabelCount, minPotentialWeight } of this.restarts) {
       if (outcome !== 'label_limit' || buffers.labelBudget <= 0) {
         break;
       }
+      this.costModel.raisePotentialWeight(minPotentialWeight);
       const search = this.startSearch(origin, drivenM, via, zoneEdgeCount);
       search.reopensLabels = false;
       outcome = search.run(Infinity, Math.min(maxLabelCount, buffers.labelBudget));
