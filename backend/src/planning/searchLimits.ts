@@ -1,8 +1,8 @@
 /** Bounds the work of one request, so that no trip can hold a worker for long. */
 import type { Router } from '../routing/index.ts';
 
-/** For finding the routes. A search of every road of a million junctions stays within it. */
-export const ROUTE_LABEL_BUDGET = 3_000_000;
+/** For finding the routes: a few seconds of search, and about 90 MB of labels. */
+export const ROUTE_LABEL_BUDGET = 2_000_000;
 /** For the hidden routes, and again for explaining a missing route. */
 export const EXPLANATION_LABEL_BUDGET = 250_000;
 
