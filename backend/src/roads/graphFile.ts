@@ -114,17 +114,18 @@ export async function writeGraphFile(directory: string, graph: RoadGraph): Promi
 async function readSharedBuffer(path: string): Promise<SharedArrayBuffer> {
   const file = await open(path);
   try {
-    const bytes = new Uint8Array(new SharedArrayBuffer((await file.stat()).size));
+    const buffer = new SharedArrayBuffer((await file.stat()).size);
     let byteOffset = 0;
-    while (byteOffset < bytes.length) {
-      const chunk = bytes.subarray(byteOffset, byteOffset + READ_CHUNK_BYTES);
-      const { bytesRead } = await file.read(chunk, 0, chunk.length, byteOffset);
+    while (byteOffset < buffer.byteLength) {
+      const length = Math.min(READ_CHUNK_BYTES, buffer.byteLength - byteOffset);
+      const chunk = new Uint8Array(buffer, byteOffset, length);
+      const { bytesRead } = await file.read(chunk, 0, length, byteOffset);
       if (bytesRead === 0) {
         throw new Error(`The road graph ${path} was truncated while it was being read.`);
       }
       byteOffset += bytesRead;
     }
-    return bytes.buffer;
+    return buffer;
   } finally {
     await file.close();
   }

@@ -1,6 +1,9 @@
 import { Piscina } from 'piscina';
 import { RequestError } from '../errors.ts';
 
+/** Under a limit of 2 GiB or more, V8 lets a heap grow to four times its live size. */
+const MAX_WORKER_HEAP_MB = 2000;
+
 export interface ThreadPoolOptions {
   entryUrl: URL;
   workerData: object;
@@ -23,6 +26,7 @@ export class ThreadPool<Message, Outcome> {
       minThreads: options.workerCount,
       maxThreads: options.workerCount,
       execArgv: [],
+      resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MB },
       // The default blocks an idle worker's event loop, which its database connection needs.
       atomics: 'disabled',
       recordTiming: false,
