@@ -6,7 +6,12 @@ const DOWNLOAD_REFRESH_DELAY_MS = 5_000;
 
 /** Decides when the account, the fleet data and the downloads are refreshed from the backend. */
 export function startAutomaticRefresh(
-  { services, connection, session, fleetData }: Pick<AppContext, 'services' | 'connection' | 'session' | 'fleetData'>,
+  {
+    services,
+    connection,
+    session,
+    fleetData,
+  }: Pick<AppContext, 'services' | 'connection' | 'session' | 'fleetData'>,
   refreshAccount: () => Promise<void>,
   refreshDownloads: () => Promise<void>,
 ): void {

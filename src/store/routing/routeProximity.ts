@@ -21,7 +21,9 @@ export function createRouteSearch(route: Route): FindNearRoute {
 export function groupByOffset(projections: LineProjection[], maxGapM: number): LineProjection[][] {
   const groups: LineProjection[][] = [];
   let previousOffsetM = -Infinity;
-  for (const projection of [...projections].sort((first, second) => first.offsetM - second.offsetM)) {
+  for (const projection of [...projections].sort(
+    (first, second) => first.offsetM - second.offsetM,
+  )) {
     if (projection.offsetM - previousOffsetM > maxGapM) {
       groups.push([]);
     }

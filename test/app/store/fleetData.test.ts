@@ -1,5 +1,12 @@
 import { describe, expect, test, vi } from 'vitest';
-import { crane, createTestApp, flushPromises, manager, riverBridge, tankerPermit } from '../../standIns';
+import {
+  crane,
+  createTestApp,
+  flushPromises,
+  manager,
+  riverBridge,
+  tankerPermit,
+} from '../../standIns';
 
 const getFleetData = app => app.context.fleetData.getState();
 const getSettings = app => app.context.settings.getState();
@@ -63,7 +70,11 @@ describe('settings', () => {
 
   test('default to the units and voice of the first region of the fleet', async () => {
     const app = await createTestApp({ regionsEnabled: ['US'] });
-    expect(getSettings(app)).toMatchObject({ units: 'imperial', voiceLanguage: 'en-US', region: 'US' });
+    expect(getSettings(app)).toMatchObject({
+      units: 'imperial',
+      voiceLanguage: 'en-US',
+      region: 'US',
+    });
   });
 
   test('leave a region that the fleet disables', async () => {

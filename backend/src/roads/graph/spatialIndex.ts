@@ -75,11 +75,6 @@ export function findChunksInBox(graph: RoadGeometry, box: BoundingBox): EdgeChun
   });
 }
 
-/** Each edge that may intersect `box`, once. */
-export function findEdgesInBox(graph: RoadGeometry, box: BoundingBox): number[] {
-  return [...new Set(findChunksInBox(graph, box).map(chunk => chunk.edge))];
-}
-
 /** Works on the coordinate arrays directly, since it runs in every snap, binding and match. */
 function findNearestSegment(graph: RoadGeometry, chunk: EdgeChunk, point: LatLon): SegmentMatch {
   const { pointLatE5, pointLonE5 } = graph;

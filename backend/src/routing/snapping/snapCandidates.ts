@@ -66,15 +66,13 @@ export function findSnapCandidates(
   point: LatLon,
 ): SnapCandidate[] {
   const roads = findNearbyRoads(graph, point);
-  const candidates = roads
-    .slice(0, 1)
-    .map(projection => ({
-      projection,
-      flags: getFlagsAt(rules, projection),
-      extraM: 0,
-      isLastResort: false,
-      isCutOff: false,
-    }));
+  const candidates = roads.slice(0, 1).map(projection => ({
+    projection,
+    flags: getFlagsAt(rules, projection),
+    extraM: 0,
+    isLastResort: false,
+    isCutOff: false,
+  }));
   if (roads.length <= 1) {
     return candidates;
   }
