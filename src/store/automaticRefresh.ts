@@ -25,7 +25,7 @@ export function startAutomaticRefresh(
   }
 
   function refreshAll(): void {
-    void fleetData.getState().synchronize();
+    void fleetData.getState().synchronizeData();
     runIfConnected(refreshAccount);
     runIfConnected(refreshDownloads);
   }

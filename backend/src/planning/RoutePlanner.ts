@@ -25,15 +25,15 @@ export class RoutePlanner {
     this.router = new Router(graph, options);
   }
 
-  calculate(terms: TripTerms, points: TripPoints): RouteResponse {
+  calculateRoutes(terms: TripTerms, points: TripPoints): RouteResponse {
     return calculateRoutes(this.createContext(terms), points);
   }
 
-  check(terms: TripTerms, route: EarlierRoute): RouteCheckResponse {
+  checkRoute(terms: TripTerms, route: EarlierRoute): RouteCheckResponse {
     return checkRoute(this.createContext(terms), route);
   }
 
-  trace(terms: TripTerms, points: readonly LatLon[]): TraceResponse {
+  traceCorridor(terms: TripTerms, points: readonly LatLon[]): TraceResponse {
     return traceCorridor(this.createContext(terms), points);
   }
 

@@ -85,7 +85,7 @@ export async function calculateRoutes(
     const message = `Permit ${reference} is expired or has not begun. It runs from ${validFrom} to ${validTo}.`;
     throw createFieldError('permitId', 'permit_expired', message);
   }
-  return planner.calculate(terms, input.request);
+  return planner.calculateRoutes(terms, input.request);
 }
 
 /** Ignores the permit's dates, since a manager enters a permit's route before the permit begins. */
@@ -94,7 +94,7 @@ export async function traceCorridor(
   input: PlanningInput<TraceRequest>,
 ): Promise<TraceResponse> {
   const { planner, terms } = await loadUsableTrip(cache, input);
-  return planner.trace(terms, input.request.points);
+  return planner.traceCorridor(terms, input.request.points);
 }
 
 /** What `calculateRoutes` refuses is a violation here, so that the driver is told the reason. */
@@ -120,7 +120,7 @@ export async function checkRoute(
     return reportUnavailable('permit');
   }
   const terms = getTripTerms(trip, input);
-  const response = trip.regionCache.planner.check(terms, input.request);
+  const response = trip.regionCache.planner.checkRoute(terms, input.request);
   if (!isValidToday(terms)) {
     response.violations.unshift({ rule: 'permit_dates' });
   }

@@ -53,7 +53,7 @@ async function planUniformTrips(seed) {
   return Array.from({ length: TRIPS_PER_MAP }, (_, index) => {
     const [origin, destination] = [1, 2].map(() => pickPosition(random, map.segments));
     const trip = { map, records, ...terms, origin, destination };
-    const paths = planner.calculate(terms, trip).routes.map(route => traceRoute(trip, route));
+    const paths = planner.calculateRoutes(terms, trip).routes.map(route => traceRoute(trip, route));
     return { label: `seed ${seed}, trip ${index}`, trip, paths };
   });
 }

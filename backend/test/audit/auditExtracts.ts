@@ -107,8 +107,9 @@ async function auditExtract(extractPath, tripCount, seed) {
   const totals = { trips: tripCount, routed: 0, routes: 0, violations: 0 };
   for (let index = 0; index < tripCount; index++) {
     const { records, terms, stops } = trips.next().value;
-    const { routes } = planner.calculate(terms, stops);
-    const recheckViolations = routes.length > 0 ? planner.check(terms, routes[0]).violations : [];
+    const { routes } = planner.calculateRoutes(terms, stops);
+    const recheckViolations =
+      routes.length > 0 ? planner.checkRoute(terms, routes[0]).violations : [];
     const violations = [
       ...routes.flatMap(route => auditRoute({ map, records, ...terms, ...stops }, route)),
       ...recheckViolations.map(({ rule }) => `${rule} when checked again`),

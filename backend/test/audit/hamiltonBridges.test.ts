@@ -50,7 +50,7 @@ describe.skipIf(!SAMPLE_DATA_DIR)('each road bridge of Hamilton', () => {
     const terms = createTripTerms({
       permit: { id: `permit-${excludedStructureIds}`, excludedStructureIds },
     });
-    const response = extract.planner.calculate(terms, {
+    const response = extract.planner.calculateRoutes(terms, {
       origin: findApproachNode(deck, deck.nodes[0], false),
       destination: findApproachNode(deck, deck.nodes.at(-1), true),
     });

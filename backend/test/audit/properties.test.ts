@@ -42,7 +42,7 @@ async function planRandomTrips(seed) {
       trip,
       planner,
       terms,
-      ...planner.calculate(terms, stops),
+      ...planner.calculateRoutes(terms, stops),
     };
   });
 }
@@ -103,7 +103,7 @@ describe('trips on random maps', () => {
 
   it('get routes that pass when they are checked again', () => {
     const failsCheck = ({ planner, terms, routes }) =>
-      routes.some(route => planner.check(terms, route).violations.length > 0);
+      routes.some(route => planner.checkRoute(terms, route).violations.length > 0);
     expect(listLabels(failsCheck)).toEqual([]);
   });
 });

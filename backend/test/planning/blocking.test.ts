@@ -56,8 +56,8 @@ test('gives the same answer when asked again', async () => {
     structures: restrictStructures(3, 5, 6),
   });
   const trip = { origin: points[1], destination: points[2] };
-  const firstResponse = planner.calculate(terms, trip);
-  expect(planner.calculate(terms, trip)).toEqual(firstResponse);
+  const firstResponse = planner.calculateRoutes(terms, trip);
+  expect(planner.calculateRoutes(terms, trip)).toEqual(firstResponse);
 });
 
 test('says when no road joins the points', async () => {

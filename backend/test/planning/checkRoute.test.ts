@@ -5,7 +5,7 @@ import { drawBypass } from './maps.ts';
 
 async function checkRoute({ polyline, viaOffsetM }, drawnMap, options = {}) {
   const { planner, terms } = await createDrawnPlanner(drawnMap, options);
-  return routeCheckResponseSchema.parse(planner.check(terms, { polyline, viaOffsetM }));
+  return routeCheckResponseSchema.parse(planner.checkRoute(terms, { polyline, viaOffsetM }));
 }
 
 async function planRoute(drawnMap = drawBypass(), options = {}) {

@@ -118,7 +118,7 @@ describe('duration', () => {
       const { planner, terms, points } = await createDrawnPlanner(TEN_KM_MOTORWAY, {
         permit: { validTo: '2030-06-01' },
       });
-      const { routes } = planner.calculate(
+      const { routes } = planner.calculateRoutes(
         { ...terms, nowMs: Date.parse(startTime) },
         { origin: points[1], destination: points[2] },
       );

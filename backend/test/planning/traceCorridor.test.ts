@@ -11,7 +11,7 @@ async function traceCorridor(pointNames, options = {}) {
     ...options,
   });
   const response = traceResponseSchema.parse(
-    planner.trace(
+    planner.traceCorridor(
       terms,
       [...pointNames].map(name => points[name]),
     ),
@@ -55,7 +55,7 @@ test('lists the blocking structures when every way is closed', async () => {
 
 test('names the point that is far from any road', async () => {
   const { planner, terms, points } = await createDrawnPlanner(LONG_BYPASS);
-  expect(() => planner.trace(terms, [points[1], { lat: -40, lon: 172 }])).toThrow(
+  expect(() => planner.traceCorridor(terms, [points[1], { lat: -40, lon: 172 }])).toThrow(
     expect.objectContaining({ field: 'points.1' }),
   );
 });

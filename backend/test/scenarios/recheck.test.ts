@@ -8,7 +8,7 @@ import { BLOCK, DIVIDED_ROAD, drawOnlyRoad, drawUnderpass } from './maps.ts';
 async function recheckRoute(scenario, changes) {
   const { route } = await planTrip(scenario);
   const { planner, terms } = await createScenario({ ...scenario, ...changes });
-  return planner.check(terms, route).violations.map(({ rule }) => rule);
+  return planner.checkRoute(terms, route).violations.map(({ rule }) => rule);
 }
 
 describe('an earlier route', () => {
@@ -54,7 +54,7 @@ describe('a line that is not a route', () => {
   async function checkLine(pointNames, viaOffsetM) {
     const { map, planner, terms } = await createScenario(drawOnlyRoad({ maxweight: '5' }));
     const polyline = encodePolyline([...pointNames].map(name => map.points[name]));
-    return planner.check(terms, { polyline, viaOffsetM }).violations;
+    return planner.checkRoute(terms, { polyline, viaOffsetM }).violations;
   }
 
   it.each([

@@ -51,7 +51,7 @@ export async function planTrip(
 ) {
   const { planner, terms, points } = await createDrawnPlanner(drawnMap, options);
   const response = routeResponseSchema.parse(
-    planner.calculate(terms, {
+    planner.calculateRoutes(terms, {
       origin: { ...points[from], headingDeg },
       via: points[via],
       destination: points[to],

@@ -58,7 +58,7 @@ export async function planTrip(scenario) {
   const context = await createScenario(scenario);
   const { map, planner, terms } = context;
   const { origin = 1, destination = 2, via, headingDeg } = scenario;
-  const response = planner.calculate(terms, {
+  const response = planner.calculateRoutes(terms, {
     origin: { ...map.points[origin], headingDeg },
     destination: map.points[destination],
     via: map.points[via],

@@ -45,18 +45,18 @@ export function RecordListScreen<Item extends { id: string }>({
   const { t } = useTranslation('forms');
   const { colors } = useTheme();
   const isManager = useIsManager();
-  const synchronize = useFleetData(state => state.synchronize);
+  const synchronizeData = useFleetData(state => state.synchronizeData);
   const isOutdated = useFleetData(state => state.syncError !== null);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isSearchable = totalCount >= MIN_SEARCHABLE_COUNT || search.query !== '';
 
   useEffect(() => {
-    void synchronize();
-  }, [synchronize]);
+    void synchronizeData();
+  }, [synchronizeData]);
 
   function refreshRecords(): void {
     setIsRefreshing(true);
-    void synchronize().finally(() => setIsRefreshing(false));
+    void synchronizeData().finally(() => setIsRefreshing(false));
   }
 
   const headerContent = (

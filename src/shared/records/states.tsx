@@ -15,7 +15,7 @@ function RequireFleetData({ children }: PropsWithChildren) {
   const { t } = useTranslation('forms');
   const isLoaded = useFleetData(state => state.isLoaded);
   const loadError = useFleetData(state => (state.isSyncing ? null : state.syncError));
-  const synchronize = useFleetData(state => state.synchronize);
+  const synchronizeData = useFleetData(state => state.synchronizeData);
   if (isLoaded) {
     return children;
   }
@@ -25,7 +25,7 @@ function RequireFleetData({ children }: PropsWithChildren) {
         <ErrorState
           title={t('list.loadFailed')}
           message={formatError(loadError)}
-          onRetry={() => void synchronize()}
+          onRetry={() => void synchronizeData()}
         />
       ) : (
         <LoadingState />

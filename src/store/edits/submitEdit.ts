@@ -72,7 +72,7 @@ export async function submitEdit(
     }
     if (result.status === 'refused' && result.error.duplicateOf) {
       // The form offers a merge, so the snapshot must hold the other structure.
-      await replica.synchronize();
+      await replica.synchronizeData();
     }
     return result;
   } finally {

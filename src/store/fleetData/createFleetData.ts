@@ -41,15 +41,15 @@ export function createFleetData(services: Services): AccountScoped & { store: Fl
   const store: FleetDataStore = createStore<FleetDataState>((_, getState) => ({
     ...SIGNED_OUT_STATE,
     ...createEditActions(getState, submitOperation),
-    synchronize: async () => replica?.synchronize(),
+    synchronizeData: async () => replica?.synchronizeData(),
     sendEdits: async () => replica?.sendEdits(),
     async retryEdit(editId) {
       await replica?.updateEdits(edits => requeueEdit(edits, editId, getState()));
-      await replica?.synchronize();
+      await replica?.synchronizeData();
     },
     async discardEdit(editId) {
       await replica?.updateEdits(edits => removeEdit(edits, editId));
-      void replica?.synchronize();
+      void replica?.synchronizeData();
     },
   }));
 

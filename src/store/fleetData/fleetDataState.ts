@@ -70,7 +70,7 @@ export interface DecisionActions {
 
 export interface FleetDataState extends FleetView, SyncStatus, EditActions, DecisionActions {
   /** Sends the queued edits, then refreshes the snapshot. Reports failure in `syncError`. */
-  synchronize: () => Promise<void>;
+  synchronizeData: () => Promise<void>;
   /** Sends the queued edits. Rejects with an `ApiError` at a temporary failure. */
   sendEdits: () => Promise<void>;
 }

@@ -19,7 +19,7 @@ const RETRY_DELAY_MS = 30_000;
 export interface FleetReplica extends Omit<EditQueue, 'sendNextEdit'> {
   /** Sends unblocked edits in order. Rejects at a temporary failure. */
   sendEdits(): Promise<void>;
-  synchronize(): Promise<void>;
+  synchronizeData(): Promise<void>;
   /** Leaves an edit out of the published view until the returned function is called. */
   hideEdit(editId: string): () => void;
 }
@@ -120,7 +120,7 @@ export async function openFleetReplica(
     publishStatus({ isSyncing: false, syncError: isApiError(error) ? error : null });
     cancelRetry();
     if (connectivity.isOnline()) {
-      cancelRetry = clock.startTimer(() => void synchronize(), RETRY_DELAY_MS);
+      cancelRetry = clock.startTimer(() => void synchronizeData(), RETRY_DELAY_MS);
     }
   }
 
@@ -136,7 +136,7 @@ export async function openFleetReplica(
   }
 
   /** Callers share a synchronization that has not started yet. */
-  function synchronize(): Promise<void> {
+  function synchronizeData(): Promise<void> {
     pendingSync ??= runExclusively(runSync).catch(handleFailure);
     return pendingSync;
   }
@@ -144,7 +144,7 @@ export async function openFleetReplica(
   publishChanges();
   return {
     ...queue,
-    synchronize,
+    synchronizeData,
     async sendEdits() {
       if (!findNextEdit(queue.getEdits())) {
         return;
@@ -155,7 +155,7 @@ export async function openFleetReplica(
         handleFailure(error);
         throw error;
       }
-      void synchronize();
+      void synchronizeData();
     },
     hideEdit(editId) {
       hiddenEditIds.add(editId);

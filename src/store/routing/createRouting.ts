@@ -106,7 +106,10 @@ export function createRouting(
     await sendEditsFirst();
     requestCount += 1;
     const requestNumber = requestCount;
-    const [check] = await Promise.all([requestCheck(route), fleetData.getState().synchronize()]);
+    const [check] = await Promise.all([
+      requestCheck(route),
+      fleetData.getState().synchronizeData(),
+    ]);
     // Responses to overlapping checks can arrive out of order.
     const isNewest = requestNumber > (storedRequestNumbers.get(route.id) ?? 0);
     if (scope?.isOpen() && isNewest) {
@@ -121,7 +124,7 @@ export function createRouting(
     async calculateRoutes(request) {
       await sendEditsFirst();
       // Not awaited: a synchronization that hangs must not delay a re-route.
-      void fleetData.getState().synchronize();
+      void fleetData.getState().synchronizeData();
       const response = await api.calculateRoutes({ ...request, timeZone: clock.getTimeZone() });
       if (fleetData.getState().edits.length === 0) {
         return response;

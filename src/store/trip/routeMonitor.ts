@@ -82,7 +82,7 @@ export function monitorRoute(
     if (isNewRoute || hasIntervalElapsed(trip, previous, checkIntervalMs)) {
       requestCheck();
     } else if (hasIntervalElapsed(trip, previous, SYNC_INTERVAL_MS)) {
-      void fleetData.getState().synchronize();
+      void fleetData.getState().synchronizeData();
     }
   }
 

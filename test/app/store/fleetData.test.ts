@@ -28,7 +28,7 @@ describe('the snapshot', () => {
   test('stores a deletion', async () => {
     const app = await createTestApp();
     app.backend.deleteRecord('permits', tankerPermit.id);
-    await getFleetData(app).synchronize();
+    await getFleetData(app).synchronizeData();
     const restarted = await app.restart({ isOnline: false });
     expect(getFleetData(restarted).recordsById.permits.has(tankerPermit.id)).toBe(false);
   });
@@ -37,7 +37,7 @@ describe('the snapshot', () => {
     const app = await createTestApp();
     const setItem = vi.spyOn(app.storage, 'setItem');
     app.backend.putRecord('structures', { id: riverBridge.id, maxMassT: 50 });
-    await getFleetData(app).synchronize();
+    await getFleetData(app).synchronizeData();
     expect(setItem).toHaveBeenCalledTimes(2);
   });
 
@@ -46,8 +46,8 @@ describe('the snapshot', () => {
     const app = await createTestApp();
     app.backend.putRecord('vehicles', { id: crane.id, heightM: 4.6 });
     vi.spyOn(app.storage, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));
-    await getFleetData(app).synchronize();
-    await getFleetData(app).synchronize();
+    await getFleetData(app).synchronizeData();
+    await getFleetData(app).synchronizeData();
     const restarted = await app.restart({ isOnline: false });
     expect(getFleetData(restarted).recordsById.vehicles.get(crane.id).heightM).toBe(4.6);
   });
@@ -55,7 +55,7 @@ describe('the snapshot', () => {
   test('keeps its identity through a refresh without changes', async () => {
     const app = await createTestApp();
     const { records } = getFleetData(app);
-    await getFleetData(app).synchronize();
+    await getFleetData(app).synchronizeData();
     expect(getFleetData(app).records).toBe(records);
   });
 });

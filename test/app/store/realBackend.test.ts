@@ -35,7 +35,7 @@ async function signInToNewFleet() {
   await requestCode(manager.email);
   await verifyCode(manager.email, server.mailbox.getLatestCode(manager.email));
   const getFleetData = app.context.fleetData.getState;
-  await getFleetData().synchronize();
+  await getFleetData().synchronizeData();
 
   async function createRecord(collection, fields) {
     const { recordId } = await getFleetData().createRecord(collection, fields);
@@ -88,7 +88,7 @@ test('each kind of edit is applied once when its first response is lost', async 
   loseFirstResponseOfEachWrite(app.api);
   app.connectivity.setOnline(true);
   do {
-    await getFleetData().synchronize();
+    await getFleetData().synchronizeData();
   } while (getFleetData().syncError?.kind === 'timeout');
 
   expect(getFleetData().edits).toEqual([]);
@@ -107,7 +107,7 @@ test('an offline edit does not overwrite a newer restriction', async () => {
   await getFleetData().updateRecord('structures', structure, { maxMassT: 60 });
   await manager.patch(`/structures/${structure.id}`, { maxMassT: 10 });
   app.connectivity.setOnline(true);
-  await getFleetData().synchronize();
+  await getFleetData().synchronizeData();
   expect(getFleetData().edits).toMatchObject([{ refusal: { code: 'stale_version' } }]);
   expect(await manager.get('/structures')).toMatchObject([{ maxMassT: 10 }]);
 });
@@ -123,7 +123,7 @@ test('merging a duplicate from the queue keeps the exclusion of a waiting permit
   );
   const target = await manager.post('/structures', createStructureFields());
   app.connectivity.setOnline(true);
-  await getFleetData().synchronize();
+  await getFleetData().synchronizeData();
   await getFleetData().retryEdit(getFleetData().edits[0].id);
   expect(await manager.get('/structures')).toMatchObject([{ id: target.id, maxMassT: 20 }]);
   expect(await manager.get('/permits')).toMatchObject([{ excludedStructureIds: [target.id] }]);
@@ -133,6 +133,6 @@ test('a removed member is signed out at the next synchronization', async () => {
   const { app, manager, getFleetData } = await signInToNewFleet();
   const otherManager = await server.addMember(manager, 'manager');
   await otherManager.delete(`/members/${manager.member.id}`);
-  await getFleetData().synchronize();
+  await getFleetData().synchronizeData();
   await vi.waitFor(() => expect(app.context.session.getState().status).toBe('signed_out'));
 });

@@ -153,7 +153,7 @@ describe('verifyRoute', () => {
     const app = await createTestApp();
     app.clock.advanceTime(1000);
     app.backend.putRecord('structures', { id: riverBridge.id, maxMassT: 40 });
-    await getFleetData(app).synchronize();
+    await getFleetData(app).synchronizeData();
     app.connectivity.setOnline(false);
     expect(await getViolatedRules(app)).toEqual(['mass']);
   });

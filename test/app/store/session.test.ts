@@ -21,7 +21,7 @@ async function signIn(app, email) {
 
 async function expireToken(app) {
   app.api.failNext('getFleetChanges', 'unauthorized');
-  await getFleetData(app).synchronize();
+  await getFleetData(app).synchronizeData();
   await flushPromises();
 }
 
@@ -161,7 +161,7 @@ describe('sign-out', () => {
     const app = await createTestApp();
     app.backend.putRecord('vehicles', { id: crane.id, heightM: 4.4 });
     const releaseRequest = app.api.delayNext('getFleetChanges');
-    const synchronization = getFleetData(app).synchronize();
+    const synchronization = getFleetData(app).synchronizeData();
     await flushPromises();
     await getSession(app).signOut();
     releaseRequest();

@@ -58,7 +58,7 @@ describe('the vehicle and permit chip', () => {
     await pressControl(/^Vehicle and permit/);
     await pressControl('Crane 1', 'radio');
     app.backend.putRecord('vehicles', { id: crane.id, archived: true });
-    await runAndFlush(() => app.context.fleetData.getState().synchronize());
+    await runAndFlush(() => app.context.fleetData.getState().synchronizeData());
     expect(screen.getByLabelText('Vehicle and permit: Choose a vehicle')).toBeOnTheScreen();
   });
 });

@@ -125,7 +125,7 @@ describe('a result does not outlive its inputs', () => {
     const app = await renderDriverApp();
     await calculateRoutes(app);
     app.backend.putRecord('structures', { id: railOverpass.id, maxHeightM: 4 });
-    await runAndFlush(() => app.context.fleetData.getState().synchronize());
+    await runAndFlush(() => app.context.fleetData.getState().synchronizeData());
     expect(screen.getByText('Your fleet’s data has changed. Calculate again.')).toBeOnTheScreen();
     expect(getSourceProperties('routes')).toEqual([]);
   });
@@ -133,7 +133,7 @@ describe('a result does not outlive its inputs', () => {
   test('a synchronization with no change keeps it', async () => {
     const app = await renderDriverApp();
     await calculateRoutes(app);
-    await runAndFlush(() => app.context.fleetData.getState().synchronize());
+    await runAndFlush(() => app.context.fleetData.getState().synchronizeData());
     expect(screen.getByText('2 compliant routes')).toBeOnTheScreen();
   });
 });

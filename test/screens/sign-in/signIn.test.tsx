@@ -99,6 +99,6 @@ describe('a user with no fleet', () => {
 test('a 401 returns to Sign-in and says why', async () => {
   const app = await renderApp();
   app.api.failNext('getFleetChanges', 'unauthorized');
-  await runAndFlush(() => app.context.fleetData.getState().synchronize());
+  await runAndFlush(() => app.context.fleetData.getState().synchronizeData());
   expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
 });

@@ -226,7 +226,7 @@ describe('saving', () => {
   test('does not overwrite a height that changed while the form was open', async () => {
     const app = await editCrane();
     app.backend.putRecord('vehicles', { id: crane.id, heightM: 4.6 });
-    await runAndFlush(() => app.context.fleetData.getState().synchronize());
+    await runAndFlush(() => app.context.fleetData.getState().synchronizeData());
     await enterText('Height', '4.1');
     await pressControl('Save');
 

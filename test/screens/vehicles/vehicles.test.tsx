@@ -55,7 +55,7 @@ test('a manager who is demoted loses the open form', async () => {
   const app = await renderApp();
   await openRecord('Vehicles', 'Add vehicle');
   app.backend.putRecord('members', { id: manager.id, role: 'driver' });
-  await runAndFlush(() => app.context.fleetData.getState().synchronize());
+  await runAndFlush(() => app.context.fleetData.getState().synchronizeData());
 
   expect(screen.getByText('Only a fleet manager can do this.')).toBeOnTheScreen();
   expect(getButtonNames()).toEqual(['Back']);

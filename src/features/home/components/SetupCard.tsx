@@ -12,7 +12,7 @@ const STEP_ICONS = {
 
 function FirstLoadCard() {
   const { t } = useTranslation(['home', 'common']);
-  const { syncError, isSyncing, synchronize } = useFleetData(fleetData => fleetData);
+  const { syncError, isSyncing, synchronizeData } = useFleetData(fleetData => fleetData);
   if (!syncError || isSyncing) {
     return (
       <GlassPanel>
@@ -28,7 +28,7 @@ function FirstLoadCard() {
         title={t('setup.loadFailed')}
         subtitle={formatError(syncError)}
       />
-      <Button label={t('common:retry')} onPress={() => void synchronize()} />
+      <Button label={t('common:retry')} onPress={() => void synchronizeData()} />
     </GlassPanel>
   );
 }

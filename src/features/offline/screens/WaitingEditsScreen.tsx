@@ -28,13 +28,13 @@ function ConnectionNotice() {
 function SendButton() {
   const { t } = useTranslation('offline');
   const isSyncing = useFleetData(state => state.isSyncing);
-  const synchronize = useFleetData(state => state.synchronize);
+  const synchronizeData = useFleetData(state => state.synchronizeData);
   return (
     <Button
       label={t('edits.sendNow')}
       icon="cloud-upload-outline"
       isLoading={isSyncing}
-      onPress={() => void synchronize()}
+      onPress={() => void synchronizeData()}
     />
   );
 }

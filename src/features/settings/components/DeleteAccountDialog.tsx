@@ -19,7 +19,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('settings', { keyPrefix: 'deleteAccount' });
   const navigation = useAppNavigation();
   const deleteAccount = useSession(session => session.deleteAccount);
-  const { member, fleet, synchronize } = useFleetData(state => state);
+  const { member, fleet, synchronizeData } = useFleetData(state => state);
   const kind = getDeletionKind(member, useMembers());
   const text = {
     title: t(`${kind}.title`),
@@ -28,8 +28,8 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
 
   // Whether the fleet is deleted too depends on who is a member now.
   useEffect(() => {
-    void synchronize();
-  }, [synchronize]);
+    void synchronizeData();
+  }, [synchronizeData]);
 
   function openUsers(): void {
     onClose();

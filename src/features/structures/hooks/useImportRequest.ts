@@ -12,7 +12,7 @@ export function useImportRequest(
 ) {
   const { api } = useServices();
   const sendEdits = useFleetData(state => state.sendEdits);
-  const synchronize = useFleetData(state => state.synchronize);
+  const synchronizeData = useFleetData(state => state.synchronizeData);
   const [sentFraction, setSentFraction] = useState<number | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -24,7 +24,7 @@ export function useImportRequest(
       { idempotencyKey: createId(), onProgress: setSentFraction },
     );
     onImported(result);
-    void synchronize();
+    void synchronizeData();
   }
 
   function startImport(mergeRows: Iterable<number>): void {

@@ -19,7 +19,7 @@ export function useStructureSave(original: Structure | undefined) {
   const structures = useRecords('structures');
   const createRecord = useFleetData(state => state.createRecord);
   const updateRecord = useFleetData(state => state.updateRecord);
-  const synchronize = useFleetData(state => state.synchronize);
+  const synchronizeData = useFleetData(state => state.synchronizeData);
   const [pendingMerge, setPendingMerge] = useState<PendingMerge | null>(null);
 
   /** Applies the backend's rule on the phone, so that the prompt also appears offline. */
@@ -49,7 +49,7 @@ export function useStructureSave(original: Structure | undefined) {
     if (result.status === 'refused' && result.error.duplicateOf !== null) {
       setPendingMerge({ targetId: result.error.duplicateOf, duplicate: values });
       // Another device may have added the target, and the prompt opens once it has arrived.
-      void synchronize();
+      void synchronizeData();
     }
     return result;
   }
