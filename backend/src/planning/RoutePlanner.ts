@@ -11,7 +11,7 @@ import { traceCorridor } from './traceCorridor.ts';
 
 /**
  * Answers the routing requests for one graph. The caller keeps `catalog` current and has already
- * checked the permit's dates. `calculate` and `trace` throw NoRoadNearbyError and
+ * checked the permit's dates. `calculateRoutes` and `traceCorridor` throw NoRoadNearbyError and
  * SearchLimitError.
  */
 export class RoutePlanner {
