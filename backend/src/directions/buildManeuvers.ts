@@ -4,6 +4,7 @@ import {
   getOptionalString,
   getRoadName,
   getRoadNumber,
+  isRoundabout,
   NO_STRING,
   reverseDirectedEdge,
   type RoadGraph,
@@ -14,7 +15,7 @@ import { combineTurns, extendThroughSlipLane } from './combineTurns.ts';
 import type { Instruction } from './instruction.ts';
 import { buildLanes } from './lanes.ts';
 import { measureLegs, type MeasuredLeg } from './measuredLeg.ts';
-import { isLink, isRoundabout } from './roadComparison.ts';
+import { isLink } from './roadComparison.ts';
 import { findRoundaboutInstruction } from './roundabouts.ts';
 
 function findInstruction(leg: MeasuredLeg, junction: number): Instruction | null {

@@ -5,6 +5,7 @@ import {
   getEndBearingDeg,
   getOutgoingEdges,
   getSpeedLimitKmh,
+  isFerry,
   isOneWay,
   reverseDirectedEdge,
   RoadClass,
@@ -13,7 +14,6 @@ import {
 import { getEntryBearingDeg, getExitBearingDeg, type MeasuredLeg } from './measuredLeg.ts';
 import {
   getRoadClass,
-  isFerry,
   isLink,
   isNegligibleBeside,
   isSameRoad,

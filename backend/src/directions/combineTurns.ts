@@ -1,8 +1,9 @@
 /** The map draws one turn at a large intersection as several junctions. The driver needs one. */
 import { getTurnAngleDeg } from '@spanwise/core';
+import { isRoundabout } from '../roads/index.ts';
 import type { Instruction } from './instruction.ts';
 import { getEntryBearingDeg, getExitBearingDeg, type MeasuredLeg } from './measuredLeg.ts';
-import { isLink, isRoundabout } from './roadComparison.ts';
+import { isLink } from './roadComparison.ts';
 import { getTurnDirection, MAX_SLIGHT_DEG } from './turnDirection.ts';
 
 /** The widest median or intersection. */

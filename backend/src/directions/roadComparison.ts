@@ -16,14 +16,6 @@ export function isLink(graph: RoadGraph, directedEdge: number): boolean {
   return hasEdgeFlag(graph, getEdge(directedEdge), EdgeFlag.Link);
 }
 
-export function isRoundabout(graph: RoadGraph, directedEdge: number): boolean {
-  return hasEdgeFlag(graph, getEdge(directedEdge), EdgeFlag.Roundabout);
-}
-
-export function isFerry(graph: RoadGraph, directedEdge: number): boolean {
-  return getRoadClass(graph, directedEdge) === RoadClass.Ferry;
-}
-
 /** The same directed edge, or its duplicate where the map draws one road twice. */
 export function isSameRoadway(graph: RoadGraph, first: number, second: number): boolean {
   return (

@@ -12,13 +12,13 @@ import {
   getOutgoingEdges,
   getPointOnEdge,
   hasEdgeFlag,
+  isRoundabout,
   reverseDirectedEdge,
   toEdgeOffsetM,
   type RoadGraph,
 } from '../roads/index.ts';
 import type { Instruction } from './instruction.ts';
 import { getEntryBearingDeg, getExitBearingDeg, type MeasuredLeg } from './measuredLeg.ts';
-import { isRoundabout } from './roadComparison.ts';
 import { getTurnDirection } from './turnDirection.ts';
 
 /** Arms curve into a roundabout, so their headings are taken between these distances from it. */

@@ -1,5 +1,6 @@
 import type { LatLon } from '@spanwise/core';
 import {
+  EdgeFlag,
   COORDINATE_SCALE,
   type RoadAttributes,
   type RoadGeometry,
@@ -58,6 +59,14 @@ export function getNodePoint(graph: RoadTopology, node: number): LatLon {
 /** True when the edge has any of the `EdgeFlag` bits in `flags`. */
 export function hasEdgeFlag(graph: RoadAttributes, edge: number, flags: number): boolean {
   return (graph.edgeFlags[edge] & flags) !== 0;
+}
+
+export function isFerry(graph: RoadAttributes, directedEdge: number): boolean {
+  return hasEdgeFlag(graph, getEdge(directedEdge), EdgeFlag.Ferry);
+}
+
+export function isRoundabout(graph: RoadAttributes, directedEdge: number): boolean {
+  return hasEdgeFlag(graph, getEdge(directedEdge), EdgeFlag.Roundabout);
 }
 
 export function isOneWay(graph: RoadAttributes, edge: number): boolean {

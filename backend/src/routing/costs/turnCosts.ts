@@ -1,10 +1,10 @@
 import { getTurnAngleDeg } from '@spanwise/core';
 import {
-  EdgeFlag,
   getEdge,
   getJunctionAngleDeg,
   getNodeDegree,
-  hasEdgeFlag,
+  isFerry,
+  isRoundabout,
   type RoadGraph,
 } from '../../roads/index.ts';
 import type { DrivingProfile } from './drivingProfile.ts';
@@ -19,10 +19,6 @@ const LONG_VEHICLE_TURN_TIME_FACTOR = 1.5;
 const LONG_VEHICLE_SHARP_TURN_PENALTY = 150;
 const HAIRPIN_PENALTY = 180;
 const FERRY_BOARDING_TIME_S = 900;
-
-function isFerry(graph: RoadGraph, directedEdge: number): boolean {
-  return hasEdgeFlag(graph, getEdge(directedEdge), EdgeFlag.Ferry);
-}
 
 /** False where one road merely continues as another, with no choice of direction. */
 function endsAtJunction(graph: RoadGraph, directedEdge: number): boolean {
@@ -54,10 +50,10 @@ export function getTurnTimeS(
 
 /** On a roundabout, only the angle between the entry and the exit counts. */
 function getManeuverAngleDeg(graph: RoadGraph, from: number, to: number, totalDeg: number): number {
-  if (!hasEdgeFlag(graph, getEdge(from), EdgeFlag.Roundabout)) {
+  if (!isRoundabout(graph, from)) {
     return Math.abs(totalDeg);
   }
-  const isExit = !hasEdgeFlag(graph, getEdge(to), EdgeFlag.Roundabout);
+  const isExit = !isRoundabout(graph, to);
   return isExit ? Math.abs(getTurnAngleDeg(0, totalDeg)) : 0;
 }
 

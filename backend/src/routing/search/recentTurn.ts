@@ -1,10 +1,9 @@
 import { getTurnAngleDeg } from '@spanwise/core';
 import {
-  EdgeFlag,
   getEdge,
   getEndBearingDeg,
   getJunctionAngleDeg,
-  hasEdgeFlag,
+  isRoundabout,
   type RoadGraph,
 } from '../../roads/index.ts';
 import { NO_LABEL, type LabelStore } from './LabelStore.ts';
@@ -27,15 +26,11 @@ function findPreviousEdgeLabel({ parent, directedEdge }: LabelChain, label: numb
   return isTurnBack ? NO_LABEL : previous;
 }
 
-function isOnRoundabout(graph: RoadGraph, directedEdge: number): boolean {
-  return hasEdgeFlag(graph, getEdge(directedEdge), EdgeFlag.Roundabout);
-}
-
 function findNextRingEdge(graph: RoadGraph, directedEdge: number): number | null {
   const node = graph.headNode[directedEdge];
   for (let slot = graph.firstOutgoing[node]; slot < graph.firstOutgoing[node + 1]; slot++) {
     const next = graph.outgoing[slot];
-    if (graph.isDirectionOpen[next] === 1 && isOnRoundabout(graph, next)) {
+    if (graph.isDirectionOpen[next] === 1 && isRoundabout(graph, next)) {
       return next;
     }
   }
@@ -59,7 +54,7 @@ function isOnSmallRoundabout(graph: RoadGraph, startEdge: number): boolean {
 /** The change of heading since the road by which the route entered its roundabout. */
 function getTurnSinceEntryDeg(graph: RoadGraph, labels: LabelChain, label: number): number {
   let entry = label;
-  while (entry !== NO_LABEL && isOnRoundabout(graph, labels.directedEdge[entry])) {
+  while (entry !== NO_LABEL && isRoundabout(graph, labels.directedEdge[entry])) {
     entry = findPreviousEdgeLabel(labels, entry);
   }
   if (entry === NO_LABEL) {
@@ -75,7 +70,7 @@ function getTurnSinceEntryDeg(graph: RoadGraph, labels: LabelChain, label: numbe
  */
 export function getRecentTurnDeg(graph: RoadGraph, labels: LabelChain, label: number): number {
   const lastEdge = labels.directedEdge[label];
-  if (isOnRoundabout(graph, lastEdge)) {
+  if (isRoundabout(graph, lastEdge)) {
     return isOnSmallRoundabout(graph, lastEdge) ? getTurnSinceEntryDeg(graph, labels, label) : 0;
   }
   let largestDeg = 0;
@@ -86,7 +81,7 @@ export function getRecentTurnDeg(graph: RoadGraph, labels: LabelChain, label: nu
     const directedEdge = labels.directedEdge[current];
     const edge = getEdge(directedEdge);
     windowM += graph.lengthM[edge];
-    if (windowM > TURN_WINDOW_M || isOnRoundabout(graph, directedEdge)) {
+    if (windowM > TURN_WINDOW_M || isRoundabout(graph, directedEdge)) {
       return largestDeg;
     }
     current = findPreviousEdgeLabel(labels, current);
