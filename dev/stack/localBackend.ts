@@ -1,11 +1,12 @@
 import { pino } from 'pino';
+import { buildBundles, WORKER_ENTRY_NAME } from '../../backend/build';
 import { systemClock } from '../../backend/src/clock';
 import { createSmtpMailer } from '../../backend/src/mail/mailer';
 import { startServer } from '../../backend/src/server';
 import { parseSettings, type StorageSettings } from '../../backend/src/settings';
 
 /** Starts the real server on loopback. `variables` are further settings, SMTP_URL among them. */
-export function startLocalBackend(
+export async function startLocalBackend(
   storage: StorageSettings,
   variables: Record<string, string | undefined>,
 ) {
@@ -19,6 +20,7 @@ export function startLocalBackend(
     WORKER_COUNT: '1',
     ...variables,
   });
+  await buildBundles([WORKER_ENTRY_NAME]);
   return startServer(settings, {
     mailer: createSmtpMailer(settings),
     clock: systemClock,

@@ -21,8 +21,8 @@ export class ThreadPool<Message, Outcome> {
 
   constructor(readonly options: ThreadPoolOptions) {
     this.piscina = new Piscina({
-      filename: new URL('./loadWorker.js', import.meta.url).href,
-      workerData: { ...options.workerData, entryUrl: options.entryUrl.href },
+      filename: options.entryUrl.href,
+      workerData: options.workerData,
       minThreads: options.workerCount,
       maxThreads: options.workerCount,
       execArgv: [],

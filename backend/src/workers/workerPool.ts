@@ -5,6 +5,8 @@ import type { Settings } from '../settings.ts';
 import type { TaskInput, TaskMessage, TaskName, TaskOutcome, WorkerSettings } from './protocol.ts';
 import { ThreadPool } from './threadPool.ts';
 
+/** Built from worker.ts by backend/build.js. */
+const WORKER_BUNDLE_URL = new URL('../../dist/workers/worker.js', import.meta.url);
 const TASK_TIMEOUT_MS = 120_000;
 
 export type WorkerThreads = ThreadPool<TaskMessage, TaskOutcome>;
@@ -15,7 +17,7 @@ export function startWorkerThreads(settings: Settings): WorkerThreads {
     metricCacheBytes: Math.floor(settings.metricCacheBytes / settings.workerCount),
   };
   return new ThreadPool({
-    entryUrl: new URL('./worker.ts', import.meta.url),
+    entryUrl: WORKER_BUNDLE_URL,
     workerData,
     workerCount: settings.workerCount,
     queueLimit: settings.workerQueueLimit,

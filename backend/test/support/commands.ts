@@ -3,12 +3,11 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-/** Runs a script of backend/src/cli in its own process, with `variables` as its only settings. */
+const RUN_SCRIPT_PATH = fileURLToPath(new URL('../../run.js', import.meta.url));
+
+/** Runs a command of backend/src/cli as its npm script does, with `variables` as its only settings. */
 export function spawnCommand(name: string, args: string[], variables: Record<string, string>) {
-  const scriptPath = fileURLToPath(new URL(`../../src/cli/${name}.ts`, import.meta.url));
-  const child = spawn(process.execPath, ['--import', 'tsx', scriptPath, ...args], {
-    env: variables,
-  });
+  const child = spawn(process.execPath, [RUN_SCRIPT_PATH, name, ...args], { env: variables });
   const output = { stdout: '', stderr: '' };
   child.stdout.on('data', chunk => (output.stdout += chunk));
   child.stderr.on('data', chunk => (output.stderr += chunk));

@@ -3,7 +3,7 @@ import { ThreadPool } from '../../src/workers/threadPool.ts';
 
 function createPool(options = {}) {
   const pool = new ThreadPool({
-    entryUrl: new URL('./testWorker.ts', import.meta.url),
+    entryUrl: new URL('./testWorker.js', import.meta.url),
     workerData: {},
     workerCount: 1,
     queueLimit: 1,
@@ -45,7 +45,7 @@ it('abandons a task that exceeds the timeout', async () => {
 });
 
 it('fails each task, and leaves none waiting, when no worker can start', async () => {
-  const pool = createPool({ entryUrl: new URL('./missing.ts', import.meta.url) });
+  const pool = createPool({ entryUrl: new URL('./missing.js', import.meta.url) });
   await expect(pool.runTask({})).rejects.toMatchObject({ status: 503 });
   await expect(pool.runTask({})).rejects.toMatchObject({ status: 503 });
 });

@@ -1,6 +1,6 @@
 import { threadId } from 'node:worker_threads';
 
-export default function runTask(message: { exitCode?: number; gate?: Int32Array }): number {
+export default function runTask(message) {
   if (message.exitCode !== undefined) {
     process.exit(message.exitCode);
   }
