@@ -5,14 +5,15 @@ import { getRequestListener } from '@hono/node-server';
 import { HOUR_MS } from './clock.ts';
 import { applyMigrations, createDatabase } from './db/connection.ts';
 import { deleteExpiredRows } from './db/expiry.ts';
-import { selectRegionVersions } from './db/regionVersions.ts';
+import { storeMissingMatches } from './db/networkMatches.ts';
+import { selectRegionVersions, type RegionVersion } from './db/regionVersions.ts';
 import { OperatorError } from './errors.ts';
 import { GraphStore } from './graphStore.ts';
 import { describeError } from './logging.ts';
 import { createApp } from './routes/app.ts';
 import type { ServerDependencies, Services } from './services.ts';
 import type { Settings } from './settings.ts';
-import { startWorkerThreads, WorkerPool } from './workers/workerPool.ts';
+import { WorkerPool } from './workers/workerPool.ts';
 
 const DATABASE_POOL_OPTIONS = {
   max: 10,
@@ -60,10 +61,18 @@ function scheduleExpiry({ database, clock, logger }: Services): NodeJS.Timeout {
   }, HOUR_MS);
 }
 
+async function preloadRegion({ database, graphs, workers }: Services, version: RegionVersion) {
+  const graph = await graphs.getGraph(version);
+  // The imports store the matches, so this has work to do only after an upgrade.
+  await storeMissingMatches(database, { graph, graphFileName: version.graphFileName });
+  await workers.preloadRegion({ version, graph });
+}
+
 /** A region that fails to load is reported by /health, and the rest of the API still works. */
-async function preloadRegions({ database, workers, logger }: Services): Promise<void> {
+async function preloadRegions(services: Services): Promise<void> {
+  const { database, logger } = services;
   for (const version of await selectRegionVersions(database)) {
-    await workers.preloadRegion(version).catch((error: unknown) => {
+    await preloadRegion(services, version).catch((error: unknown) => {
       logger.error({ region: version.region, error: describeError(error) }, 'Preloading failed');
     });
   }
@@ -78,8 +87,7 @@ export async function startServer(
   const database = createDatabase(settings.databaseUrl, DATABASE_POOL_OPTIONS);
   const writeDatabase = createDatabase(settings.databaseUrl, DATABASE_POOL_OPTIONS);
   const graphs = new GraphStore(settings.dataDirectory, dependencies.logger);
-  const threads = startWorkerThreads(settings);
-  const workers = new WorkerPool(threads, graphs);
+  const workers = new WorkerPool(settings, graphs);
   const services = { ...dependencies, settings, database, writeDatabase, graphs, workers };
   const handleRequest = getRequestListener(createApp(services).fetch);
   const server = createServer(
@@ -91,7 +99,7 @@ export async function startServer(
   async function close() {
     clearInterval(expiryTimer);
     await drainConnections(server);
-    await Promise.all([database.$client.end(), writeDatabase.$client.end(), threads.close()]);
+    await Promise.all([database.$client.end(), writeDatabase.$client.end(), workers.close()]);
   }
 
   try {

@@ -1,14 +1,13 @@
 import { REGION_RULES, type Network, type Region } from '@spanwise/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { applyMigrations, runExclusively, type Queryable } from '../db/connection.ts';
+import { storeMissingMatches } from '../db/networkMatches.ts';
 import { networkSources } from '../db/schema/regions.ts';
 import { OperatorError } from '../errors.ts';
 import { readNetworkFiles, type NetworkFileOptions } from '../restrictions/files/index.ts';
 import { formatMatchReport, measureNetworkMatch } from '../restrictions/index.ts';
 import type { StorageSettings } from '../settings.ts';
-import { readStoredGraph } from './roadImport.ts';
-
-const LOCK_NAME = 'network import';
+import { getImportLockName, readStoredGraph } from './roadImport.ts';
 
 export interface NetworkSourceKey {
   region: Region;
@@ -49,16 +48,20 @@ export async function runNetworkImport(
   await applyMigrations(databaseUrl);
   const { skippedCount, ...data } = await readNetworkFiles(paths, region, fileOptions);
 
-  return runExclusively(databaseUrl, LOCK_NAME, async connection => {
-    const graph = (await readStoredGraph(connection, dataDirectory, region))?.graph;
-    const matchReport = graph
-      ? formatMatchReport(measureNetworkMatch(graph, data))
+  return runExclusively(databaseUrl, getImportLockName(region), async connection => {
+    const stored = await readStoredGraph(connection, dataDirectory, region);
+    const matchReport = stored?.graph
+      ? formatMatchReport(measureNetworkMatch(stored.graph, data))
       : `No roads are loaded for ${region}. The features will be matched after import:roads.`;
     await connection.transaction(async transaction => {
       await deleteSource(transaction, request);
       await transaction
         .insert(networkSources)
         .values({ region, network, name, data, importedAt: sql`now()` });
+      if (stored?.graph) {
+        const { graph, fileName } = stored;
+        await storeMissingMatches(transaction, { graph, graphFileName: fileName });
+      }
     });
     const counts = `Features stored: ${data.features.length}. Skipped: ${skippedCount}.`;
     return { report: `Imported source "${name}" of ${network}. ${counts}\n${matchReport}` };
@@ -70,8 +73,10 @@ export async function removeNetworkSource(
   key: NetworkSourceKey,
 ): Promise<void> {
   await applyMigrations(databaseUrl);
-  const { rowCount } = await runExclusively(databaseUrl, LOCK_NAME, connection =>
-    deleteSource(connection, key),
+  const { rowCount } = await runExclusively(
+    databaseUrl,
+    getImportLockName(key.region),
+    connection => deleteSource(connection, key),
   );
   if (rowCount === 0) {
     const { region, network, sourceName = network } = key;

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { Region } from '@spanwise/core';
 import { eq, sql } from 'drizzle-orm';
 import { applyMigrations, runExclusively, type Queryable } from '../db/connection.ts';
+import { deleteObsoleteMatches, storeMissingMatches } from '../db/networkMatches.ts';
 import { roadGraphs } from '../db/schema/regions.ts';
 import { formatImportSummary, importRoads } from '../roads/import/index.ts';
 import { readGraphFile, type RoadGraph } from '../roads/index.ts';
@@ -14,6 +15,11 @@ export interface RoadImportRequest {
   region: Region;
   extractPath: string;
   onProgress?: (message: string) => void;
+}
+
+/** The imports of a region run one at a time, since each matches its data to that of the others. */
+export function getImportLockName(region: Region): string {
+  return `import ${region}`;
 }
 
 /** `graph` is null when the file is missing or has another format, which a new import corrects. */
@@ -51,6 +57,9 @@ async function replaceRoads(
       .insert(roadGraphs)
       .values({ region, ...values })
       .onConflictDoUpdate({ target: roadGraphs.region, set: values });
+    onProgress?.('Matching the networks');
+    await deleteObsoleteMatches(transaction, imported);
+    await storeMissingMatches(transaction, imported);
     onProgress?.("Checking the fleets' structures and corridors");
     return refreshBindings(transaction, stored?.graph ?? null, graph);
   });
@@ -72,7 +81,7 @@ export async function runRoadImport(
   request: RoadImportRequest,
 ): Promise<{ graph: RoadGraph; report: string }> {
   await applyMigrations(databaseUrl);
-  return runExclusively(databaseUrl, `road import ${request.region}`, connection =>
+  return runExclusively(databaseUrl, getImportLockName(request.region), connection =>
     replaceRoads(connection, dataDirectory, request),
   );
 }

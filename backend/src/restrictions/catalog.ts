@@ -10,8 +10,7 @@ import type { RoadGraph } from '../roads/index.ts';
 import { FleetRestrictions, type FleetUpdate } from './fleetRestrictions.ts';
 import { bindMapStructures } from './mapStructures.ts';
 import { buildCoverage, type CountedLayer, type NetworkCoverage } from './networks/coverage.ts';
-import type { Partition, PartitionMatch } from './networks/matchPartition.ts';
-import type { NetworkData } from './networks/networkData.ts';
+import type { NetworkMatch } from './networks/networkMatch.ts';
 import { OperatorSource } from './networks/operatorSource.ts';
 import { selectLayers } from './networks/selectLayers.ts';
 import { buildOverlays } from './overlays/buildOverlays.ts';
@@ -34,12 +33,9 @@ export interface NetworkSourceInput {
   key: string;
   network: Network;
   name: string;
-  /** Required unless `hasNetworkSource(key)`. */
-  data?: NetworkData;
+  /** To the graph of the catalog. Required unless `hasNetworkSource(key)`. */
+  match?: NetworkMatch;
 }
-
-/** By the key of the network source. */
-export type SourceMatches = Record<string, PartitionMatch | null>;
 
 export interface TripTerms {
   fleetId: string;
@@ -113,26 +109,6 @@ export class RestrictionCatalog {
     }
   }
 
-  /** Matches one partition of each source, so that several catalogs can divide the work. */
-  matchNetworkPartition(partition: Partition): SourceMatches {
-    return Object.fromEntries(
-      [...this.sourcesByKey].map(([key, source]) => [key, source.matchPartition(partition)]),
-    );
-  }
-
-  /**
-   * `partitions` has the result for each partition, from catalogs of the same graph. A source that
-   * one of them lacks is matched when it is first needed.
-   */
-  addNetworkPartitions(partitions: readonly SourceMatches[]): void {
-    for (const [key, source] of this.sourcesByKey) {
-      const matches = partitions.map(partition => partition[key] ?? null);
-      if (matches.every(match => match !== null)) {
-        source.buildLayer(matches);
-      }
-    }
-  }
-
   /** Null when the fleet is not held, so that its next update must be a full snapshot. */
   getFleetRevision(fleetId: string): number | null {
     return this.fleets.get(fleetId)?.revision ?? null;
@@ -172,15 +148,15 @@ export class RestrictionCatalog {
     return buildOverlays(this.graph, layers, { networks, box, zoom });
   }
 
-  private resolveSource({ key, network, name, data }: NetworkSourceInput): OperatorSource {
+  private resolveSource({ key, network, name, match }: NetworkSourceInput): OperatorSource {
     const held = this.sourcesByKey.get(key);
     if (held) {
       return held;
     }
-    if (!data) {
-      throw new Error(`data is required for the network source with key ${key}`);
+    if (!match) {
+      throw new Error(`match is required for the network source with key ${key}`);
     }
-    return new OperatorSource(this.graph, network, name, data);
+    return new OperatorSource(this.graph, network, name, match);
   }
 
   private getFleet(fleetId: string): FleetRestrictions {

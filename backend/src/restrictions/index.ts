@@ -10,8 +10,8 @@ export {
   findMapStructuresInBox,
 } from './mapStructures.ts';
 export { isLineUnmatched } from './matching/matchLine.ts';
-export type { Partition } from './networks/matchPartition.ts';
 export type { NetworkData, NetworkFeature } from './networks/networkData.ts';
+export { MATCHER_VERSION, matchNetwork, type NetworkMatch } from './networks/networkMatch.ts';
 export * from './reports/bindingReport.ts';
 export { formatMatchReport, measureNetworkMatch } from './reports/matchReport.ts';
 export { CLOSED_FLAGS, RuleFlag } from './rules/ruleFlags.ts';

@@ -2,20 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../db/connection.ts';
 import { createChangeReader } from '../db/fleetChanges.ts';
+import { loadNetworkMatch } from '../db/networkMatches.ts';
 import type { RegionVersion } from '../db/regionVersions.ts';
 import { networkSources } from '../db/schema/regions.ts';
 import { RoutePlanner } from '../planning/index.ts';
 import { RestrictionCatalog } from '../restrictions/index.ts';
 import type { RoadGraph } from '../roads/index.ts';
 import type { GraphAttachment } from './protocol.ts';
-
-async function selectNetworkData(snapshot: Queryable, sourceId: number) {
-  const [row] = await snapshot
-    .select({ data: networkSources.data })
-    .from(networkSources)
-    .where(eq(networkSources.id, sourceId));
-  return row.data;
-}
 
 /** One worker's planner and catalog for one graph file. */
 export class RegionCache {
@@ -44,12 +37,13 @@ export class RegionCache {
         .from(networkSources)
         .where(eq(networkSources.region, version.region))
         .orderBy(networkSources.id);
+      const namedGraph = { graph: this.graph, graphFileName: version.graphFileName };
       const sources = [];
       for (const { id, network, name } of rows) {
         const key = String(id);
         const isLoaded = this.catalog.hasNetworkSource(key);
-        const data = isLoaded ? undefined : await selectNetworkData(snapshot, id);
-        sources.push({ key, network, name, data });
+        const match = isLoaded ? undefined : await loadNetworkMatch(snapshot, namedGraph, id);
+        sources.push({ key, network, name, match });
       }
       this.catalog.setNetworkSources(sources);
     }

@@ -6,7 +6,6 @@ import {
   isLineUnmatched,
 } from '../restrictions/index.ts';
 import { calculateRoutes, checkRoute, traceCorridor } from './planningTasks.ts';
-import { addNetworkPartitions, matchNetworkPartition } from './preloadTasks.ts';
 import type { CacheKeys } from './protocol.ts';
 import { prepareStructureImport } from './structureImportTask.ts';
 import type { WorkerCache } from './workerCache.ts';
@@ -49,6 +48,10 @@ function isSegmentUnmatched(
   return isLineUnmatched(cache.getRegionCache(version).graph, polyline);
 }
 
+async function preloadRegion(cache: WorkerCache, region: Region): Promise<void> {
+  await cache.loadRegion(region);
+}
+
 export const TASKS = {
   calculateRoutes,
   checkRoute,
@@ -57,6 +60,5 @@ export const TASKS = {
   findMapStructures,
   isSegmentUnmatched,
   prepareStructureImport,
-  matchNetworkPartition,
-  addNetworkPartitions,
+  preloadRegion,
 };

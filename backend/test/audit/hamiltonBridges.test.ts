@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { interpolatePoint } from '@spanwise/core';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { matchNetwork } from '../../src/restrictions/index.ts';
 import { createStructure } from '../support/restrictedMap.ts';
 import { createTripTerms } from '../support/scenario.ts';
 import { traceRoute } from './auditRoute.ts';
@@ -41,8 +42,8 @@ describe.skipIf(!SAMPLE_DATA_DIR)('each road bridge of Hamilton', () => {
       const points = { [id]: interpolatePoint(nodes[0], nodes[1], 0.5) };
       return createStructure({ points }, { at: id });
     });
-    const data = { coversAllRoads: true, features: [] };
-    extract.catalog.setNetworkSources([{ key: 'all', network: 'HPMV', name: 'All roads', data }]);
+    const match = matchNetwork(extract.graph, { coversAllRoads: true, features: [] });
+    extract.catalog.setNetworkSources([{ key: 'all', network: 'HPMV', name: 'All roads', match }]);
     loadRecords(extract.catalog, { structures, lines: [] }, 'NZ', 1);
   });
 

@@ -6,7 +6,12 @@ import {
   measureNetworkMatch,
 } from '../../src/restrictions/index.ts';
 import { importDrawnMap } from '../support/drawnMap.ts';
-import { createSegment, createSource, createStructure, DECK } from '../support/restrictedMap.ts';
+import {
+  createSegment,
+  createNetworkData,
+  createStructure,
+  DECK,
+} from '../support/restrictedMap.ts';
 
 describe('the report of a network import', () => {
   async function formatReport(features) {
@@ -14,7 +19,9 @@ describe('the report of a network import', () => {
       A---------B    1
       2    3`;
     const map = await importDrawnMap({ drawing, cellM: [100, 500], ways: { AB: {} } });
-    return formatMatchReport(measureNetworkMatch(map.graph, createSource(map, { features }).data));
+    return formatMatchReport(
+      measureNetworkMatch(map.graph, createNetworkData(map, { features }).data),
+    );
   }
 
   it('states how much matched', async () => {

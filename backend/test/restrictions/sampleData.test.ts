@@ -6,6 +6,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { readNetworkFiles } from '../../src/restrictions/files/index.ts';
 import {
   CLOSED_FLAGS,
+  matchNetwork,
   measureNetworkMatch,
   RestrictionCatalog,
 } from '../../src/restrictions/index.ts';
@@ -29,8 +30,8 @@ async function importSample(name, region) {
 
 function createRules(graph, { features = [], permit, vehicle }) {
   const catalog = new RestrictionCatalog(graph);
-  const data = { coversAllRoads: false, features };
-  catalog.setNetworkSources([{ key: 'main', network: 'HPMV', name: 'main', data }]);
+  const match = matchNetwork(graph, { coversAllRoads: false, features });
+  catalog.setNetworkSources([{ key: 'main', network: 'HPMV', name: 'main', match }]);
   catalog.updateFleet(FLEET_ID, createUpdate({}, { isFullSnapshot: true }));
   return catalog.getTripRules({
     fleetId: FLEET_ID,

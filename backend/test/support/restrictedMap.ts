@@ -1,7 +1,7 @@
 /** Puts records on a drawn map and drives stated paths over it, with no search involved. */
 import { checkCompliance, encodePolyline, getWarnings } from '@spanwise/core';
 import { expect } from 'vitest';
-import { CLOSED_FLAGS, RestrictionCatalog } from '../../src/restrictions/index.ts';
+import { CLOSED_FLAGS, matchNetwork, RestrictionCatalog } from '../../src/restrictions/index.ts';
 import { getEdge, projectOntoEdge, toEdgeOffsetM } from '../../src/roads/index.ts';
 import { importDrawnMap } from './drawnMap.ts';
 
@@ -72,7 +72,7 @@ export function createSegment(map, { along, ...fields }) {
   };
 }
 
-export function createSource(map, { name, network = 'HPMV', coversAllRoads = false, features }) {
+export function createNetworkData(map, { coversAllRoads = false, features }) {
   const toFeature = ({ along, ...fields }) => ({
     polyline: drawLine(map, along),
     name: null,
@@ -81,7 +81,11 @@ export function createSource(map, { name, network = 'HPMV', coversAllRoads = fal
     dgProhibited: false,
     ...fields,
   });
-  return { key: name, network, name, data: { coversAllRoads, features: features.map(toFeature) } };
+  return { coversAllRoads, features: features.map(toFeature) };
+}
+
+export function createSource(map, { name, network = 'HPMV', ...data }) {
+  return { key: name, network, name, match: matchNetwork(map.graph, createNetworkData(map, data)) };
 }
 
 export function createUpdate(map, { structures = [], segments = [], ...update }) {

@@ -44,7 +44,7 @@ function extendToNodes(graph: RoadGraph, edge: number, { startM, endM }: Interva
   };
 }
 
-export function coversWholeEdge(graph: RoadGraph, edge: number, interval: Interval): boolean {
+function coversWholeEdge(graph: RoadGraph, edge: number, interval: Interval): boolean {
   const { startM, endM } = extendToNodes(graph, edge, interval);
   return startM === 0 && endM === graph.lengthM[edge];
 }
@@ -108,11 +108,7 @@ class ApprovedRoads {
   }
 }
 
-export function buildNetworkLayer(
-  graph: RoadGraph,
-  matches: Iterable<FeatureMatch>,
-  coversAllRoads: boolean,
-): NetworkLayer {
+export function buildNetworkLayer(graph: RoadGraph, matches: Iterable<FeatureMatch>): NetworkLayer {
   const approvedRoads = new ApprovedRoads(graph);
   const bans = new SpanIndex<NetworkLimitSpan>();
   const limits = new SpanIndex<NetworkLimitSpan>();
@@ -125,7 +121,14 @@ export function buildNetworkLayer(
       index.addSpans([span]);
     }
   }
-  return { id: randomUUID(), graph, coversAllRoads, ...approvedRoads.mergePieces(), bans, limits };
+  return {
+    id: randomUUID(),
+    graph,
+    coversAllRoads: false,
+    ...approvedRoads.mergePieces(),
+    bans,
+    limits,
+  };
 }
 
 function includesEdge(sortedEdges: Uint32Array, edge: number): boolean {

@@ -43,7 +43,7 @@ export class SegmentGroup {
   }
 
   getLayer(): NetworkLayer {
-    this.layer ??= buildNetworkLayer(this.graph, this.matchesById.values(), false);
+    this.layer ??= buildNetworkLayer(this.graph, this.matchesById.values());
     return this.layer;
   }
 }
