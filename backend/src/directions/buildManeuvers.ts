@@ -17,6 +17,7 @@ import { buildLanes } from './lanes.ts';
 import { measureLegs, type MeasuredLeg } from './measuredLeg.ts';
 import { isLink } from './roadComparison.ts';
 import { findRoundaboutInstruction } from './roundabouts.ts';
+import { getSilentJunctions } from './silentJunctions.ts';
 
 function findInstruction(leg: MeasuredLeg, junction: number): Instruction | null {
   const roundabout = findRoundaboutInstruction(leg, junction);
@@ -38,8 +39,11 @@ function findInstruction(leg: MeasuredLeg, junction: number): Instruction | null
 
 function findInstructions(leg: MeasuredLeg): Instruction[] {
   const instructions: Instruction[] = [];
-  let junction = 1;
-  while (junction < leg.edges.length) {
+  const silentJunctions = getSilentJunctions(leg.graph);
+  for (let junction = 1; junction < leg.edges.length; junction++) {
+    if (silentJunctions.hasJunction(leg, junction)) {
+      continue;
+    }
     const instruction = findInstruction(leg, junction);
     if (instruction) {
       const previous = instructions.at(-1);
@@ -48,8 +52,10 @@ function findInstructions(leg: MeasuredLeg): Instruction[] {
         instructions.pop();
       }
       instructions.push(combined ?? instruction);
+      junction = instruction.lastJunction;
+    } else {
+      silentJunctions.addJunction(leg, junction);
     }
-    junction = (instruction?.lastJunction ?? junction) + 1;
   }
   return instructions;
 }
@@ -129,11 +135,12 @@ function createStop({ graph, edges, offsetsM }: MeasuredLeg, nextLeg?: MeasuredL
 
 export function buildManeuvers(graph: RoadGraph, path: RoadPath): Maneuver[] {
   const legs = measureLegs(graph, path);
-  return [
-    createManeuver(graph, 'depart', 0, findNamingEdge(legs[0], 0)),
-    ...legs.flatMap((leg, index) => [
-      ...findInstructions(leg).map(instruction => toManeuver(leg, instruction)),
-      createStop(leg, legs[index + 1]),
-    ]),
-  ];
+  const maneuvers = [createManeuver(graph, 'depart', 0, findNamingEdge(legs[0], 0))];
+  legs.forEach((leg, index) => {
+    for (const instruction of findInstructions(leg)) {
+      maneuvers.push(toManeuver(leg, instruction));
+    }
+    maneuvers.push(createStop(leg, legs.at(index + 1)));
+  });
+  return maneuvers;
 }

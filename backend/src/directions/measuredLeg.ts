@@ -12,17 +12,22 @@ export interface MeasuredLeg {
 /** Coordinates are rounded to about a meter, so a shorter edge has no meaningful bearing. */
 const MIN_BEARING_LENGTH_M = 4;
 
+export function hasBearing(graph: RoadGraph, directedEdge: number): boolean {
+  return graph.lengthM[getEdge(directedEdge)] >= MIN_BEARING_LENGTH_M;
+}
+
 export function measureLegs(graph: RoadGraph, path: RoadPath): MeasuredLeg[] {
   let legStartM = 0;
   return path.map(({ edges, startM, endM }) => {
-    const offsetsM = [legStartM];
+    const offsetsM = new Array<number>(edges.length + 1);
+    offsetsM[0] = legStartM;
     let tailOffsetM = legStartM - startM;
     for (let index = 1; index < edges.length; index++) {
       tailOffsetM += graph.lengthM[getEdge(edges[index - 1])];
-      offsetsM.push(tailOffsetM);
+      offsetsM[index] = tailOffsetM;
     }
     legStartM = tailOffsetM + endM;
-    offsetsM.push(legStartM);
+    offsetsM[edges.length] = legStartM;
     return { graph, edges, offsetsM };
   });
 }
@@ -30,7 +35,7 @@ export function measureLegs(graph: RoadGraph, path: RoadPath): MeasuredLeg[] {
 /** The heading on arrival at a junction. */
 export function getEntryBearingDeg({ graph, edges }: MeasuredLeg, junction: number): number {
   let index = junction - 1;
-  while (index > 0 && graph.lengthM[getEdge(edges[index])] < MIN_BEARING_LENGTH_M) {
+  while (index > 0 && !hasBearing(graph, edges[index])) {
     index--;
   }
   return getEndBearingDeg(graph, edges[index]);
@@ -39,7 +44,7 @@ export function getEntryBearingDeg({ graph, edges }: MeasuredLeg, junction: numb
 /** The heading on leaving a junction. */
 export function getExitBearingDeg({ graph, edges }: MeasuredLeg, junction: number): number {
   let index = junction;
-  while (index < edges.length - 1 && graph.lengthM[getEdge(edges[index])] < MIN_BEARING_LENGTH_M) {
+  while (index < edges.length - 1 && !hasBearing(graph, edges[index])) {
     index++;
   }
   return graph.startBearingDeg[edges[index]];

@@ -42,15 +42,15 @@ function getPointFromJunction(
   junction: number,
   distanceM: number,
 ): LatLon {
-  const getLengthM = (index: number) => graph.lengthM[getEdge(edges[index])];
+  const { lengthM } = graph;
   let index = junction;
   let offsetM = distanceM;
   while (offsetM < 0 && index > 0) {
     index--;
-    offsetM += getLengthM(index);
+    offsetM += lengthM[getEdge(edges[index])];
   }
-  while (offsetM > getLengthM(index) && index < edges.length - 1) {
-    offsetM -= getLengthM(index);
+  while (offsetM > lengthM[getEdge(edges[index])] && index < edges.length - 1) {
+    offsetM -= lengthM[getEdge(edges[index])];
     index++;
   }
   return getPointOnEdge(graph, getEdge(edges[index]), toEdgeOffsetM(graph, edges[index], offsetM));
@@ -91,8 +91,9 @@ function describeRoundabout(leg: MeasuredLeg, firstJunction: number): Instructio
       const direction = getOverallDirection(leg, firstJunction, junction, exitNumber);
       return { type: 'roundabout', direction, exitNumber, firstJunction, lastJunction: junction };
     }
-    for (const arm of getOutgoingEdges(graph, graph.headNode[edges[junction - 1]])) {
-      exitNumber += Number(isExit(graph, arm));
+    const node = graph.headNode[edges[junction - 1]];
+    for (let entry = graph.firstOutgoing[node]; entry < graph.firstOutgoing[node + 1]; entry++) {
+      exitNumber += Number(isExit(graph, graph.outgoing[entry]));
     }
   }
   return {

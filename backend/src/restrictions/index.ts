@@ -16,3 +16,4 @@ export * from './reports/bindingReport.ts';
 export { formatMatchReport, measureNetworkMatch } from './reports/matchReport.ts';
 export { CLOSED_FLAGS, RuleFlag } from './rules/ruleFlags.ts';
 export type { TripRules } from './tripRules.ts';
+export { memoizeByObject } from './memoize.ts';

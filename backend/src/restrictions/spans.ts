@@ -37,10 +37,12 @@ export function areTouching(first: Interval, second: Interval, toleranceM = 0): 
 }
 
 /** Stopping at the boundary of a range does not enter it, but stopping on a point meets it. */
+export function isRangeEntered(startM: number, endM: number, fromM: number, toM: number): boolean {
+  return startM === endM ? startM <= toM && fromM <= endM : startM < toM && fromM < endM;
+}
+
 export function isEntered(interval: Interval, driven: Interval): boolean {
-  return interval.startM === interval.endM
-    ? areTouching(interval, driven)
-    : interval.startM < driven.endM && driven.startM < interval.endM;
+  return isRangeEntered(interval.startM, interval.endM, driven.startM, driven.endM);
 }
 
 export function subtractIntervals(

@@ -15,6 +15,8 @@ export interface StructureTerms {
 
 type StructureRule = 'excluded' | 'restricted' | 'height' | 'mass';
 
+const LIMIT_FIELDS = { height: 'maxHeightM', mass: 'maxMassT' } as const;
+
 export function getStructureViolationRules(
   structure: Pick<RouteStructure, 'maxHeightM' | 'maxMassT' | 'restricted' | 'isClearanceOnly'>,
   vehicle: CheckedVehicle,
@@ -42,15 +44,19 @@ function toStructureViolation(
   vehicle: CheckedVehicle,
 ): ObstacleViolation {
   const { id: structureId, name, lat, lon, startM } = structure;
-  const violation = { rule, name, structureId, lat, lon, startM };
-  switch (rule) {
-    case 'height':
-      return { ...violation, limitValue: structure.maxHeightM, vehicleValue: vehicle.heightM };
-    case 'mass':
-      return { ...violation, limitValue: structure.maxMassT, vehicleValue: vehicle.grossMassT };
-    default:
-      return { ...violation, limitValue: null, vehicleValue: null };
+  const isMeasure = rule === 'height' || rule === 'mass';
+  const limitValue = isMeasure ? structure[LIMIT_FIELDS[rule]] : null;
+  const vehicleValue = isMeasure ? getVehicleValue(rule, vehicle) : null;
+  return { rule, name, structureId, lat, lon, startM, limitValue, vehicleValue };
+}
+
+/** A permit can list far more structures than a route passes. Then only the latter are indexed. */
+function indexPermitIds(ids: string[], structures: readonly RouteStructure[]): Set<string> {
+  if (ids.length <= structures.length) {
+    return new Set(ids);
   }
+  const passedIds = new Set(structures.map(structure => structure.id));
+  return new Set(ids.filter(id => passedIds.has(id)));
 }
 
 function checkStructures(
@@ -58,16 +64,22 @@ function checkStructures(
   vehicle: CheckedVehicle,
   permit: CheckedPermit,
 ): ObstacleViolation[] {
-  // A permit can list far more structures than a route passes, so only the latter are indexed.
-  const passedIds = new Set(structures.map(structure => structure.id));
-  const excludedIds = permit.excludedStructureIds.filter(id => passedIds.has(id));
-  const conditions = permit.conditions.filter(({ structureId }) => passedIds.has(structureId));
-  return structures.flatMap(structure =>
-    getStructureViolationRules(structure, vehicle, {
-      isExcluded: excludedIds.includes(structure.id),
-      hasCondition: conditions.some(({ structureId }) => structureId === structure.id),
-    }).map(rule => toStructureViolation(structure, rule, vehicle)),
+  const excludedIds = indexPermitIds(permit.excludedStructureIds, structures);
+  const conditionIds = indexPermitIds(
+    permit.conditions.map(condition => condition.structureId),
+    structures,
   );
+  const violations: ObstacleViolation[] = [];
+  for (const structure of structures) {
+    const terms = {
+      isExcluded: excludedIds.has(structure.id),
+      hasCondition: conditionIds.has(structure.id),
+    };
+    for (const rule of getStructureViolationRules(structure, vehicle, terms)) {
+      violations.push(toStructureViolation(structure, rule, vehicle));
+    }
+  }
+  return violations;
 }
 
 function toLimitViolation(limit: RouteLimit, vehicle: CheckedVehicle): ObstacleViolation {

@@ -31,6 +31,9 @@ export function findThroughTrafficLimits(
   localAccessLimits: readonly RouteLimit[],
   facts: Pick<RouteFacts, 'distanceM' | 'viaOffsetM' | 'ferrySpans'>,
 ): RouteLimit[] {
+  if (localAccessLimits.length === 0) {
+    return [];
+  }
   const stopOffsetsM = [
     0,
     facts.viaOffsetM ?? 0,

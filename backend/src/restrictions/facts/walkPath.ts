@@ -24,7 +24,7 @@ import {
 } from '../rules/edgeLimits.ts';
 import { getStructureIntervals, type StructureInterval } from '../rules/edgeStructures.ts';
 import type { TripContext } from '../rules/tripContext.ts';
-import { areTouching, getMidpointM, isEntered, toEdgeInterval, type Interval } from '../spans.ts';
+import { areTouching, getMidpointM, isRangeEntered, type Interval } from '../spans.ts';
 
 /** Pieces of one structure this close together along the route are one pass. */
 const SAME_PASS_TOLERANCE_M = 100;
@@ -44,13 +44,6 @@ export interface PathRecords {
   networkGaps: RoadSpan[];
   ferrySpans: RoadSpan[];
   networkMask: number;
-}
-
-/** The driven part of a directed edge. */
-interface Step {
-  directedEdge: number;
-  fromM: number;
-  toM: number;
 }
 
 function extendInterval(interval: Interval, other: Interval): void {
@@ -86,127 +79,148 @@ class PathWalker {
     ferrySpans: [],
     networkMask: 0,
   };
-  private readonly lastPassByFacts = new Map<object, StructureInterval>();
   private readonly turnBanMask: number;
   private turnState = 0;
-  private previousEdge: number | null = null;
+  /** The current step: the driven part of a directed edge. */
+  private directedEdge = -1;
+  private fromM = NaN;
+  private toM = NaN;
+  /** The passes before this index ended too far back to be extended. */
+  private firstRecentPass = 0;
 
   constructor(private readonly context: TripContext) {
     this.turnBanMask = getTurnBanMask(context.graph, context.vehicle);
   }
 
   walkLeg({ edges, startM, endM }: PathLeg): void {
-    const { graph } = this.context;
-    if (edges[0] !== this.previousEdge) {
+    const { lengthM, isDirectionOpen } = this.context.graph;
+    if (edges[0] !== this.directedEdge) {
       this.turnState = edges[0];
     }
     for (let index = 0; index < edges.length; index++) {
-      const directedEdge = edges[index];
-      const step = {
-        directedEdge,
-        fromM: index === 0 ? startM : 0,
-        toM: index === edges.length - 1 ? endM : graph.lengthM[getEdge(directedEdge)],
-      };
+      const edge = getEdge(edges[index]);
+      this.directedEdge = edges[index];
+      this.fromM = index === 0 ? startM : 0;
+      this.toM = index === edges.length - 1 ? endM : lengthM[edge];
       if (index > 0) {
-        this.addTurn(step);
+        this.addTurn();
       }
-      if (!graph.isDirectionOpen[directedEdge] && step.toM > step.fromM) {
-        this.addBanAtEntry(step, 'one_way');
+      if (!isDirectionOpen[this.directedEdge] && this.toM > this.fromM) {
+        this.addBanAtEntry('one_way');
       }
-      this.addLimits(step);
-      this.addStructures(step);
-      this.addNetworkSpans(step);
-      this.records.distanceM += step.toM - step.fromM;
+      const limits = getLimitIntervals(this.context, this.directedEdge);
+      for (let entry = 0; entry < limits.length; entry++) {
+        this.addLimit(limits[entry]);
+      }
+      const structures = getStructureIntervals(this.context, edge);
+      for (let entry = 0; entry < structures.length; entry++) {
+        this.addStructure(structures[entry]);
+      }
+      this.addNetworkSpans(edge);
+      this.records.distanceM += this.toM - this.fromM;
     }
-    this.previousEdge = edges[edges.length - 1];
   }
 
-  private getStepInterval({ fromM, toM }: Step): Interval {
-    return { startM: this.records.distanceM, endM: this.records.distanceM + toM - fromM };
+  private getStepInterval(): Interval {
+    const { distanceM } = this.records;
+    return { startM: distanceM, endM: distanceM + this.toM - this.fromM };
   }
 
-  /** The driven part of an interval of the edge, along the route; null when it is not entered. */
-  private toRouteInterval({ directedEdge, fromM, toM }: Step, interval: Interval): Interval | null {
-    const directed = toEdgeInterval(this.context.graph, directedEdge, interval);
-    if (!isEntered(directed, { startM: fromM, endM: toM })) {
+  /** The driven part of a range of the edge, along the route; null when it is not entered. */
+  private toRouteInterval(edgeStartM: number, edgeEndM: number): Interval | null {
+    const { context, directedEdge, fromM, toM } = this;
+    const isForward = getDirection(directedEdge) === FORWARD;
+    const startM = toEdgeOffsetM(context.graph, directedEdge, isForward ? edgeStartM : edgeEndM);
+    const endM = toEdgeOffsetM(context.graph, directedEdge, isForward ? edgeEndM : edgeStartM);
+    if (!isRangeEntered(startM, endM, fromM, toM)) {
       return null;
     }
     const tailOffsetM = this.records.distanceM - fromM;
     return {
-      startM: tailOffsetM + Math.max(fromM, directed.startM),
-      endM: tailOffsetM + Math.min(toM, directed.endM),
+      startM: tailOffsetM + Math.max(fromM, startM),
+      endM: tailOffsetM + Math.min(toM, endM),
     };
   }
 
-  private addTurn(step: Step): void {
+  private addTurn(): void {
     const { graph } = this.context;
-    this.turnState = getNextTurnState(graph, this.turnState, step.directedEdge, this.turnBanMask);
+    this.turnState = getNextTurnState(graph, this.turnState, this.directedEdge, this.turnBanMask);
     if (this.turnState === TURN_BANNED) {
-      this.addBanAtEntry(step, 'turn_ban');
-      this.turnState = step.directedEdge;
+      this.addBanAtEntry('turn_ban');
+      this.turnState = this.directedEdge;
     }
   }
 
-  private addBanAtEntry({ directedEdge, fromM }: Step, rule: LimitRule): void {
+  private addBanAtEntry(rule: LimitRule): void {
     const { distanceM, limits } = this.records;
-    const offsetM = toEdgeOffsetM(this.context.graph, directedEdge, fromM);
-    const position = { edge: getEdge(directedEdge), offsetM };
+    const offsetM = toEdgeOffsetM(this.context.graph, this.directedEdge, this.fromM);
+    const position = { edge: getEdge(this.directedEdge), offsetM };
     limits.push({ startM: distanceM, endM: distanceM, terms: createLimitTerms(rule), position });
   }
 
-  private addLimits(step: Step): void {
+  private addLimit(limit: LimitInterval): void {
+    const entered = this.toRouteInterval(limit.startM, limit.endM);
+    if (!entered) {
+      return;
+    }
     const { limits } = this.records;
-    for (const limit of getLimitIntervals(this.context, step.directedEdge)) {
-      const entered = this.toRouteInterval(step, limit);
-      if (!entered) {
-        continue;
-      }
-      const { terms } = limit;
-      // A private gate stands for the road that it is on.
-      const interval = allowsLocalAccess(terms) ? this.getStepInterval(step) : entered;
-      const previous = limits.findLast(
-        other =>
-          areTouching(other, interval, CONTIGUITY_TOLERANCE_M) && areSameTerms(other.terms, terms),
-      );
-      if (previous) {
-        extendInterval(previous, interval);
-      } else {
-        const position = { edge: getEdge(step.directedEdge), offsetM: getMidpointM(limit) };
-        limits.push({ startM: interval.startM, endM: interval.endM, terms, position });
-      }
+    const { terms } = limit;
+    // A private gate stands for the road that it is on.
+    const interval = allowsLocalAccess(terms) ? this.getStepInterval() : entered;
+    const previous = limits.findLast(
+      other =>
+        areTouching(other, interval, CONTIGUITY_TOLERANCE_M) && areSameTerms(other.terms, terms),
+    );
+    if (previous) {
+      extendInterval(previous, interval);
+    } else {
+      const position = { edge: getEdge(this.directedEdge), offsetM: getMidpointM(limit) };
+      limits.push({ startM: interval.startM, endM: interval.endM, terms, position });
     }
   }
 
-  private addStructures(step: Step): void {
-    for (const structure of getStructureIntervals(this.context, getEdge(step.directedEdge))) {
-      const interval = this.toRouteInterval(step, structure);
-      if (!interval) {
-        continue;
+  private findRecentPass(facts: StructureInterval['facts']): StructureInterval | null {
+    const { structures: passes, distanceM } = this.records;
+    while (
+      this.firstRecentPass < passes.length &&
+      passes[this.firstRecentPass].endM + SAME_PASS_TOLERANCE_M < distanceM
+    ) {
+      this.firstRecentPass++;
+    }
+    for (let index = passes.length - 1; index >= this.firstRecentPass; index--) {
+      if (passes[index].facts === facts) {
+        return passes[index];
       }
-      const { facts, mapStructureIndex } = structure;
-      const previous = this.lastPassByFacts.get(facts);
-      if (previous && areTouching(previous, interval, SAME_PASS_TOLERANCE_M)) {
-        extendInterval(previous, interval);
-      } else {
-        const pass = { startM: interval.startM, endM: interval.endM, facts, mapStructureIndex };
-        this.records.structures.push(pass);
-        this.lastPassByFacts.set(facts, pass);
-      }
+    }
+    return null;
+  }
+
+  private addStructure({ startM, endM, facts, mapStructureIndex }: StructureInterval): void {
+    const interval = this.toRouteInterval(startM, endM);
+    if (!interval) {
+      return;
+    }
+    const previous = this.findRecentPass(facts);
+    if (previous && areTouching(previous, interval, SAME_PASS_TOLERANCE_M)) {
+      extendInterval(previous, interval);
+    } else {
+      const pass = { startM: interval.startM, endM: interval.endM, facts, mapStructureIndex };
+      this.records.structures.push(pass);
     }
   }
 
-  private addNetworkSpans(step: Step): void {
+  private addNetworkSpans(edge: number): void {
     const { graph, coverage } = this.context;
-    const edge = getEdge(step.directedEdge);
     if (hasEdgeFlag(graph, edge, EdgeFlag.Ferry)) {
       const name = getCachedRoadLabel(graph, edge);
-      appendRoadSpan(this.records.ferrySpans, name, this.getStepInterval(step));
+      appendRoadSpan(this.records.ferrySpans, name, this.getStepInterval());
     }
-    let onNetworkM = step.toM - step.fromM;
+    let onNetworkM = this.toM - this.fromM;
     const gaps = getNetworkGaps(graph, coverage, edge);
-    const isForward = getDirection(step.directedEdge) === FORWARD;
     for (let index = 0; index < gaps.length; index++) {
-      const gap = this.toRouteInterval(step, gaps[isForward ? index : gaps.length - 1 - index]);
+      const isForward = getDirection(this.directedEdge) === FORWARD;
+      const { startM, endM } = gaps[isForward ? index : gaps.length - 1 - index];
+      const gap = this.toRouteInterval(startM, endM);
       if (gap) {
         appendRoadSpan(this.records.networkGaps, getCachedRoadLabel(graph, edge), gap);
         onNetworkM -= gap.endM - gap.startM;

@@ -1,6 +1,6 @@
 import type { LimitRule, StructureUnknown } from '@spanwise/core';
 import type { RoadGraph } from '../../roads/index.ts';
-import { areTouching, isEntered, type Interval } from '../spans.ts';
+import { areTouching, isEntered, isRangeEntered, type Interval } from '../spans.ts';
 import type { LimitInterval } from './edgeLimits.ts';
 import { getPhysicalType, type StructureInterval } from './edgeStructures.ts';
 
@@ -56,6 +56,10 @@ export function isClearanceMeasured(
   );
 }
 
+function isOffNetwork({ startM, endM }: Interval, { networkGaps }: Surroundings): boolean {
+  return networkGaps.some(gap => isRangeEntered(startM, endM, gap.startM, gap.endM));
+}
+
 /** What is not known about a structure, whether or not it matters to the vehicle. */
 export function findStructureUnknown(
   graph: RoadGraph,
@@ -69,7 +73,7 @@ export function findStructureUnknown(
         ? null
         : { type: 'unknown_clearance' };
     case 'bridge':
-      return surroundings.networkGaps.some(gap => isEntered(structure, gap)) &&
+      return isOffNetwork(structure, surroundings) &&
         !hasFigure(structure, 'mass', 'maxMassT', surroundings)
         ? { type: 'unrated_bridge' }
         : null;

@@ -7,9 +7,20 @@ export interface StringTable {
   utf8: Uint8Array;
 }
 
+const buffers = new WeakMap<Uint8Array, Buffer>();
+
+/** A Buffer arrives in a worker as a Uint8Array, and a new view costs more than the decoding. */
+function toBuffer(bytes: Uint8Array): Buffer {
+  let buffer = buffers.get(bytes);
+  if (!buffer) {
+    buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+    buffers.set(bytes, buffer);
+  }
+  return buffer;
+}
+
 export function getString({ firstByte, utf8 }: StringTable, stringId: number): string {
-  const byteCount = firstByte[stringId + 1] - firstByte[stringId];
-  return Buffer.from(utf8.buffer, utf8.byteOffset + firstByte[stringId], byteCount).toString();
+  return toBuffer(utf8).toString('utf8', firstByte[stringId], firstByte[stringId + 1]);
 }
 
 export function getOptionalString(strings: StringTable, stringId: number): string | null {
