@@ -19,9 +19,7 @@ describe('the report of a network import', () => {
       A---------B    1
       2    3`;
     const map = await importDrawnMap({ drawing, cellM: [100, 500], ways: { AB: {} } });
-    return formatMatchReport(
-      measureNetworkMatch(map.graph, createNetworkData(map, { features }).data),
-    );
+    return formatMatchReport(measureNetworkMatch(map.graph, createNetworkData(map, { features })));
   }
 
   it('states how much matched', async () => {
