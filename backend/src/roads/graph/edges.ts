@@ -81,10 +81,14 @@ export function getEndBearingDeg(graph: RoadGeometry, directedEdge: number): num
   return (graph.startBearingDeg[reverseDirectedEdge(directedEdge)] + 180) % 360;
 }
 
+/** `getTurnAngleDeg` for whole degrees. A floating-point remainder is slow in a search. */
+export function getWholeTurnAngleDeg(fromBearingDeg: number, toBearingDeg: number): number {
+  return ((toBearingDeg - fromBearingDeg + 540) % 360) - 180;
+}
+
 /** The change of heading between two consecutive directed edges. Positive is to the right. */
 export function getJunctionAngleDeg(graph: RoadGeometry, from: number, to: number): number {
-  // Integer arithmetic: the floating-point remainder of `getTurnAngleDeg` is slow in a search.
-  return ((graph.startBearingDeg[to] - getEndBearingDeg(graph, from) + 540) % 360) - 180;
+  return getWholeTurnAngleDeg(getEndBearingDeg(graph, from), graph.startBearingDeg[to]);
 }
 
 export function getRoadName(graph: RoadGraph, edge: number): string | null {

@@ -1,7 +1,7 @@
 import { memoizeByObject } from '../../restrictions/memoize.ts';
 import type { Hierarchy } from '../../roads/hierarchy/hierarchy.ts';
 import { getEdge } from '../../roads/index.ts';
-import { ANY_EDGE } from '../search/SearchBuffers.ts';
+import type { Label } from '../search/label.ts';
 import type { Anchor } from './anchors.ts';
 import {
   createForkSeeds,
@@ -10,6 +10,7 @@ import {
   type LegContext,
 } from './anchorSeeds.ts';
 
+export const ANY_EDGE = -1;
 /** How many nodes beyond the known routes have their edges tried. */
 const SIDE_NODE_COUNT = 32;
 /** A detour that bypasses less of the best route than this is no use, even combined with others. */
@@ -22,6 +23,8 @@ export interface Detour {
   /** The edge on which the route reaches `node`, or ANY_EDGE. */
   directedEdge: number;
   fork: Anchor;
+  /** The label of `fork`, or one that the best search reached from there. */
+  forkLabel: Label;
   rejoin: Anchor;
   /** Of the whole route. */
   cost: number;
@@ -98,7 +101,8 @@ export class DetourFinder {
     if (costBefore + costAfter > this.maxCost) {
       return false;
     }
-    const fork = this.forks.anchors[forkPotential.getSeedIndex(tailRank)];
+    const forkSeed = forkPotential.getSeedIndex(tailRank);
+    const fork = this.forks.anchors[forkSeed];
     const rejoin = this.rejoins.anchors[rejoinPotential.getSeedIndex(headRank)];
     const { end } = this.leg.anchors[rejoin.routeIndex];
     const drivenM = costBefore === fork.seedCost ? fork.distanceM : Infinity;
@@ -114,7 +118,7 @@ export class DetourFinder {
     }
     const isCrossover = fork.routeIndex !== rejoin.routeIndex;
     if (isCrossover || rejoin.distanceM - fork.distanceM >= MIN_BYPASSED_SHARE * end.distanceM) {
-      this.recordDetour(fork, rejoin, cost, directedEdge, headRank);
+      this.recordDetour(forkSeed, rejoin, cost, directedEdge, headRank);
     }
     return true;
   }
@@ -130,13 +134,15 @@ export class DetourFinder {
   }
 
   private recordDetour(
-    fork: Anchor,
+    forkSeed: number,
     rejoin: Anchor,
     cost: number,
     directedEdge: number,
     rank: number,
   ): void {
     const { search, anchors, legIndex } = this.leg;
+    const fork = this.forks.anchors[forkSeed];
+    const forkLabel = this.forks.labels[forkSeed];
     const detoursByRejoin = this.detours.get(fork) ?? new Map<Anchor, Detour>();
     if (cost < (detoursByRejoin.get(rejoin)?.cost ?? Infinity)) {
       const { end } = anchors[rejoin.routeIndex];
@@ -145,7 +151,16 @@ export class DetourFinder {
       const sharedM = end.sharedM.map(
         (totalM, index) => fork.sharedM[index] + spacingM + totalM - rejoin.sharedM[index],
       );
-      detoursByRejoin.set(rejoin, { legIndex, node, directedEdge, fork, rejoin, cost, sharedM });
+      detoursByRejoin.set(rejoin, {
+        legIndex,
+        node,
+        directedEdge,
+        fork,
+        forkLabel,
+        rejoin,
+        cost,
+        sharedM,
+      });
       this.detours.set(fork, detoursByRejoin);
     }
   }

@@ -1,4 +1,5 @@
 import type { FoundRoute } from '../search/foundRoute.ts';
+import { getStepLengthM } from '../search/label.ts';
 
 /** The routes accepted so far, best first, with a constant-time test of which use an edge. */
 export class KnownRoutes {
@@ -31,10 +32,14 @@ export class KnownRoutes {
     return this.routeMasks[directedEdge] !== 0;
   }
 
+  isOnRoute(directedEdge: number, routeIndex: number): boolean {
+    return (this.routeMasks[directedEdge] & (1 << routeIndex)) !== 0;
+  }
+
   /** Adds `lengthM` to the entry of `sharedM` for each known route that uses the edge. */
   addSharedLength(sharedM: number[], directedEdge: number, lengthM: number): void {
     for (let routeIndex = 0; routeIndex < sharedM.length; routeIndex++) {
-      if (this.routeMasks[directedEdge] & (1 << routeIndex)) {
+      if (this.isOnRoute(directedEdge, routeIndex)) {
         sharedM[routeIndex] += lengthM;
       }
     }
@@ -44,8 +49,8 @@ export class KnownRoutes {
   getLargestOverlap(route: FoundRoute): number {
     const sharedM = this.routes.map(() => 0);
     for (const { steps } of route.legs) {
-      for (const { directedEdge, lengthM } of steps) {
-        this.addSharedLength(sharedM, directedEdge, lengthM);
+      for (const step of steps) {
+        this.addSharedLength(sharedM, step.directedEdge, getStepLengthM(step));
       }
     }
     return Math.max(

@@ -6,8 +6,8 @@
 import { LOCAL_ACCESS_ALLOWANCE_M } from '@spanwise/core';
 import { getEdge, reverseDirectedEdge } from '../../roads/index.ts';
 import type { Seeds } from '../metrics/HierarchyPotential.ts';
-import { NO_ENTRY } from '../search/ArrivalZone.ts';
-import { NO_LABEL, NO_POSITION } from '../search/LabelStore.ts';
+import type { ZoneEntry } from '../search/ArrivalZone.ts';
+import type { Label } from '../search/label.ts';
 import type { TripSearch } from '../search/TripSearch.ts';
 import type { Anchor, RouteAnchors } from './anchors.ts';
 import type { KnownRoutes } from './KnownRoutes.ts';
@@ -28,6 +28,7 @@ export class AnchorSeeds implements Seeds {
   readonly nodes: number[] = [];
   readonly costs: number[] = [];
   readonly anchors: Anchor[] = [];
+  readonly labels: Label[] = [];
   private readonly seedByRouteEdge = new Map<number, number>();
   private readonly leg: LegContext;
 
@@ -55,10 +56,11 @@ export class AnchorSeeds implements Seeds {
     return seed === undefined ? undefined : this.anchors[seed];
   }
 
-  addSeed(directedEdge: number, cost: number, anchor: Anchor): void {
+  addSeed(directedEdge: number, cost: number, anchor: Anchor, label = anchor.label): void {
     this.nodes.push(this.leg.search.metric.headNode[directedEdge]);
     this.costs.push(cost);
     this.anchors.push(anchor);
+    this.labels.push(label);
   }
 }
 
@@ -80,43 +82,45 @@ function needsSeed(leg: LegContext, innerEdge: number, outerEdge: number): boole
   return isOverstated(leg, innerEdge) && (isSmallLeg(leg) || !isOverstated(leg, outerEdge));
 }
 
-function selectDepartureLabels(leg: LegContext): Set<number> {
-  const { parent, goalIndex, positionIndex, directedEdge } = leg.search.buffers.labels;
-  const selected = new Set<number>();
-  for (const label of leg.search.departureLabels) {
-    if (goalIndex[label] !== leg.legIndex) {
+/** From the labels of the best search whose edge begins inside the first allowance. */
+function selectDepartureLabels(leg: LegContext): Set<Label> {
+  const { labels, stopGoals, costModel } = leg.search;
+  const selected = new Set<Label>();
+  for (const label of labels) {
+    const { parent, goal, position, directedEdge } = label;
+    if (
+      !parent ||
+      parent.distanceM > costModel.allowanceM ||
+      position ||
+      goal !== stopGoals[leg.legIndex]
+    ) {
       continue;
     }
-    if (
-      positionIndex[parent[label]] !== NO_POSITION ||
-      (isSmallLeg(leg) && isOverstated(leg, directedEdge[label]))
-    ) {
+    if (parent.position || (isSmallLeg(leg) && isOverstated(leg, directedEdge))) {
       selected.add(label);
-    } else if (needsSeed(leg, directedEdge[parent[label]], directedEdge[label])) {
-      selected.add(parent[label]);
+    } else if (needsSeed(leg, parent.directedEdge, directedEdge)) {
+      selected.add(parent);
     }
   }
   return selected;
 }
 
 export function createForkSeeds(leg: LegContext): AnchorSeeds {
-  const { parent, directedEdge, cost } = leg.search.buffers.labels;
   const { start } = leg.anchors[0].legs[leg.legIndex];
   const seeds = new AnchorSeeds(leg, anchor => anchor.seedCost);
   for (const label of selectDepartureLabels(leg)) {
     let ancestor = label;
-    while (!seeds.findAnchor(directedEdge[ancestor]) && parent[ancestor] !== NO_LABEL) {
-      ancestor = parent[ancestor];
+    while (!seeds.findAnchor(ancestor.directedEdge) && ancestor.parent) {
+      ancestor = ancestor.parent;
     }
-    const anchor = seeds.findAnchor(directedEdge[ancestor]) ?? start;
-    seeds.addSeed(directedEdge[label], anchor.seedCost + cost[label] - anchor.cost, anchor);
+    const anchor = seeds.findAnchor(ancestor.directedEdge) ?? start;
+    seeds.addSeed(label.directedEdge, anchor.seedCost + label.cost - anchor.cost, anchor, label);
   }
   return seeds;
 }
 
 export function createRejoinSeeds(leg: LegContext): AnchorSeeds {
   const { zone } = leg.search.stopGoals[leg.legIndex];
-  const { directedEdges, nextEntries, remainingCosts } = zone;
   const [best] = leg.anchors;
   const legEnd = best.legs[leg.legIndex + 1]?.start ?? best.end;
   const seeds = new AnchorSeeds(
@@ -124,25 +128,25 @@ export function createRejoinSeeds(leg: LegContext): AnchorSeeds {
     anchor => leg.anchors[anchor.routeIndex].end.seedCost - anchor.seedCost,
   );
   /** Seeds the head of `directedEdge`, from which the way to the stop passes `entry`. */
-  const addSeed = (directedEdge: number, entry: number, remainingCost: number) => {
+  const addSeed = (directedEdge: number, entry: ZoneEntry, remainingCost: number) => {
     let ancestor = entry;
-    while (!seeds.findAnchor(directedEdges[ancestor]) && nextEntries[ancestor] !== NO_ENTRY) {
-      ancestor = nextEntries[ancestor];
+    while (!seeds.findAnchor(ancestor.directedEdge) && ancestor.next) {
+      ancestor = ancestor.next;
     }
-    const anchor = seeds.findAnchor(directedEdges[ancestor]) ?? legEnd;
+    const anchor = seeds.findAnchor(ancestor.directedEdge) ?? legEnd;
     const { end } = leg.anchors[anchor.routeIndex];
     const costToAnchor = Math.max(0, remainingCost - (end.cost - anchor.cost));
     seeds.addSeed(directedEdge, end.seedCost - anchor.seedCost + costToAnchor, anchor);
   };
-  for (let entry = 0; entry < directedEdges.length; entry++) {
-    const next = nextEntries[entry];
-    if (next === NO_ENTRY || needsSeed(leg, directedEdges[next], directedEdges[entry])) {
-      addSeed(directedEdges[entry], entry, remainingCosts[entry]);
+  for (const entry of zone.entries) {
+    const { directedEdge, next, remainingCost } = entry;
+    if (next ? needsSeed(leg, next.directedEdge, directedEdge) : remainingCost < Infinity) {
+      addSeed(directedEdge, entry, remainingCost);
     }
   }
   if (isSmallLeg(leg)) {
     zone.frontierEntries.forEach((entry, index) =>
-      addSeed(reverseDirectedEdge(directedEdges[entry]), entry, zone.frontier.costs[index]),
+      addSeed(reverseDirectedEdge(entry.directedEdge), entry, zone.frontier.costs[index]),
     );
   }
   return seeds;

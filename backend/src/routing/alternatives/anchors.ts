@@ -1,5 +1,6 @@
 import { getEdge, reverseDirectedEdge, type RoadGraph } from '../../roads/index.ts';
-import type { FoundLeg, FoundRoute, PathStep } from '../search/foundRoute.ts';
+import type { FoundLeg, FoundRoute } from '../search/foundRoute.ts';
+import { getStepLengthM, type Label } from '../search/label.ts';
 import type { TripSearch } from '../search/TripSearch.ts';
 import type { KnownRoutes } from './KnownRoutes.ts';
 
@@ -12,6 +13,8 @@ const ON_JUNCTION_TOLERANCE_M = 2;
 /** A point of a known route at which a detour can fork or rejoin, with totals from the origin. */
 export interface Anchor {
   routeIndex: number;
+  /** Where a search that forks here starts. */
+  label: Label;
   cost: number;
   /** `cost` without turns. Between two anchors it grows by less than the metric would charge. */
   seedCost: number;
@@ -52,27 +55,34 @@ function selectAnchorSteps(
       highestRank = rank;
       highestIndex = index;
     }
-    stretchM += steps[index + 1].lengthM;
+    stretchM += getStepLengthM(steps[index + 1]);
     if (stretchM >= spacingM) {
       isSelected[highestIndex] = 1;
       highestRank = -1;
       stretchM = 0;
     }
     const isAtEnd = index === 0 || index === steps.length - 2;
-    if (isAtEnd || Math.max(steps[index].lengthM, steps[index + 1].lengthM) >= 2 * spacingM) {
+    if (
+      isAtEnd ||
+      Math.max(getStepLengthM(steps[index]), getStepLengthM(steps[index + 1])) >= 2 * spacingM
+    ) {
       isSelected[index] = 1;
     }
   }
   return isSelected;
 }
 
-function getMetricStepCost({ metric, costModel }: TripSearch, step: PathStep): number {
+function getMetricStepCost({ metric, costModel }: TripSearch, step: Label): number {
+  const lengthM = getStepLengthM(step);
   const edgeLengthM = costModel.graph.lengthM[getEdge(step.directedEdge)];
-  return step.lengthM > 0 ? (metric.edgeCosts[step.directedEdge] * step.lengthM) / edgeLengthM : 0;
+  return lengthM > 0 ? (metric.edgeCosts[step.directedEdge] * lengthM) / edgeLengthM : 0;
 }
 
-function copyAnchor({ routeIndex, cost, seedCost, distanceM, sharedM }: Anchor): Anchor {
-  return { routeIndex, cost, seedCost, distanceM, sharedM: sharedM.slice() };
+function copyAnchor(
+  { routeIndex, cost, seedCost, distanceM, sharedM }: Anchor,
+  label: Label,
+): Anchor {
+  return { routeIndex, label, cost, seedCost, distanceM, sharedM: sharedM.slice() };
 }
 
 /** A stop on a junction is an anchor too, though no step of the leg ends there. */
@@ -103,30 +113,40 @@ function measureLegAnchors(
   const { steps } = leg;
   const potential = buffers.getProgressPotential(legIndex);
   const spacingM = steps.length > ANCHOR_COUNT ? known.routes[0].distanceM / ANCHOR_COUNT : 0;
-  const anchors: LegAnchors = { start: copyAnchor(totals), junctions: new Map(), spacingM };
+  const anchors: LegAnchors = {
+    start: copyAnchor(totals, leg.start),
+    junctions: new Map(),
+    spacingM,
+  };
   const isSelected = selectAnchorSteps(search, leg, spacingM);
 
   let previousRemainingCost = Infinity;
   let stretchCost = 0;
   for (let index = 0; index < steps.length; index++) {
-    const { directedEdge, lengthM, totalCost } = steps[index];
-    stretchCost += Math.min(totalCost - totals.cost, getMetricStepCost(search, steps[index]));
-    totals.cost = totalCost;
-    totals.distanceM += lengthM;
-    known.addSharedLength(totals.sharedM, directedEdge, lengthM);
+    const step = steps[index];
+    const { directedEdge } = step;
+    stretchCost += Math.min(step.cost - totals.cost, getMetricStepCost(search, step));
+    totals.cost = step.cost;
+    totals.distanceM = step.distanceM;
+    known.addSharedLength(totals.sharedM, directedEdge, getStepLengthM(step));
     if (isSelected[index]) {
       // A route that turn rules lead astray makes less progress than it costs.
       const remainingCost = potential.getCost(metric.headNode[directedEdge]);
       const progress = remainingCost < Infinity ? previousRemainingCost - remainingCost : Infinity;
       totals.seedCost +=
         SEED_COST_DISCOUNT * Math.max(-stretchCost, Math.min(stretchCost, progress));
-      anchors.junctions.set(directedEdge, copyAnchor(totals));
+      anchors.junctions.set(directedEdge, copyAnchor(totals, step));
       previousRemainingCost = remainingCost;
       stretchCost = 0;
     }
   }
   totals.seedCost += SEED_COST_DISCOUNT * stretchCost;
-  addStopJunctions(search.costModel.graph, leg, anchors, copyAnchor(totals));
+  addStopJunctions(
+    search.costModel.graph,
+    leg,
+    anchors,
+    copyAnchor(totals, steps.at(-2) ?? leg.start),
+  );
   return anchors;
 }
 
@@ -146,6 +166,7 @@ export function measureAnchors(
 ): RouteAnchors {
   const totals = {
     routeIndex,
+    label: known.routes[routeIndex].end,
     cost: 0,
     seedCost: 0,
     distanceM: 0,

@@ -1,8 +1,8 @@
 import { getOutgoingEdges, reverseDirectedEdge } from '../../roads/index.ts';
-import type { TripSearch, Waypoint } from '../search/TripSearch.ts';
+import type { Waypoint } from '../search/goal.ts';
+import type { TripSearch } from '../search/TripSearch.ts';
 import { measureAnchors, type Anchor } from './anchors.ts';
-import { ANY_EDGE } from '../search/SearchBuffers.ts';
-import { DetourFinder, type Detour } from './DetourFinder.ts';
+import { ANY_EDGE, DetourFinder, type Detour } from './DetourFinder.ts';
 import type { KnownRoutes } from './KnownRoutes.ts';
 
 export const MAX_OVERLAP = 0.75;

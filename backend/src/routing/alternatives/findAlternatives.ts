@@ -1,9 +1,10 @@
 import { getPathDurationS } from '../costs/pathDuration.ts';
 import type { FoundRoute } from '../search/foundRoute.ts';
-import type { TripSearch, Waypoint } from '../search/TripSearch.ts';
+import type { Waypoint } from '../search/goal.ts';
+import type { TripSearch } from '../search/TripSearch.ts';
 import { seedProgressPotentials } from './anchors.ts';
 import { findCandidates, MAX_OVERLAP, toWaypoint } from './candidates.ts';
-import { followKnownRoutes } from './followKnownRoutes.ts';
+import { DetourSearch } from './DetourSearch.ts';
 import { KnownRoutes } from './KnownRoutes.ts';
 import { hasLoop, hasPointlessDetour } from './routeShape.ts';
 
@@ -47,23 +48,17 @@ function findNextRoute(
   acceptRoute: RouteFilter,
 ): FoundRoute | null {
   const [best] = known.routes;
-  const { labels } = search.buffers;
   const maxCost = getMaxCost(search, best);
   const edgeCount = best.legs.reduce((count, leg) => count + leg.edges.length, 0);
-  const endLabelCount =
-    labels.count +
-    LABEL_BUDGET +
-    LABEL_BUDGET_PER_EDGE * edgeCount +
-    2 * search.departureLabels.length;
+  const labelBudget = LABEL_BUDGET + LABEL_BUDGET_PER_EDGE * edgeCount;
+  const detourSearch = new DetourSearch(search, known, maxCost, labelBudget);
   const seenRoutes = [...known.routes];
   for (const detours of findCandidates(search, known, maxCost)) {
     const waypoints = detours.map(detour => toWaypoint(search, detour));
     if (seenRoutes.some(route => waypoints.every(waypoint => passesWaypoint(route, waypoint)))) {
       continue;
     }
-    const route = followKnownRoutes(search, known, detours, () =>
-      search.findRouteThrough(waypoints, maxCost, endLabelCount - labels.count),
-    );
+    const route = detourSearch.findRoute(detours);
     if (route) {
       if (
         route.cost <= maxCost &&
@@ -74,7 +69,7 @@ function findNextRoute(
       }
       seenRoutes.push(route);
     }
-    if (labels.count >= endLabelCount) {
+    if (detourSearch.labelBudget <= 0) {
       break;
     }
   }

@@ -1,5 +1,6 @@
 import type { FoundLeg, FoundRoute } from '../search/foundRoute.ts';
-import type { TripSearch, Waypoint } from '../search/TripSearch.ts';
+import type { Waypoint } from '../search/goal.ts';
+import type { TripSearch } from '../search/TripSearch.ts';
 
 /** The part of a route's cost, on each side of a waypoint, that must be close to direct. */
 const WINDOW_SHARE = 0.05;
@@ -47,12 +48,12 @@ export function hasPointlessDetour(
     return false;
   }
   const window = steps.filter(
-    step => Math.abs(step.totalCost - center.totalCost) <= WINDOW_SHARE * route.cost,
+    step => Math.abs(step.cost - center.cost) <= WINDOW_SHARE * route.cost,
   );
   let windowCost = 0;
   for (let index = 1; index < window.length; index++) {
-    const { directedEdge, totalCost } = window[index];
-    windowCost += Math.min(totalCost - window[index - 1].totalCost, metric.edgeCosts[directedEdge]);
+    const { directedEdge, cost } = window[index];
+    windowCost += Math.min(cost - window[index - 1].cost, metric.edgeCosts[directedEdge]);
   }
   const startNode = metric.headNode[window[0].directedEdge];
   const endNode = metric.headNode[window[window.length - 1].directedEdge];

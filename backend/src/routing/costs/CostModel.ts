@@ -93,10 +93,9 @@ export class CostModel {
     return cost + this.getOffNetworkCost(baseCost / lengthM, countedM, offNetworkM - countedM);
   }
 
-  /** `endDistanceM` is the distance along the trip from the turn to its nearer end. */
-  getTurnCost(from: number, to: number, recentTurnDeg: number, endDistanceM: number): number {
+  getTurnCost(from: number, to: number, recentTurnDeg: number, isInAllowance: boolean): number {
     const cost = getTurnCost(this.graph, this.terms.profile, from, to, recentTurnDeg);
-    const isFree = this.objective.hasShortestAccess && endDistanceM < this.allowanceM;
+    const isFree = isInAllowance && this.objective.hasShortestAccess;
     return isFree && cost < Infinity ? 0 : cost;
   }
 

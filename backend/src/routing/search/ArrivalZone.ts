@@ -12,7 +12,15 @@ import type { Seeds } from '../metrics/HierarchyPotential.ts';
 import type { LabelQueue } from './LabelQueue.ts';
 import type { GoalPosition } from './stops.ts';
 
-export const NO_ENTRY = -1;
+/** The cheapest way inside the zone from the head of a directed edge. */
+export interface ZoneEntry {
+  directedEdge: number;
+  /** Null when the stop is on the next edge. */
+  next: ZoneEntry | null;
+  /** Infinity for the edge of a stop, unless a way from its head leads to the stop too. */
+  remainingCost: number;
+  remainingM: number;
+}
 
 /**
  * The roads that lead to a stop, searched backward with turns. Here the metric does not hold:
@@ -20,77 +28,80 @@ export const NO_ENTRY = -1;
  * enters through the frontier, so a stop that turn rules cut off has an infinite potential.
  */
 export class ArrivalZone {
+  readonly entries: ZoneEntry[] = [];
   /** The tails of the outermost edges, with the cost of the trip from them. */
   readonly frontier: Seeds = { nodes: [], costs: [] };
-  readonly frontierEntries: number[] = [];
-  /** By entry: a directed edge, the entry after it, and the cost and length from its head. */
-  readonly directedEdges: number[] = [];
-  readonly nextEntries: number[] = [];
-  readonly remainingCosts: number[] = [];
-  private readonly remainingLengthsM: number[] = [];
+  readonly frontierEntries: ZoneEntry[] = [];
   private readonly queue: LabelQueue;
   private readonly costModel: CostModel;
-  private readonly entryByEdge: Int32Array;
+  private readonly entryIndexes: Int32Array;
 
-  /** `entryByEdge` is a buffer by directed edge. It needs no clearing between zones. */
-  constructor(costModel: CostModel, entryByEdge: Int32Array, queue: LabelQueue) {
+  /** `entryIndexes` is a buffer by directed edge. It needs no clearing between zones. */
+  constructor(costModel: CostModel, entryIndexes: Int32Array, queue: LabelQueue) {
     this.queue = queue;
     this.costModel = costModel;
-    this.entryByEdge = entryByEdge;
+    this.entryIndexes = entryIndexes;
   }
 
   /** Searches to the end of the allowance and of local-access roads, and at least `minEdgeCount` edges. */
   build(positions: readonly GoalPosition[], minEdgeCount: number): void {
     const { costModel, queue } = this;
     queue.clear();
+    for (const { directedEdge } of positions) {
+      this.addEntry({ directedEdge, next: null, remainingCost: Infinity, remainingM: Infinity });
+    }
     for (const { directedEdge, offsetM, snapCost, onwardCost, onwardM } of positions) {
       const cost =
         snapCost + onwardCost + costModel.getSpanCost(directedEdge, 0, offsetM, Infinity, onwardM);
       const flags = costModel.getSpanFlags(directedEdge, 0, offsetM);
-      this.addPredecessors(NO_ENTRY, directedEdge, flags, cost, onwardM + offsetM);
+      this.addPredecessors(null, directedEdge, flags, cost, onwardM + offsetM);
     }
-    for (let entry = queue.pop(); entry !== undefined; entry = queue.pop()) {
-      if (this.entryByEdge[this.directedEdges[entry]] === entry) {
+    for (let index = queue.pop(); index !== undefined; index = queue.pop()) {
+      const entry = this.entries[index];
+      if (this.entryIndexes[entry.directedEdge] === index) {
         this.expandEntry(entry, minEdgeCount);
       }
     }
   }
 
+  containsEdge(directedEdge: number): boolean {
+    return this.findEntry(directedEdge) !== null;
+  }
+
   /** From the head of a directed edge, staying inside the zone. Infinity outside it. */
   getRemainingCost(directedEdge: number): number {
     const entry = this.findEntry(directedEdge);
-    return entry === NO_ENTRY ? Infinity : this.remainingCosts[entry];
+    return entry ? entry.remainingCost : Infinity;
   }
 
   getRemainingM(directedEdge: number): number {
     const entry = this.findEntry(directedEdge);
-    return entry === NO_ENTRY ? Infinity : this.remainingLengthsM[entry];
+    return entry ? entry.remainingM : Infinity;
   }
 
-  private findEntry(directedEdge: number): number {
-    const entry = this.entryByEdge[directedEdge];
-    const isValid = entry < this.directedEdges.length && this.directedEdges[entry] === directedEdge;
-    return isValid ? entry : NO_ENTRY;
+  private findEntry(directedEdge: number): ZoneEntry | null {
+    const { entries } = this;
+    const index = this.entryIndexes[directedEdge];
+    const isValid = index < entries.length && entries[index].directedEdge === directedEdge;
+    return isValid ? entries[index] : null;
   }
 
-  private expandEntry(entry: number, minEdgeCount: number): void {
+  private expandEntry(entry: ZoneEntry, minEdgeCount: number): void {
     const { costModel } = this;
-    const directedEdge = this.directedEdges[entry];
+    const { directedEdge, remainingCost, remainingM } = entry;
     const lengthM = costModel.graph.lengthM[getEdge(directedEdge)];
-    const afterM = this.remainingLengthsM[entry];
     const cost =
-      this.remainingCosts[entry] +
-      costModel.getSpanCost(directedEdge, 0, lengthM, Infinity, afterM);
+      remainingCost + costModel.getSpanCost(directedEdge, 0, lengthM, Infinity, remainingM);
     if (cost === Infinity) {
       return;
     }
-    const flags = costModel.getSpanFlags(directedEdge, 0, lengthM);
+    const flags = costModel.terms.rules.flags[directedEdge];
     const isInside =
-      afterM + lengthM < costModel.allowanceM ||
+      remainingM + lengthM < costModel.allowanceM ||
       (flags & RuleFlag.LocalAccess) !== 0 ||
-      this.directedEdges.length < minEdgeCount;
+      this.entries.length < minEdgeCount;
     if (isInside) {
-      this.addPredecessors(entry, directedEdge, flags, cost, afterM + lengthM);
+      this.addPredecessors(entry, directedEdge, flags, cost, remainingM + lengthM);
     } else {
       this.frontier.nodes.push(getTailNode(costModel.graph, directedEdge));
       this.frontier.costs.push(cost);
@@ -100,7 +111,7 @@ export class ArrivalZone {
 
   /** `cost` and `remainingM` are from the tail of `to`, and `flags` are those of `to`. */
   private addPredecessors(
-    nextEntry: number,
+    next: ZoneEntry | null,
     to: number,
     flags: number,
     cost: number,
@@ -110,38 +121,29 @@ export class ArrivalZone {
     const { graph, terms } = costModel;
     const node = getTailNode(graph, to);
     const allowsLocalAccess = (flags & RuleFlag.LocalAccess) !== 0;
-    for (let slot = graph.firstOutgoing[node]; slot < graph.firstOutgoing[node + 1]; slot++) {
+    const isInAllowance = remainingM < costModel.allowanceM;
+    const endSlot = graph.firstOutgoing[node + 1];
+    for (let slot = graph.firstOutgoing[node]; slot < endSlot; slot++) {
       const from = reverseDirectedEdge(graph.outgoing[slot]);
-      const isLocalAccess = (terms.rules.flags[from] & RuleFlag.LocalAccess) !== 0;
-      if (
-        graph.isDirectionOpen[from] &&
-        (allowsLocalAccess || !isLocalAccess) &&
-        graph.outgoing[slot] !== to &&
-        getNextTurnState(graph, from, to, terms.turnBanMask) !== TURN_BANNED
-      ) {
-        const remainingCost = cost + costModel.getTurnCost(from, to, 0, remainingM);
-        if (remainingCost < this.getRemainingCost(from)) {
-          this.addEntry(from, nextEntry, remainingCost, remainingM);
+      const isAllowed =
+        from !== reverseDirectedEdge(to) &&
+        graph.isDirectionOpen[from] === 1 &&
+        (allowsLocalAccess || (terms.rules.flags[from] & RuleFlag.LocalAccess) === 0) &&
+        getNextTurnState(graph, from, to, terms.turnBanMask) !== TURN_BANNED;
+      const remainingCost = isAllowed
+        ? cost + costModel.getTurnCost(from, to, 0, isInAllowance)
+        : Infinity;
+      if (isAllowed && remainingCost < this.getRemainingCost(from)) {
+        if (getNodeDegree(graph, getTailNode(graph, from)) > 1) {
+          this.queue.push(this.entries.length, remainingCost);
         }
+        this.addEntry({ directedEdge: from, next, remainingCost, remainingM });
       }
     }
   }
 
-  private addEntry(
-    directedEdge: number,
-    nextEntry: number,
-    remainingCost: number,
-    remainingM: number,
-  ): void {
-    const entry = this.directedEdges.length;
-    this.entryByEdge[directedEdge] = entry;
-    this.directedEdges.push(directedEdge);
-    this.nextEntries.push(nextEntry);
-    this.remainingCosts.push(remainingCost);
-    this.remainingLengthsM.push(remainingM);
-    const { graph } = this.costModel;
-    if (getNodeDegree(graph, getTailNode(graph, directedEdge)) > 1) {
-      this.queue.push(entry, remainingCost);
-    }
+  private addEntry(entry: ZoneEntry): void {
+    this.entryIndexes[entry.directedEdge] = this.entries.length;
+    this.entries.push(entry);
   }
 }

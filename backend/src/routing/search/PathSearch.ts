@@ -8,18 +8,24 @@ import {
   type RoadGraph,
 } from '../../roads/index.ts';
 import type { CostModel } from '../costs/CostModel.ts';
-import { ACCESS_PHASE_COUNT, AccessPhase, getNextAccessPhase } from './accessPhase.ts';
-import { estimateRemainingCost, type Goal } from './goal.ts';
+import type { Metric } from '../metrics/metric.ts';
+import { AccessPhase, getNextAccessPhase } from './accessPhase.ts';
+import { estimateRemainingCost, getGoalOnEdge, type Goal } from './goal.ts';
+import { copyLabel, createLabel, LabelStatus, type Label } from './label.ts';
 import type { LabelQueue } from './LabelQueue.ts';
-import { LabelStatus, NO_LABEL, NO_POSITION, type LabelStore } from './LabelStore.ts';
+import { LabelStore } from './LabelStore.ts';
 import { getRecentTurnDeg } from './recentTurn.ts';
-import { ANY_EDGE, type SearchBuffers } from './SearchBuffers.ts';
+import type { SearchBuffers } from './SearchBuffers.ts';
 import type { StopPosition } from './stops.ts';
 
-/** A long vehicle's labels compete only if their recent turns round to the same multiple of this. */
-const TURN_BUCKET_DEG = 30;
+export type SearchOutcome = Label | 'no_route' | 'label_limit';
 
-export type SearchOutcome = { label: number } | 'no_route' | 'label_limit';
+export interface SearchLimits {
+  maxLabelCount: number;
+  maxCost?: number;
+  /** Ends the search before the destination, at the first label that it accepts. */
+  isEndLabel?: (label: Label) => boolean;
+}
 
 /**
  * A* over directed edges, from any origin position through each goal in order. It enforces
@@ -31,222 +37,179 @@ export class PathSearch {
    * that (Likhachev, Gordon and Thrun, 2003), and a large search would repeat much of its work.
    */
   reopensLabels = true;
-  private readonly queue: LabelQueue;
+  /** Up to this distance from the origin, the metric overstates the cost and every road is searched. */
+  exhaustiveM: number;
   private readonly graph: RoadGraph;
   private readonly costModel: CostModel;
-  private readonly goals: readonly Goal[];
-  private readonly labels: LabelStore;
-  private readonly forcedSuccessors: Int32Array;
+  private readonly throughCosts: Float32Array;
+  private readonly store: LabelStore;
+  private readonly queue: LabelQueue;
 
-  constructor(
-    costModel: CostModel,
-    goals: readonly Goal[],
-    { labels, queue, forcedSuccessors }: SearchBuffers,
-  ) {
+  constructor(costModel: CostModel, metric: Metric, buffers: SearchBuffers) {
+    this.exhaustiveM = costModel.allowanceM;
     this.graph = costModel.graph;
     this.costModel = costModel;
-    this.goals = goals;
-    this.labels = labels;
-    this.forcedSuccessors = forcedSuccessors;
-    this.queue = queue;
-    queue.clear();
-    labels.startSearch();
+    this.throughCosts = metric.edgeCosts;
+    this.store = new LabelStore(costModel, buffers.latestLabelIndexes);
+    this.queue = buffers.queue;
+    this.queue.clear();
+  }
+
+  get labels(): readonly Label[] {
+    return this.store.labels;
   }
 
   /** `drivenM` is the length of the trip before these positions. */
-  addOrigins(positions: readonly StopPosition[], drivenM: number): void {
-    const { labels } = this;
-    positions.forEach(({ directedEdge, offsetM, snapCost }, positionIndex) => {
-      const label = labels.append(NO_LABEL, directedEdge, directedEdge);
-      labels.positionIndex[label] = positionIndex;
-      labels.goalIndex[label] = 0;
-      labels.accessPhase[label] = AccessPhase.Leaving;
-      labels.cost[label] = snapCost;
-      labels.distanceM[label] = drivenM;
-      this.driveEdge(label, directedEdge, directedEdge, offsetM, 0);
-    });
+  addOrigins(positions: readonly StopPosition[], drivenM: number, goal: Goal): void {
+    for (const position of positions) {
+      const label = createLabel(null, position.directedEdge, position.directedEdge);
+      label.position = position;
+      label.cost = position.snapCost;
+      label.distanceM = drivenM;
+      this.leaveStop(label, position, goal);
+    }
   }
 
-  /** Continues from a label of an earlier search that had not yet reached its first goal. */
-  addEarlierLabel(label: number): void {
-    this.enqueue(label, this.estimateCostFrom(label));
+  /** Continues a label of an earlier search toward `goal`. */
+  addEarlierLabel(earlier: Label, goal: Goal): void {
+    if (earlier.position) {
+      this.leaveStop(earlier, earlier.position, goal);
+    } else {
+      this.addLabel(copyLabel(earlier, earlier.parent), goal);
+    }
   }
 
-  run(maxCost: number, maxLabelCount: number): SearchOutcome {
+  run({ maxLabelCount, maxCost = Infinity, isEndLabel }: SearchLimits): SearchOutcome {
     const { labels, queue } = this;
     const maxKey = maxCost * this.costModel.potentialWeight;
-    const endLabelCount = labels.count + maxLabelCount;
-    while (labels.count < endLabelCount) {
+    while (labels.length < maxLabelCount) {
       const key = queue.getLeastKey();
-      const label = queue.pop();
-      if (label === undefined || key > maxKey) {
+      const index = queue.pop();
+      if (index === undefined || key > maxKey) {
         return 'no_route';
       }
-      if (labels.goalIndex[label] === this.goals.length) {
-        return { label };
+      const label = labels[index];
+      if (!label.goal) {
+        return label;
       }
-      if (labels.positionIndex[label] !== NO_POSITION) {
-        this.leaveGoal(label);
-      } else if (labels.status[label] !== LabelStatus.Replaced) {
-        if (!this.reopensLabels && key > labels.cost[label]) {
-          labels.status[label] = LabelStatus.Final;
+      if (label.position) {
+        this.leaveStop(label, label.position, label.goal);
+      } else if (label.status !== LabelStatus.Replaced) {
+        const hasEstimate = key > label.cost;
+        if (hasEstimate && isEndLabel?.(label)) {
+          return label;
         }
-        this.leaveJunction(label);
+        if (hasEstimate && !this.reopensLabels) {
+          label.status = LabelStatus.Final;
+        }
+        this.leaveJunction(label, label.goal);
       }
     }
     return 'label_limit';
   }
 
-  private leaveGoal(label: number): void {
-    const { labels } = this;
-    const goal = this.goals[labels.goalIndex[label] - 1];
-    const { directedEdge, offsetM } = goal.positions[labels.positionIndex[label]];
-    this.driveEdge(label, directedEdge, labels.turnState[label], offsetM, 0);
+  private leaveStop(label: Label, { directedEdge, offsetM }: StopPosition, goal: Goal): void {
+    this.driveNearStop(createLabel(label, directedEdge, label.turnState), offsetM, goal);
     if (goal.allowsTurnBack) {
       const reverse = reverseDirectedEdge(directedEdge);
-      this.driveEdge(label, reverse, reverse, this.graph.lengthM[getEdge(reverse)] - offsetM, 0);
+      const fromM = this.graph.lengthM[getEdge(reverse)] - offsetM;
+      this.driveNearStop(createLabel(label, reverse, reverse), fromM, goal);
     }
   }
 
-  private leaveJunction(label: number): void {
-    const { graph, labels, costModel } = this;
-    const from = labels.directedEdge[label];
-    const node = graph.headNode[from];
-    const recentTurnDeg = getRecentTurnDeg(graph, labels, label);
-    const remainingM = this.goals[labels.goalIndex[label]].zone.getRemainingM(from);
-    const forcedEdge = this.forcedSuccessors[from];
-    const endDistanceM = Math.min(labels.distanceM[label], remainingM);
-    for (let slot = graph.firstOutgoing[node]; slot < graph.firstOutgoing[node + 1]; slot++) {
-      const to = graph.outgoing[slot];
-      const isAllowed =
-        forcedEdge === ANY_EDGE
-          ? to !== reverseDirectedEdge(from) && graph.isDirectionOpen[to] === 1
-          : to === forcedEdge;
-      if (!isAllowed) {
+  private leaveJunction(parent: Label, goal: Goal): void {
+    const { graph, costModel } = this;
+    const { firstOutgoing, outgoing, headNode, isDirectionOpen } = graph;
+    const { zone } = goal;
+    const from = parent.directedEdge;
+    const node = headNode[from];
+    const recentTurnDeg = getRecentTurnDeg(graph, parent);
+    const isInAllowance =
+      Math.min(parent.distanceM, zone.getRemainingM(from)) < costModel.allowanceM;
+    const isThrough = !isInAllowance && parent.accessPhase === AccessPhase.Through;
+    const endSlot = firstOutgoing[node + 1];
+    for (let slot = firstOutgoing[node]; slot < endSlot; slot++) {
+      const to = outgoing[slot];
+      if (to === reverseDirectedEdge(from) || isDirectionOpen[to] === 0) {
         continue;
       }
-      const turnState = getNextTurnState(
-        graph,
-        labels.turnState[label],
-        to,
-        costModel.terms.turnBanMask,
-      );
-      if (turnState !== TURN_BANNED) {
-        this.driveEdge(
-          label,
-          to,
-          turnState,
-          0,
-          costModel.getTurnCost(from, to, recentTurnDeg, endDistanceM),
-        );
+      const turnState = getNextTurnState(graph, parent.turnState, to, costModel.terms.turnBanMask);
+      const isInZone = zone.containsEdge(to);
+      if (turnState === TURN_BANNED || (!isInZone && getNodeDegree(graph, headNode[to]) === 1)) {
+        continue;
+      }
+      const label = createLabel(parent, to, turnState);
+      label.cost += costModel.getTurnCost(from, to, recentTurnDeg, isInAllowance);
+      if (isThrough && !isInZone) {
+        label.cost += this.throughCosts[to];
+        label.distanceM += graph.lengthM[getEdge(to)];
+        this.addLabel(label, getGoalOnEdge(goal, to, headNode[to]));
+      } else {
+        this.driveNearStop(label, 0, goal);
       }
     }
-  }
-
-  /** Extends `parent` from `fromM` to each goal position on the edge, and to the edge's head. */
-  private driveEdge(
-    parent: number,
-    directedEdge: number,
-    turnState: number,
-    fromM: number,
-    turnCost: number,
-  ): void {
-    const { labels } = this;
-    const { positions, zone } = this.goals[labels.goalIndex[parent]];
-    for (let index = 0; index < positions.length; index++) {
-      const position = positions[index];
-      if (position.directedEdge === directedEdge && position.offsetM >= fromM) {
-        const label = labels.append(parent, directedEdge, turnState);
-        this.driveSpan(label, fromM, position.offsetM, position.onwardM, turnCost);
-        this.reachGoal(label, index);
-      }
-    }
-    if (getNodeDegree(this.graph, this.graph.headNode[directedEdge]) === 1) {
-      return;
-    }
-    const label = labels.append(parent, directedEdge, turnState);
-    const lengthM = this.graph.lengthM[getEdge(directedEdge)];
-    this.driveSpan(label, fromM, lengthM, zone.getRemainingM(directedEdge), turnCost);
-    if (labels.keepLastIfCheapest(this.getVariant(label))) {
-      this.enqueue(label, this.estimateCostFrom(label));
-    }
-  }
-
-  /** Completes a new label. Its cost is infinite if the move is forbidden. */
-  private driveSpan(
-    label: number,
-    fromM: number,
-    toM: number,
-    remainingM: number,
-    turnCost: number,
-  ): void {
-    const { labels, costModel } = this;
-    const parent = labels.parent[label];
-    const directedEdge = labels.directedEdge[label];
-    const isLocalAccess =
-      (costModel.getSpanFlags(directedEdge, fromM, toM) & RuleFlag.LocalAccess) !== 0;
-    const phase =
-      toM > fromM
-        ? getNextAccessPhase(labels.accessPhase[parent], isLocalAccess)
-        : labels.accessPhase[parent];
-    const spanCost =
-      phase === AccessPhase.Forbidden
-        ? Infinity
-        : costModel.getSpanCost(directedEdge, fromM, toM, labels.distanceM[parent], remainingM);
-    labels.goalIndex[label] = labels.goalIndex[parent];
-    labels.accessPhase[label] = phase;
-    labels.cost[label] = labels.cost[parent] + turnCost + spanCost;
-    labels.distanceM[label] = labels.distanceM[parent] + toM - fromM;
-  }
-
-  private reachGoal(label: number, positionIndex: number): void {
-    const { labels } = this;
-    const goal = this.goals[labels.goalIndex[label]++];
-    const { snapCost, onwardCost } = goal.positions[positionIndex];
-    labels.positionIndex[label] = positionIndex;
-    labels.cost[label] += snapCost;
-    if (goal.isStop) {
-      labels.accessPhase[label] = AccessPhase.Leaving;
-    }
-    this.enqueue(label, onwardCost);
-  }
-
-  private getVariant(label: number): number {
-    const { labels } = this;
-    const turnBucket = this.costModel.terms.profile.isLong
-      ? Math.round(getRecentTurnDeg(this.graph, labels, label) / TURN_BUCKET_DEG)
-      : 0;
-    return (
-      (turnBucket * this.goals.length + labels.goalIndex[label]) * ACCESS_PHASE_COUNT +
-      labels.accessPhase[label]
-    );
   }
 
   /**
-   * Zero where the metric would overstate the cost, which is inside the first allowance and on
-   * local-access roads, and after a forced move, which leaves nothing to choose.
+   * Drives a new label from `fromM` to each goal position on its edge, and to the edge's head. Near a
+   * stop the metric does not hold, so the cost model is asked.
    */
-  private estimateCostFrom(label: number): number {
-    const { labels } = this;
-    if (
-      labels.distanceM[label] < this.costModel.allowanceM ||
-      labels.accessPhase[labels.parent[label]] === AccessPhase.Leaving ||
-      this.forcedSuccessors[labels.directedEdge[labels.parent[label]]] !== ANY_EDGE
-    ) {
-      return 0;
+  private driveNearStop(label: Label, fromM: number, previousGoal: Goal): void {
+    const { directedEdge } = label;
+    const goal = getGoalOnEdge(previousGoal, directedEdge, this.graph.headNode[directedEdge]);
+    for (const position of goal.positions) {
+      if (position.directedEdge === directedEdge && position.offsetM >= fromM) {
+        const stopLabel = copyLabel(label, label.parent);
+        this.driveSpan(stopLabel, fromM, position.offsetM, position.onwardM);
+        stopLabel.position = position;
+        stopLabel.goal = goal.next;
+        stopLabel.accessPhase = AccessPhase.Leaving;
+        stopLabel.cost += position.snapCost;
+        this.store.labels.push(stopLabel);
+        this.enqueueLastLabel(stopLabel, position.onwardCost);
+      }
     }
-    const directedEdge = labels.directedEdge[label];
-    return estimateRemainingCost(
-      this.goals[labels.goalIndex[label]],
-      directedEdge,
-      this.graph.headNode[directedEdge],
-    );
+    const lengthM = this.graph.lengthM[getEdge(directedEdge)];
+    this.driveSpan(label, fromM, lengthM, goal.zone.getRemainingM(directedEdge));
+    this.addLabel(label, goal);
   }
 
-  private enqueue(label: number, remainingCost: number): void {
-    const cost = this.labels.cost[label];
+  /** The label's cost becomes infinite if the move is forbidden. */
+  private driveSpan(label: Label, fromM: number, toM: number, remainingM: number): void {
+    const { costModel } = this;
+    const { directedEdge } = label;
+    if (toM > fromM) {
+      const flags = costModel.getSpanFlags(directedEdge, fromM, toM);
+      label.accessPhase = getNextAccessPhase(
+        label.accessPhase,
+        (flags & RuleFlag.LocalAccess) !== 0,
+      );
+    }
+    label.cost +=
+      label.accessPhase === AccessPhase.Forbidden
+        ? Infinity
+        : costModel.getSpanCost(directedEdge, fromM, toM, label.distanceM, remainingM);
+    label.distanceM += toM - fromM;
+  }
+
+  /** The label is at the head of its edge. */
+  private addLabel(label: Label, goal: Goal): void {
+    label.goal = goal;
+    if (label.cost < Infinity && this.store.addIfCheapest(label)) {
+      this.enqueueLastLabel(label, this.estimateCostFrom(label, goal));
+    }
+  }
+
+  /** Zero where the metric would overstate the cost: near the origin and on local-access roads. */
+  private estimateCostFrom({ parent, directedEdge, distanceM }: Label, goal: Goal): number {
+    return distanceM < this.exhaustiveM || parent?.accessPhase === AccessPhase.Leaving
+      ? 0
+      : estimateRemainingCost(goal, directedEdge, this.graph.headNode[directedEdge]);
+  }
+
+  private enqueueLastLabel({ cost }: Label, remainingCost: number): void {
     if (cost + remainingCost < Infinity) {
-      this.queue.push(label, cost + this.costModel.weightPotential(remainingCost));
+      this.queue.push(this.labels.length - 1, cost + this.costModel.weightPotential(remainingCost));
     }
   }
 }

@@ -1,13 +1,11 @@
 import type { RoadGraph } from '../../roads/index.ts';
 import { HierarchyPotential, type Potential } from '../metrics/HierarchyPotential.ts';
 import { LabelQueue } from './LabelQueue.ts';
-import { LabelStore } from './LabelStore.ts';
-
-export const ANY_EDGE = -1;
 
 /** Everything of the graph's size that a search writes to. It is allocated once, not for each trip. */
 export class SearchBuffers {
-  readonly labels: LabelStore;
+  /** By turn state, for `LabelStore`. */
+  readonly latestLabelIndexes: Int32Array;
   readonly queue = new LabelQueue();
   /** How many more labels the restarted searches may create in all. */
   labelBudget = Infinity;
@@ -18,8 +16,6 @@ export class SearchBuffers {
   readonly routeMasks: Uint8Array;
   /** By node. All zeros between uses. */
   readonly isNodeVisited: Uint8Array;
-  /** By directed edge: the only edge that a search may take after it, or ANY_EDGE. */
-  readonly forcedSuccessors: Int32Array;
   private readonly graph: RoadGraph;
   private readonly createPotential: () => Potential;
   private readonly goalPotentials: Potential[] = [];
@@ -29,8 +25,7 @@ export class SearchBuffers {
   constructor(graph: RoadGraph, createPotential: () => Potential) {
     this.graph = graph;
     this.createPotential = createPotential;
-    this.labels = new LabelStore(graph.turns.stateCount);
-    this.forcedSuccessors = new Int32Array(2 * graph.edgeCount).fill(ANY_EDGE);
+    this.latestLabelIndexes = new Int32Array(graph.turns.stateCount);
     this.isNodeVisited = new Uint8Array(graph.nodeCount);
     this.routeMasks = new Uint8Array(2 * graph.edgeCount);
     this.forkPotential = new HierarchyPotential(graph.hierarchy);

@@ -1,14 +1,14 @@
+import { LOCAL_ACCESS_ALLOWANCE_M } from '@spanwise/core';
 import type { CostModel } from '../costs/CostModel.ts';
 import type { Metric } from '../metrics/metric.ts';
 import { ArrivalZone } from './ArrivalZone.ts';
 import { readFoundRoute, type FoundRoute } from './foundRoute.ts';
-import { createWaypointPosition, estimateRemainingCost, type Goal } from './goal.ts';
-import { LabelStatus, NO_POSITION } from './LabelStore.ts';
-import { PathSearch } from './PathSearch.ts';
+import { estimateRemainingCost, type Goal } from './goal.ts';
+import type { Label } from './label.ts';
+import { PathSearch, type SearchOutcome } from './PathSearch.ts';
 import type { SearchBuffers } from './SearchBuffers.ts';
 import {
   getLeastDistanceM,
-  reversePosition,
   toGoalPosition,
   type GoalPosition,
   type StopPosition,
@@ -28,25 +28,18 @@ const RESTARTS = [
 const DESTINATION_BUFFER_INDEX = 0;
 const VIA_BUFFER_INDEX = 1;
 
-/** A route passes a waypoint by reaching `node` on any of `directedEdges`. */
-export interface Waypoint {
-  legIndex: number;
-  node: number;
-  directedEdges: number[];
-}
-
 /** The searches of one trip under one cost model. Starting another trip search invalidates it. */
 export class TripSearch {
+  readonly stops: TripStops;
   readonly costModel: CostModel;
   readonly metric: Metric;
   readonly buffers: SearchBuffers;
   /** One for each leg, as of the last `findBestRoute`. */
   stopGoals: Goal[] = [];
-  /** The best search's labels whose edge begins inside the first allowance, parents first. */
-  departureLabels: number[] = [];
+  /** Those of the last `findBestRoute`, parents first. */
+  labels: readonly Label[] = [];
   /** Whether a search has stopped at a label limit, so that its result proves nothing. */
   hasGivenUp = false;
-  private readonly stops: TripStops;
   private restarts = RESTARTS;
   private destination: { goal: Goal; zoneEdgeCount: number } | null = null;
 
@@ -69,55 +62,32 @@ export class TripSearch {
     if (origin.length === 0) {
       return null;
     }
-    return this.findRoute(
-      origin,
-      0,
-      via && via.flatMap(position => this.measureOnwardLeg(position)),
-    );
+    const end = via ? this.findEndLabelVia(via) : this.findEndLabel(origin, 0, null);
+    return end && readFoundRoute(this.costModel.graph, end);
   }
 
-  /** The cheapest route through `waypoints`, which are in driving order. Follows `findBestRoute`. */
-  findRouteThrough(
-    waypoints: readonly Waypoint[],
-    maxCost: number,
-    maxLabelCount: number,
-  ): FoundRoute | null {
-    const { labels } = this.buffers;
-    const goals = [...this.stopGoals];
-    waypoints.toReversed().forEach((waypoint, index) => {
-      const goal = this.createWaypointGoal(
-        waypoint,
-        goals[waypoint.legIndex],
-        this.stopGoals.length + index,
-      );
-      goals.splice(waypoint.legIndex, 0, goal);
-    });
-    const search = new PathSearch(this.costModel, goals, this.buffers);
-    if (this.canReuseDeparture(waypoints[0])) {
-      this.departureLabels
-        .filter(label => this.isAffordableExit(label, maxCost))
-        .forEach(label => search.addEarlierLabel(label));
-    } else {
-      search.addOrigins(this.stops.origin, 0);
+  /** If the estimates of the second leg are so low that the first leg floods, it is measured. */
+  private findEndLabelVia(via: readonly StopPosition[]): Label | null {
+    const { origin } = this.stops;
+    const estimated = via.flatMap(position => this.estimateOnwardLeg(position));
+    const search = this.startSearch(origin, 0, estimated, FIRST_ATTEMPT.zoneEdgeCount);
+    const outcome = search.run({ maxLabelCount: FIRST_ATTEMPT.maxLabelCount });
+    if (outcome !== 'label_limit') {
+      return this.toEndLabel(outcome);
     }
-    const outcome = search.run(maxCost, maxLabelCount);
-    return typeof outcome === 'string'
-      ? null
-      : readFoundRoute(this.costModel.graph, labels, outcome.label, this.stops.origin, goals);
+    const measured = via.flatMap(position => this.measureOnwardLeg(position));
+    return this.findEndLabel(origin, 0, measured);
   }
 
   /** `drivenM` is the length of the trip before `origin`. */
-  private findRoute(
+  private findEndLabel(
     origin: StopPosition[],
     drivenM: number,
     via: GoalPosition[] | null,
-  ): FoundRoute | null {
+  ): Label | null {
     const { buffers } = this;
-    const { labels } = buffers;
-    let outcome = this.startSearch(origin, drivenM, via, FIRST_ATTEMPT.zoneEdgeCount).run(
-      Infinity,
-      FIRST_ATTEMPT.maxLabelCount,
-    );
+    const firstSearch = this.startSearch(origin, drivenM, via, FIRST_ATTEMPT.zoneEdgeCount);
+    let outcome = firstSearch.run({ maxLabelCount: FIRST_ATTEMPT.maxLabelCount });
     for (const { zoneEdgeCount, maxLabelCount, minPotentialWeight } of this.restarts) {
       if (outcome !== 'label_limit' || buffers.labelBudget <= 0) {
         break;
@@ -125,15 +95,15 @@ export class TripSearch {
       this.costModel.raisePotentialWeight(minPotentialWeight);
       const search = this.startSearch(origin, drivenM, via, zoneEdgeCount);
       search.reopensLabels = false;
-      outcome = search.run(Infinity, Math.min(maxLabelCount, buffers.labelBudget));
-      buffers.labelBudget -= labels.count;
+      outcome = search.run({ maxLabelCount: Math.min(maxLabelCount, buffers.labelBudget) });
+      buffers.labelBudget -= search.labels.length;
     }
-    if (typeof outcome === 'string') {
-      this.hasGivenUp ||= outcome === 'label_limit';
-      return null;
-    }
-    this.departureLabels = this.findDepartureLabels();
-    return readFoundRoute(this.costModel.graph, labels, outcome.label, origin, this.stopGoals);
+    return this.toEndLabel(outcome);
+  }
+
+  private toEndLabel(outcome: SearchOutcome): Label | null {
+    this.hasGivenUp ||= outcome === 'label_limit';
+    return typeof outcome === 'string' ? null : outcome;
   }
 
   private startSearch(
@@ -144,106 +114,71 @@ export class TripSearch {
   ): PathSearch {
     const destinationGoal = this.getDestinationGoal(zoneEdgeCount);
     this.stopGoals = via
-      ? [this.createStopGoal(via, VIA_BUFFER_INDEX, zoneEdgeCount), destinationGoal]
+      ? [this.createStopGoal(via, destinationGoal, zoneEdgeCount), destinationGoal]
       : [destinationGoal];
-    this.buffers.labels.clear();
-    const search = new PathSearch(this.costModel, this.stopGoals, this.buffers);
-    search.addOrigins(origin, drivenM);
+    const search = new PathSearch(this.costModel, this.metric, this.buffers);
+    search.addOrigins(origin, drivenM, this.stopGoals[0]);
+    this.labels = search.labels;
     return search;
   }
 
-  /** Measures the trip from a via position. Empty when the destination is out of its reach. */
+  /**
+   * Searches from a via position only until the route has turned toward the destination, and takes
+   * the potential from there. Empty when the destination is out of its reach.
+   */
+  private estimateOnwardLeg(position: StopPosition): GoalPosition[] {
+    const { graph } = this.costModel;
+    const drivenM = getLeastDistanceM(graph, this.stops.origin, position);
+    const search = this.startSearch([position], drivenM, null, FIRST_ATTEMPT.zoneEdgeCount);
+    const [goal] = this.stopGoals;
+    const estimateCostFrom = ({ directedEdge }: { directedEdge: number }) =>
+      estimateRemainingCost(goal, directedEdge, graph.headNode[directedEdge]);
+    const outcome = search.run({
+      maxLabelCount: FIRST_ATTEMPT.maxLabelCount,
+      isEndLabel: label =>
+        label.distanceM - drivenM >= LOCAL_ACCESS_ALLOWANCE_M &&
+        estimateCostFrom(label) < estimateCostFrom(position),
+    });
+    if (typeof outcome === 'string') {
+      return outcome === 'no_route' ? [] : this.measureOnwardLeg(position);
+    }
+    const cost = outcome.cost + (outcome.goal ? estimateCostFrom(outcome) : 0);
+    return [toGoalPosition(position, cost - position.snapCost, outcome.distanceM - drivenM)];
+  }
+
+  /** Searches from a via position to the destination. Empty when that is out of its reach. */
   private measureOnwardLeg(position: StopPosition): GoalPosition[] {
-    const departures = this.stops.allowsViaTurnBack
-      ? [position, reversePosition(this.costModel.graph, position)]
-      : [position];
-    const route = this.findRoute(
-      departures,
-      getLeastDistanceM(this.costModel.graph, this.stops.origin, position),
-      null,
-    );
-    return route ? [toGoalPosition(position, route.cost - position.snapCost, route.distanceM)] : [];
+    const drivenM = getLeastDistanceM(this.costModel.graph, this.stops.origin, position);
+    const end = this.findEndLabel([position], drivenM, null);
+    return end
+      ? [toGoalPosition(position, end.cost - position.snapCost, end.distanceM - drivenM)]
+      : [];
   }
 
   private getDestinationGoal(zoneEdgeCount: number): Goal {
     if (!this.destination || this.destination.zoneEdgeCount < zoneEdgeCount) {
       const positions = this.stops.destination.map(position => toGoalPosition(position, 0, 0));
       this.destination = {
-        goal: this.createStopGoal(positions, DESTINATION_BUFFER_INDEX, zoneEdgeCount),
+        goal: this.createStopGoal(positions, null, zoneEdgeCount),
         zoneEdgeCount,
       };
     }
     return this.destination.goal;
   }
 
+  /** `next` is the destination's goal for the via point, and null for the destination. */
   private createStopGoal(
     positions: GoalPosition[],
-    bufferIndex: number,
+    next: Goal | null,
     zoneEdgeCount: number,
   ): Goal {
-    const zone = new ArrivalZone(
-      this.costModel,
-      this.buffers.getZoneBuffer(bufferIndex),
-      this.buffers.queue,
-    );
+    const { buffers } = this;
+    const bufferIndex = next ? VIA_BUFFER_INDEX : DESTINATION_BUFFER_INDEX;
+    const zone = new ArrivalZone(this.costModel, buffers.getZoneBuffer(bufferIndex), buffers.queue);
     zone.build(positions, zoneEdgeCount);
-    const potential = this.buffers.getGoalPotential(bufferIndex);
+    const potential = buffers.getGoalPotential(bufferIndex);
     potential.setSeeds(this.metric, zone.frontier, 'to_seeds');
-    return {
-      isStop: true,
-      allowsTurnBack: this.stops.allowsViaTurnBack,
-      positions,
-      zone,
-      potential,
-    };
-  }
-
-  private createWaypointGoal(
-    { node, directedEdges }: Waypoint,
-    next: Goal,
-    potentialIndex: number,
-  ): Goal {
-    const positions = directedEdges.map(directedEdge =>
-      createWaypointPosition(this.costModel.graph, directedEdge, next),
-    );
-    const potential = this.buffers.getGoalPotential(potentialIndex);
-    const cost = Math.min(...positions.map(position => position.onwardCost));
-    potential.setSeeds(this.metric, { nodes: [node], costs: [cost] }, 'to_seeds');
-    return { isStop: false, allowsTurnBack: false, positions, zone: next.zone, potential };
-  }
-
-  private findDepartureLabels(): number[] {
-    const { count, parent, positionIndex, distanceM } = this.buffers.labels;
-    const departureLabels: number[] = [];
-    for (let label = 0; label < count; label++) {
-      if (
-        positionIndex[label] === NO_POSITION &&
-        distanceM[parent[label]] <= this.costModel.allowanceM
-      ) {
-        departureLabels.push(label);
-      }
-    }
-    return departureLabels;
-  }
-
-  private isAffordableExit(label: number, maxCost: number): boolean {
-    const { distanceM, status, directedEdge, cost } = this.buffers.labels;
-    const node = this.metric.headNode[directedEdge[label]];
-    return (
-      distanceM[label] >= this.costModel.allowanceM &&
-      status[label] !== LabelStatus.Replaced &&
-      cost[label] + estimateRemainingCost(this.stopGoals[0], directedEdge[label], node) <= maxCost
-    );
-  }
-
-  /** The first allowance is searched in full, so its result holds for any goal beyond it. */
-  private canReuseDeparture({ node }: Waypoint): boolean {
-    const { graph, allowanceM } = this.costModel;
-    const { directedEdge } = this.buffers.labels;
-    const [{ zone }] = this.stopGoals;
-    const isNearGoal = (label: number) =>
-      graph.headNode[directedEdge[label]] === node ||
-      zone.getRemainingM(directedEdge[label]) < Infinity;
-    return allowanceM > 0 && !this.stops.via && !this.departureLabels.some(isNearGoal);
+    const allowsTurnBack = next === null && this.stops.allowsViaTurnBack;
+    return { positions, waypoint: null, zone, potential, allowsTurnBack, next };
   }
 }

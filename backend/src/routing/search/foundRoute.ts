@@ -1,86 +1,61 @@
 import { getEdge, type PathLeg, type RoadGraph } from '../../roads/index.ts';
-import type { Goal } from './goal.ts';
-import { NO_LABEL, NO_POSITION, type LabelStore } from './LabelStore.ts';
+import type { Label } from './label.ts';
 import type { StopPosition } from './stops.ts';
 
-/** The driven part of one edge. Totals are as at its end. */
-export interface PathStep {
-  directedEdge: number;
-  lengthM: number;
-  totalCost: number;
-}
-
 export interface FoundLeg extends PathLeg {
-  steps: PathStep[];
+  /** At the stop where the leg begins. */
+  start: Label;
+  /** By index in `edges`: the label at the end of the driven part. */
+  steps: Label[];
 }
 
 export interface FoundRoute {
-  origin: StopPosition;
   legs: FoundLeg[];
+  /** At the destination. */
+  end: Label;
   cost: number;
   /** The part of `cost` that is for the choice of stop positions. */
   snapCost: number;
   distanceM: number;
 }
 
-/** From the origin to `lastLabel`. */
-function getLabelChain(labels: LabelStore, lastLabel: number): number[] {
-  const chain: number[] = [];
-  for (let label = lastLabel; label !== NO_LABEL; label = labels.parent[label]) {
-    chain.push(label);
+function getPosition({ position, directedEdge }: Label): StopPosition {
+  if (!position) {
+    throw new Error(`The label on directedEdge ${directedEdge} must have a stop position`);
   }
-  return chain.reverse();
+  return position;
 }
 
-export function readFoundRoute(
-  graph: RoadGraph,
-  labels: LabelStore,
-  lastLabel: number,
-  origins: readonly StopPosition[],
-  goals: readonly Goal[],
-): FoundRoute {
-  const chain = getLabelChain(labels, lastLabel);
-  const origin = origins[labels.positionIndex[chain[0]]];
-  const legs: FoundLeg[] = [];
-  let legStart = origin;
-  let steps: PathStep[] = [];
-  const startM = labels.distanceM[chain[0]];
-  let distanceM = startM;
-  let snapCost = origin.snapCost;
-  for (const label of chain.slice(1)) {
-    const directedEdge = labels.directedEdge[label];
-    const goal = goals[labels.goalIndex[labels.parent[label]]];
-    const position =
-      labels.positionIndex[label] === NO_POSITION
-        ? null
-        : goal.positions[labels.positionIndex[label]];
-    if (position && !goal.isStop) {
-      continue;
-    }
-    steps.push({
-      directedEdge,
-      lengthM: labels.distanceM[label] - distanceM,
-      totalCost: labels.cost[label],
-    });
-    distanceM = labels.distanceM[label];
-    if (position) {
-      legs.push(createLeg(graph, steps, legStart, position));
-      snapCost += position.snapCost;
-      legStart = position;
-      steps = [];
-    }
+/** The leg that ends at the stop label `end`. */
+function readLeg(graph: RoadGraph, end: Label): FoundLeg {
+  const steps = [end];
+  const edges = [end.directedEdge];
+  let start = end.parent ?? end;
+  while (start.parent && !start.position) {
+    steps.push(start);
+    edges.push(start.directedEdge);
+    start = start.parent;
   }
-  return { origin, legs, cost: labels.cost[lastLabel], snapCost, distanceM: distanceM - startM };
+  steps.reverse();
+  edges.reverse();
+  const { directedEdge, offsetM } = getPosition(start);
+  const isTurnBack = edges[0] !== directedEdge;
+  const startM = isTurnBack ? graph.lengthM[getEdge(directedEdge)] - offsetM : offsetM;
+  return { edges, startM, endM: getPosition(end).offsetM, start, steps };
 }
 
-function createLeg(
-  graph: RoadGraph,
-  steps: PathStep[],
-  start: StopPosition,
-  end: StopPosition,
-): FoundLeg {
-  const edges = steps.map(step => step.directedEdge);
-  const isTurnBack = edges[0] !== start.directedEdge;
-  const startM = isTurnBack ? graph.lengthM[getEdge(edges[0])] - start.offsetM : start.offsetM;
-  return { edges, startM, endM: end.offsetM, steps };
+/** `end` is a label at the destination. */
+export function readFoundRoute(graph: RoadGraph, end: Label): FoundRoute {
+  const legs = [readLeg(graph, end)];
+  while (legs[0].start.parent) {
+    legs.unshift(readLeg(graph, legs[0].start));
+  }
+  const stopLabels = [...legs.map(leg => leg.start), end];
+  return {
+    legs,
+    end,
+    cost: end.cost,
+    snapCost: stopLabels.reduce((sum, label) => sum + getPosition(label).snapCost, 0),
+    distanceM: end.distanceM - legs[0].start.distanceM,
+  };
 }

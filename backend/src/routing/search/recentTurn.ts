@@ -1,29 +1,31 @@
-import { getTurnAngleDeg } from '@spanwise/core';
 import {
   getEdge,
   getEndBearingDeg,
   getJunctionAngleDeg,
+  getWholeTurnAngleDeg,
   isRoundabout,
   type RoadGraph,
 } from '../../roads/index.ts';
-import { NO_LABEL, type LabelStore } from './LabelStore.ts';
 
 /** Turns at most this far apart are one maneuver, such as a turn across a median. */
 const TURN_WINDOW_M = 45;
 /** About 16 m across. Reversing direction round a smaller ring is a hairpin. */
 const MAX_SMALL_ROUNDABOUT_LENGTH_M = 50;
 
-type LabelChain = Pick<LabelStore, 'parent' | 'directedEdge'>;
+/** The part of a label that holds its path. */
+export interface PathLink {
+  parent: PathLink | null;
+  directedEdge: number;
+}
 
-/** The label at the head of the edge before that of `label`; NO_LABEL after an origin or a turn back. */
-function findPreviousEdgeLabel({ parent, directedEdge }: LabelChain, label: number): number {
-  let previous = parent[label];
-  while (previous !== NO_LABEL && directedEdge[previous] === directedEdge[label]) {
-    previous = parent[previous];
+/** The link at the head of the edge before that of `link`; null after an origin or a turn back. */
+function findPreviousEdgeLink({ parent, directedEdge }: PathLink): PathLink | null {
+  let previous = parent;
+  while (previous && previous.directedEdge === directedEdge) {
+    previous = previous.parent;
   }
-  const isTurnBack =
-    previous !== NO_LABEL && getEdge(directedEdge[previous]) === getEdge(directedEdge[label]);
-  return isTurnBack ? NO_LABEL : previous;
+  const isTurnBack = previous && getEdge(previous.directedEdge) === getEdge(directedEdge);
+  return isTurnBack ? null : previous;
 }
 
 function findNextRingEdge(graph: RoadGraph, directedEdge: number): number | null {
@@ -52,45 +54,52 @@ function isOnSmallRoundabout(graph: RoadGraph, startEdge: number): boolean {
 }
 
 /** The change of heading since the road by which the route entered its roundabout. */
-function getTurnSinceEntryDeg(graph: RoadGraph, labels: LabelChain, label: number): number {
-  let entry = label;
-  while (entry !== NO_LABEL && isRoundabout(graph, labels.directedEdge[entry])) {
-    entry = findPreviousEdgeLabel(labels, entry);
+function getTurnSinceEntryDeg(graph: RoadGraph, link: PathLink): number {
+  let entry: PathLink | null = link;
+  while (entry && isRoundabout(graph, entry.directedEdge)) {
+    entry = findPreviousEdgeLink(entry);
   }
-  if (entry === NO_LABEL) {
+  if (!entry) {
     return 0;
   }
-  const entryBearingDeg = getEndBearingDeg(graph, labels.directedEdge[entry]);
-  return getTurnAngleDeg(entryBearingDeg, getEndBearingDeg(graph, labels.directedEdge[label]));
+  const entryBearingDeg = getEndBearingDeg(graph, entry.directedEdge);
+  return getWholeTurnAngleDeg(entryBearingDeg, getEndBearingDeg(graph, link.directedEdge));
+}
+
+/** Whether no turn before this edge counts toward a turn after it. */
+export function isTurnHistoryReset(graph: RoadGraph, directedEdge: number): boolean {
+  return graph.lengthM[getEdge(directedEdge)] > TURN_WINDOW_M && !isRoundabout(graph, directedEdge);
 }
 
 /**
- * The largest signed change of heading that ends at the head of the label's edge and begins at a
+ * The largest signed change of heading that ends at the head of the link's edge and begins at a
  * junction within the window. Going round a roundabout counts only if it is a small one.
  */
-export function getRecentTurnDeg(graph: RoadGraph, labels: LabelChain, label: number): number {
-  const lastEdge = labels.directedEdge[label];
+export function getRecentTurnDeg(graph: RoadGraph, link: PathLink): number {
+  const lastEdge = link.directedEdge;
   if (isRoundabout(graph, lastEdge)) {
-    return isOnSmallRoundabout(graph, lastEdge) ? getTurnSinceEntryDeg(graph, labels, label) : 0;
+    return isOnSmallRoundabout(graph, lastEdge) ? getTurnSinceEntryDeg(graph, link) : 0;
   }
   let largestDeg = 0;
   let totalDeg = 0;
   let windowM = 0;
-  let current = label;
+  let current: PathLink | null = link;
   while (true) {
-    const directedEdge = labels.directedEdge[current];
-    const edge = getEdge(directedEdge);
-    windowM += graph.lengthM[edge];
+    const { directedEdge } = current;
+    windowM += graph.lengthM[getEdge(directedEdge)];
     if (windowM > TURN_WINDOW_M || isRoundabout(graph, directedEdge)) {
       return largestDeg;
     }
-    current = findPreviousEdgeLabel(labels, current);
-    if (current === NO_LABEL) {
+    current = findPreviousEdgeLink(current);
+    if (!current) {
       return largestDeg;
     }
     totalDeg +=
-      getJunctionAngleDeg(graph, labels.directedEdge[current], directedEdge) +
-      getTurnAngleDeg(graph.startBearingDeg[directedEdge], getEndBearingDeg(graph, directedEdge));
+      getJunctionAngleDeg(graph, current.directedEdge, directedEdge) +
+      getWholeTurnAngleDeg(
+        graph.startBearingDeg[directedEdge],
+        getEndBearingDeg(graph, directedEdge),
+      );
     if (Math.abs(totalDeg) > Math.abs(largestDeg)) {
       largestDeg = totalDeg;
     }

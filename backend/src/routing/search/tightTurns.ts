@@ -2,8 +2,7 @@ import { getEdge, type PathLeg, type RoadGraph, type RoadPath } from '../../road
 import type { DrivingProfile } from '../costs/drivingProfile.ts';
 import { containsHairpin, getHairpinOffsets } from '../costs/hairpins.ts';
 import { getTurnCost } from '../costs/turnCosts.ts';
-import { NO_LABEL } from './LabelStore.ts';
-import { getRecentTurnDeg } from './recentTurn.ts';
+import { getRecentTurnDeg, type PathLink } from './recentTurn.ts';
 
 function hasTightBend(graph: RoadGraph, { edges, startM, endM }: PathLeg): boolean {
   const hairpins = getHairpinOffsets(graph);
@@ -14,14 +13,18 @@ function hasTightBend(graph: RoadGraph, { edges, startM, endM }: PathLeg): boole
 }
 
 function hasTightJunction(graph: RoadGraph, profile: DrivingProfile, path: RoadPath): boolean {
-  const directedEdge = Int32Array.from(path.flatMap(leg => leg.edges));
-  const parent = directedEdge.map((_, index) => (index === 0 ? NO_LABEL : index - 1));
-  return directedEdge.subarray(1).some((to, index) => {
-    const from = directedEdge[index];
-    const recentTurnDeg = getRecentTurnDeg(graph, { parent, directedEdge }, index);
+  const [firstEdge, ...laterEdges] = path.flatMap(leg => leg.edges);
+  let link: PathLink = { parent: null, directedEdge: firstEdge };
+  for (const to of laterEdges) {
+    const from = link.directedEdge;
     const isViaPoint = getEdge(from) === getEdge(to);
-    return !isViaPoint && getTurnCost(graph, profile, from, to, recentTurnDeg) === Infinity;
-  });
+    const recentTurnDeg = getRecentTurnDeg(graph, link);
+    if (!isViaPoint && getTurnCost(graph, profile, from, to, recentTurnDeg) === Infinity) {
+      return true;
+    }
+    link = { parent: link, directedEdge: to };
+  }
+  return false;
 }
 
 /** Whether a finished path has a turn that a search for this vehicle would not have taken. */
