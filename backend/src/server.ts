@@ -16,6 +16,8 @@ import type { Settings } from './settings.ts';
 import { WorkerPool } from './workers/workerPool.ts';
 
 const DATABASE_POOL_OPTIONS = {
+  // Stays open, so that a request after a pause does not wait for a new connection.
+  min: 1,
   max: 10,
   query_timeout: 60_000,
   // Releases a fleet's lock when this process stops responding in the middle of a write.

@@ -15,8 +15,7 @@ import { OperatorSource } from './networks/operatorSource.ts';
 import { selectLayers } from './networks/selectLayers.ts';
 import { buildOverlays } from './overlays/buildOverlays.ts';
 import { getEnclosedEdges } from './rules/enclosedRoads.ts';
-import { buildRuleFlags, type KeyedFlags } from './rules/ruleFlags.ts';
-import type { TripContext } from './rules/tripContext.ts';
+import { buildRuleFlags, updateRuleFlags, type KeyedFlags } from './rules/ruleFlags.ts';
 import { TripRules } from './tripRules.ts';
 
 const MEBIBYTE = 2 ** 20;
@@ -61,6 +60,9 @@ interface CachedRules {
   flagsKey: string;
   coverageKey: string;
   fleetId: string;
+  fleetRevision: number;
+  /** Of the map structures that the permit names, and that the fleet has not adopted. */
+  mapStructureEdges: number[];
 }
 
 function getCapacity(maxBytes: number, bytesPerEntry: number): number {
@@ -80,7 +82,11 @@ export class RestrictionCatalog {
       maxSize: MAX_FLEET_SPANS,
       // Clamped, because the cache would refuse a fleet that is larger than its whole capacity.
       sizeCalculation: fleet => Math.min(MAX_FLEET_SPANS, 1 + fleet.countSpans()),
-      dispose: (_, fleetId) => this.evictRules(cached => cached.fleetId === fleetId),
+      dispose: (_, fleetId, reason) => {
+        if (reason === 'evict') {
+          this.evictRules(cached => cached.fleetId === fleetId);
+        }
+      },
     });
     this.coverages = new LRUCache({
       max: getCapacity(MAX_COVERAGE_BYTES, COVERAGE_BYTES_PER_EDGE * graph.edgeCount),
@@ -115,13 +121,15 @@ export class RestrictionCatalog {
   }
 
   updateFleet(fleetId: string, update: FleetUpdate): void {
-    if (!update.isFullSnapshot && update.revision === this.getFleetRevision(fleetId)) {
+    if (update.isFullSnapshot) {
+      this.evictRules(cached => cached.fleetId === fleetId);
+    } else if (update.revision === this.getFleetRevision(fleetId)) {
       return;
     }
     const fleet = update.isFullSnapshot
       ? new FleetRestrictions(this.graph)
       : this.getFleet(fleetId);
-    // Deleting first drops the fleet's cached rules, and leaves no half-applied update on failure.
+    // Deleting first leaves no half-applied update on failure.
     this.fleets.delete(fleetId);
     fleet.applyUpdate(update);
     this.fleets.set(fleetId, fleet);
@@ -131,8 +139,8 @@ export class RestrictionCatalog {
     const { fleetId, vehicle, permit, networks } = terms;
     const key = JSON.stringify([fleetId, permit.id, permit.version, networks, vehicle]);
     let cached = this.tripRules.get(key);
-    if (!cached) {
-      cached = this.buildTripRules(terms);
+    if (cached?.fleetRevision !== this.getFleet(fleetId).revision) {
+      cached = this.buildTripRules(terms, cached);
       this.tripRules.set(key, cached);
     }
     // Reading marks the arrays as recently used, so that those in use are the last to be evicted.
@@ -189,15 +197,18 @@ export class RestrictionCatalog {
   }
 
   /** Vehicles and permits that close the same edges share one array. */
-  private getSharedFlags(context: TripContext): KeyedFlags {
-    const built = buildRuleFlags(context);
+  private getSharedFlags(built: KeyedFlags): KeyedFlags {
     if (!this.flagArrays.has(built.key)) {
       this.flagArrays.set(built.key, built);
     }
     return this.flagArrays.get(built.key) ?? built;
   }
 
-  private buildTripRules({ fleetId, vehicle, permit, networks: enabled }: TripTerms): CachedRules {
+  /** `previous` is for the same terms at an earlier revision of the fleet. */
+  private buildTripRules(
+    { fleetId, vehicle, permit, networks: enabled }: TripTerms,
+    previous?: CachedRules,
+  ): CachedRules {
     const { graph } = this;
     const fleet = this.getFleet(fleetId);
     const networks = [...new Set(enabled)].filter(network => permit.networks.includes(network));
@@ -212,19 +223,36 @@ export class RestrictionCatalog {
     const unadoptedIds = [...permit.excludedStructureIds, ...conditionsById.keys()].filter(
       id => !fleet.structures.hasStructure(id),
     );
-    const structureIndexes = [fleet.structures, bindMapStructures(graph, unadoptedIds)];
+    const mapStructures = bindMapStructures(graph, unadoptedIds);
     const context = {
       graph,
       vehicle,
       excludedIds: new Set(permit.excludedStructureIds),
       conditionsById,
-      structureIndexes: structureIndexes.filter(index => index.edgeCount > 0),
+      structureIndexes: [fleet.structures, mapStructures].filter(index => index.edgeCount > 0),
       limitIndexes: [coverage.bans, ...limitIndexes].filter(index => index.edgeCount > 0),
       coverage,
-      enclosedEdges: getEnclosedEdges(graph),
+      isEnclosed: getEnclosedEdges(graph),
     };
-    const flags = this.getSharedFlags(context);
+    const mapStructureEdges = [...mapStructures.getEdges()];
+    const changedEdges =
+      previous &&
+      fleet
+        .findChangedEdges(previous.fleetRevision)
+        ?.concat(previous.mapStructureEdges, mapStructureEdges);
+    const flags = this.getSharedFlags(
+      changedEdges
+        ? updateRuleFlags(context, previous.rules.flags, changedEdges)
+        : buildRuleFlags(context),
+    );
     const rules = new TripRules(context, flags, networks, selection.networksNeedingSource);
-    return { rules, flagsKey: flags.key, coverageKey, fleetId };
+    return {
+      rules,
+      flagsKey: flags.key,
+      coverageKey,
+      fleetId,
+      fleetRevision: fleet.revision,
+      mapStructureEdges,
+    };
   }
 }

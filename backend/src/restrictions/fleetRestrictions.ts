@@ -14,6 +14,10 @@ export class FleetRestrictions {
   revision = 0;
   readonly structures = new StructureIndex();
   segmentGroups: SegmentGroup[] = [];
+  /** The revision that last changed each edge's structures. Has no entries from a full snapshot. */
+  private readonly revisionByEdge = new Map<number, number>();
+  /** The revision that last changed a segment. */
+  private segmentRevision = 0;
 
   constructor(private readonly graph: RoadGraph) {}
 
@@ -24,7 +28,33 @@ export class FleetRestrictions {
     );
   }
 
+  /** The edges whose structures changed after `revision`. Null when a segment changed too. */
+  findChangedEdges(revision: number): number[] | null {
+    if (this.segmentRevision > revision) {
+      return null;
+    }
+    return [...this.revisionByEdge]
+      .filter(([, edgeRevision]) => edgeRevision > revision)
+      .map(([edge]) => edge);
+  }
+
   applyUpdate(update: FleetUpdate): void {
+    this.revision = update.revision;
+    const editedRecords = update.isFullSnapshot ? [] : [...update.structures, ...update.deleted];
+    this.markStructureEdges(editedRecords);
+    this.applyRecords(update);
+    this.markStructureEdges(editedRecords);
+  }
+
+  private markStructureEdges(records: readonly { id: string }[]): void {
+    for (const { id } of records) {
+      for (const { edge } of this.structures.getStructureSpans(id)) {
+        this.revisionByEdge.set(edge, this.revision);
+      }
+    }
+  }
+
+  private applyRecords(update: FleetUpdate): void {
     for (const { collection, id } of update.deleted) {
       if (collection === 'structures') {
         this.structures.deleteStructure(id);
@@ -38,7 +68,6 @@ export class FleetRestrictions {
     }
     update.networkSegments.forEach(segment => this.upsertSegment(segment));
     this.segmentGroups = this.segmentGroups.filter(group => !group.isEmpty);
-    this.revision = update.revision;
   }
 
   private upsertStructure(structure: Structure): void {
@@ -50,6 +79,7 @@ export class FleetRestrictions {
   }
 
   private removeSegment(id: string): void {
+    this.segmentRevision = this.revision;
     this.segmentGroups.forEach(group => group.removeSegment(id));
   }
 

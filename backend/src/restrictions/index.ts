@@ -14,6 +14,7 @@ export type { NetworkData, NetworkFeature } from './networks/networkData.ts';
 export { MATCHER_VERSION, matchNetwork, type NetworkMatch } from './networks/networkMatch.ts';
 export * from './reports/bindingReport.ts';
 export { formatMatchReport, measureNetworkMatch } from './reports/matchReport.ts';
+export { getEnclosedEdges } from './rules/enclosedRoads.ts';
 export { CLOSED_FLAGS, RuleFlag } from './rules/ruleFlags.ts';
 export type { TripRules } from './tripRules.ts';
 export { memoizeByObject } from './memoize.ts';

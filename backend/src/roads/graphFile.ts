@@ -3,7 +3,7 @@
  * the graph itself with every typed array replaced by its location, so a new array needs no code.
  */
 import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rename, rm, writeFile, type FileHandle } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { RoadGraph } from './graph/roadGraph.ts';
 
@@ -14,8 +14,8 @@ const MANIFEST_LENGTH_OFFSET = 12;
 const PREAMBLE_LENGTH = 16;
 /** A Float64Array must begin at a multiple of 8 bytes. */
 const ALIGNMENT = 8;
-/** One read may not exceed 2 GiB. */
-const READ_CHUNK_BYTES = 2 ** 30;
+/** Chunks are read concurrently, on the threads of Node's I/O pool. */
+const READ_CHUNK_BYTES = 2 ** 25;
 
 const ARRAY_TYPES = {
   Int8Array,
@@ -111,19 +111,30 @@ export async function writeGraphFile(directory: string, graph: RoadGraph): Promi
   return fileName;
 }
 
+/** Returns false when the file ends before `chunk` is full. */
+async function readChunk(file: FileHandle, chunk: Uint8Array): Promise<boolean> {
+  let remaining = chunk;
+  while (remaining.length > 0) {
+    const { bytesRead } = await file.read(remaining, 0, remaining.length, remaining.byteOffset);
+    if (bytesRead === 0) {
+      return false;
+    }
+    remaining = remaining.subarray(bytesRead);
+  }
+  return true;
+}
+
 async function readSharedBuffer(path: string): Promise<SharedArrayBuffer> {
   const file = await open(path);
   try {
     const buffer = new SharedArrayBuffer((await file.stat()).size);
-    let byteOffset = 0;
-    while (byteOffset < buffer.byteLength) {
+    const reads: Promise<boolean>[] = [];
+    for (let byteOffset = 0; byteOffset < buffer.byteLength; byteOffset += READ_CHUNK_BYTES) {
       const length = Math.min(READ_CHUNK_BYTES, buffer.byteLength - byteOffset);
-      const chunk = new Uint8Array(buffer, byteOffset, length);
-      const { bytesRead } = await file.read(chunk, 0, length, byteOffset);
-      if (bytesRead === 0) {
-        throw new Error(`The road graph ${path} was truncated while it was being read.`);
-      }
-      byteOffset += bytesRead;
+      reads.push(readChunk(file, new Uint8Array(buffer, byteOffset, length)));
+    }
+    if ((await Promise.all(reads)).includes(false)) {
+      throw new Error(`The road graph ${path} was truncated while it was being read.`);
     }
     return buffer;
   } finally {

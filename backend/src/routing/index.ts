@@ -2,6 +2,7 @@ export { findAlternatives } from './alternatives/findAlternatives.ts';
 export { visitBlockedRoutes } from './blockedRoutes.ts';
 export type { SearchTerms } from './costs/CostModel.ts';
 export { createDrivingProfile } from './costs/drivingProfile.ts';
+export { getHairpinOffsets } from './costs/hairpins.ts';
 export * from './costs/objectives.ts';
 export { getPathDurationS } from './costs/pathDuration.ts';
 export { getUnrestrictedRules } from './costs/roadRules.ts';

@@ -3,8 +3,10 @@ import type { RegionVersion } from '../db/regionVersions.ts';
 import {
   findMapStructuresByName,
   findMapStructuresInBox,
+  getEnclosedEdges,
   isLineUnmatched,
 } from '../restrictions/index.ts';
+import { getHairpinOffsets, getUnrestrictedRules } from '../routing/index.ts';
 import { calculateRoutes, checkRoute, traceCorridor } from './planningTasks.ts';
 import type { CacheKeys } from './protocol.ts';
 import { prepareStructureImport } from './structureImportTask.ts';
@@ -48,8 +50,12 @@ function isSegmentUnmatched(
   return isLineUnmatched(cache.getRegionCache(version).graph, polyline);
 }
 
+/** Also derives what depends on the graph alone, so that no request waits for it. */
 async function preloadRegion(cache: WorkerCache, region: Region): Promise<void> {
-  await cache.loadRegion(region);
+  const { graph } = await cache.loadRegion(region);
+  getEnclosedEdges(graph);
+  getHairpinOffsets(graph);
+  getUnrestrictedRules(graph);
 }
 
 export const TASKS = {

@@ -112,7 +112,7 @@ export function getLimitIntervals(context: TripContext, directedEdge: number): L
       intervals.push({ startM, endM, terms });
     }
   }
-  if (context.enclosedEdges.has(edge)) {
+  if (context.isEnclosed[edge]) {
     const terms = createLimitTerms('local_access_only');
     intervals.push({ startM: 0, endM: graph.lengthM[edge], terms });
   }

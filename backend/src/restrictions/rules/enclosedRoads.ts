@@ -72,21 +72,21 @@ function markPublicNodes(graph: RoadGraph, extents: Uint8Array): Uint8Array {
   return isPublic;
 }
 
-/** The unmarked edges that join the through roads only by way of a local-access edge. */
-export const getEnclosedEdges = memoizeByObject((graph: RoadGraph): ReadonlySet<number> => {
+/** By edge: 1 for the unmarked edges that join the through roads only by a local-access edge. */
+export const getEnclosedEdges = memoizeByObject((graph: RoadGraph): Uint8Array => {
   const extents = markLocalAccessEdges(graph);
   const isPublic = markPublicNodes(graph, extents);
   const isConnected = isPublic.slice();
   extendReach(graph, isConnected, edge => isRoad(graph, edge));
 
-  const enclosedEdges = new Set<number>();
+  const isEnclosed = new Uint8Array(graph.edgeCount);
   for (let edge = 0; edge < graph.edgeCount; edge++) {
     const firstNode = graph.headNode[toDirectedEdge(edge, BACKWARD)];
     const lastNode = graph.headNode[toDirectedEdge(edge, FORWARD)];
-    const isEnclosed = isConnected[firstNode] && !isPublic[firstNode] && !isPublic[lastNode];
-    if (isEnclosed && extents[edge] !== LocalExtent.Whole && isRoad(graph, edge)) {
-      enclosedEdges.add(edge);
+    const isPrivate = isConnected[firstNode] && !isPublic[firstNode] && !isPublic[lastNode];
+    if (isPrivate && extents[edge] !== LocalExtent.Whole && isRoad(graph, edge)) {
+      isEnclosed[edge] = 1;
     }
   }
-  return enclosedEdges;
+  return isEnclosed;
 });

@@ -14,9 +14,11 @@ import {
   hasEdgeLimits,
   includesDirection,
   toDirectedEdge,
+  type RoadGraph,
 } from '../../roads/index.ts';
 import { getStructureType } from '../binding/sites.ts';
 import { hashArray } from '../hashArray.ts';
+import { memoizeByObject } from '../memoize.ts';
 import { getNetworkGaps } from '../networks/coverage.ts';
 import { getWholeEdgeSpan, isEntered, type Interval } from '../spans.ts';
 import {
@@ -94,34 +96,50 @@ export function getDrivenFlags(context: TripContext, directedEdge: number, drive
   return flags;
 }
 
+function listMarkedEdges(isMarked: Uint8Array): number[] {
+  const edges: number[] = [];
+  for (let edge = 0; edge < isMarked.length; edge++) {
+    if (isMarked[edge]) {
+      edges.push(edge);
+    }
+  }
+  return edges;
+}
+
 function addEdgeFlags(flags: Uint8Array, edge: number, addedFlags: number): void {
   flags[toDirectedEdge(edge, FORWARD)] |= addedFlags;
   flags[toDirectedEdge(edge, BACKWARD)] |= addedFlags;
 }
 
+/** By entry of the graph's limit table. Few edges have limits, so this spares a scan of them all. */
+const getLimitedEdges = memoizeByObject(({ limits, edgeCount }: RoadGraph) => {
+  const edges = new Uint32Array(limits.limitStringId.length);
+  for (let edge = 0; edge < edgeCount; edge++) {
+    for (let entry = limits.firstEntry[edge]; entry < limits.firstEntry[edge + 1]; entry++) {
+      edges[entry] = edge;
+    }
+  }
+  return edges;
+});
+
 /** A country has many limited edges but few distinct limits, so each is evaluated once. */
 function addRoadLimitFlags(context: TripContext, flags: Uint8Array): void {
   const { graph, vehicle } = context;
-  const { firstEntry, limitStringId, directionMask, startM, endM } = graph.limits;
+  const { limitStringId, directionMask, startM, endM } = graph.limits;
   const flagsByLimit = new Map<number, number>();
   for (const stringId of new Set(limitStringId)) {
     const terms = toLimitTerms(getRoadLimit(graph, stringId), vehicle);
     flagsByLimit.set(stringId, terms ? getLimitFlags(context, terms) : 0);
   }
-  for (let edge = 0; edge < graph.edgeCount; edge++) {
-    for (let entry = firstEntry[edge]; entry < firstEntry[edge + 1]; entry++) {
-      const limitFlags = flagsByLimit.get(limitStringId[entry]) ?? 0;
-      for (let direction = FORWARD; direction <= BACKWARD; direction++) {
-        if (includesDirection(directionMask[entry], direction)) {
-          flags[toDirectedEdge(edge, direction)] |= addGateFlag(
-            limitFlags,
-            startM[entry],
-            endM[entry],
-          );
-        }
+  getLimitedEdges(graph).forEach((edge, entry) => {
+    const limitFlags = flagsByLimit.get(limitStringId[entry]) ?? 0;
+    const entryFlags = addGateFlag(limitFlags, startM[entry], endM[entry]);
+    for (let direction = FORWARD; direction <= BACKWARD; direction++) {
+      if (includesDirection(directionMask[entry], direction)) {
+        flags[toDirectedEdge(edge, direction)] |= entryFlags;
       }
     }
-  }
+  });
 }
 
 function addNetworkLimitFlags(context: TripContext, flags: Uint8Array): void {
@@ -147,13 +165,12 @@ function findUncertainEdges(context: TripContext): number[] {
   return edges;
 }
 
-function addStructureFlags(context: TripContext, flags: Uint8Array): void {
-  const { graph, structureIndexes } = context;
-  const boundEdges = structureIndexes.flatMap(index => [...index.getEdges()]);
-  // In ascending order, so that the graph's arrays are read sequentially.
-  for (const edge of new Uint32Array(
-    new Set(boundEdges.concat(findUncertainEdges(context))),
-  ).sort()) {
+function setEdgeFlags(context: TripContext, flags: Uint8Array, edges: readonly number[]): void {
+  const { graph } = context;
+  const isListed = new Uint8Array(graph.edgeCount);
+  edges.forEach(edge => (isListed[edge] = 1));
+  // Each edge once and in ascending order, so that the graph's arrays are read sequentially.
+  for (const edge of listMarkedEdges(isListed)) {
     const span = getWholeEdgeSpan(graph, edge);
     const forward = toDirectedEdge(edge, FORWARD);
     const backward = toDirectedEdge(edge, BACKWARD);
@@ -169,10 +186,22 @@ function addStructureFlags(context: TripContext, flags: Uint8Array): void {
 export function buildRuleFlags(context: TripContext): KeyedFlags {
   const flags = new Uint8Array(2 * context.graph.edgeCount);
   addRoadLimitFlags(context, flags);
-  for (const edge of context.enclosedEdges) {
+  for (const edge of listMarkedEdges(context.isEnclosed)) {
     addEdgeFlags(flags, edge, RuleFlag.LocalAccess);
   }
   addNetworkLimitFlags(context, flags);
-  addStructureFlags(context, flags);
+  const boundEdges = context.structureIndexes.map(index => [...index.getEdges()]);
+  setEdgeFlags(context, flags, findUncertainEdges(context).concat(...boundEdges));
+  return { flags, key: hashArray(flags) };
+}
+
+/** `previousFlags` must be of a context that differs from `context` on `changedEdges` alone. */
+export function updateRuleFlags(
+  context: TripContext,
+  previousFlags: Uint8Array,
+  changedEdges: readonly number[],
+): KeyedFlags {
+  const flags = previousFlags.slice();
+  setEdgeFlags(context, flags, changedEdges);
   return { flags, key: hashArray(flags) };
 }

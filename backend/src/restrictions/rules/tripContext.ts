@@ -16,5 +16,6 @@ export interface TripContext {
   /** Bans of the counted networks; heights and dangerous-goods bans of every network. */
   limitIndexes: SpanIndex<NetworkLimitSpan>[];
   coverage: NetworkCoverage;
-  enclosedEdges: ReadonlySet<number>;
+  /** By edge: 1 where only a local-access edge leads to it. */
+  isEnclosed: Uint8Array;
 }

@@ -1,7 +1,9 @@
 /** Time and cost of driving an edge. A cost is in seconds: the time, weighted by preference. */
 import {
+  BACKWARD,
   EdgeFlag,
   FeatureKind,
+  FORWARD,
   getDirection,
   getEdge,
   getSpeedLimitKmh,
@@ -9,6 +11,7 @@ import {
   includesDirection,
   isOneWay,
   RoadClass,
+  toDirectedEdge,
   type RoadGraph,
 } from '../../roads/index.ts';
 import type { DrivingProfile } from './drivingProfile.ts';
@@ -126,6 +129,17 @@ function getCostFactor(graph: RoadGraph, profile: DrivingProfile, edge: number):
   return factor;
 }
 
+/** Whether every input of the base cost is equal in both directions, as it is on most edges. */
+function isSymmetric(graph: RoadGraph, edge: number): boolean {
+  const { speedLimitDeciKmh, features } = graph;
+  return (
+    !isOneWay(graph, edge) &&
+    speedLimitDeciKmh[toDirectedEdge(edge, FORWARD)] ===
+      speedLimitDeciKmh[toDirectedEdge(edge, BACKWARD)] &&
+    features.firstEntry[edge] === features.firstEntry[edge + 1]
+  );
+}
+
 /** By directed edge, before any restriction. Infinity against a one-way. */
 export function computeBaseCosts(graph: RoadGraph, profile: DrivingProfile): Float32Array {
   const featurePenalties = {
@@ -135,8 +149,10 @@ export function computeBaseCosts(graph: RoadGraph, profile: DrivingProfile): Flo
   };
   const costs = new Float32Array(2 * graph.edgeCount).fill(Infinity);
   for (let directedEdge = 0; directedEdge < costs.length; directedEdge++) {
-    if (graph.isDirectionOpen[directedEdge]) {
-      const edge = getEdge(directedEdge);
+    const edge = getEdge(directedEdge);
+    if (getDirection(directedEdge) === BACKWARD && isSymmetric(graph, edge)) {
+      costs[directedEdge] = costs[toDirectedEdge(edge, FORWARD)];
+    } else if (graph.isDirectionOpen[directedEdge]) {
       costs[directedEdge] =
         getEdgeTimeS(graph, profile, directedEdge) * getCostFactor(graph, profile, edge) +
         sumFeatureValues(graph, directedEdge, featurePenalties) +

@@ -20,8 +20,8 @@ export const HAIRPIN_ANGLE_DEG = 150;
 /** Reversing within this length of road means a radius under 10 m. */
 const HAIRPIN_LENGTH_M = 25;
 
-/** The cosine of 70 degrees, which is safely under half of HAIRPIN_ANGLE_DEG. */
-const MIN_STRAIGHT_ALIGNMENT = 0.34;
+/** Of 110 degrees. Segments that all differ by less cannot turn through a hairpin. */
+const OPPOSED_ANGLE_COTANGENT = -0.36;
 
 export interface HairpinOffsets {
   /** By edge: 1 for the few that are in `offsetsByEdge`. It spares the others a hash lookup. */
@@ -53,22 +53,28 @@ function getBends(graph: RoadGraph, edge: number): Bend[] {
   return bends;
 }
 
-/** A quick test that rules out most edges: every segment runs roughly as the first one does. */
-function keepsDirection({ firstPoint, pointLatE5, pointLonE5 }: RoadGraph, edge: number): boolean {
-  const start = firstPoint[edge];
+/** A quick test that rules out most edges: a hairpin needs two nearby segments that are opposed. */
+function hasOpposedSegments(graph: RoadGraph, edge: number): boolean {
+  const { firstPoint, pointLatE5, pointLonE5, pointOffsetM } = graph;
+  const startPoint = firstPoint[edge];
+  const lastPoint = firstPoint[edge + 1] - 1;
   const eastScale =
-    getMetersPerLongitudeDegree(pointLatE5[start] / COORDINATE_SCALE) / METERS_PER_DEGREE;
-  const firstEast = (pointLonE5[start + 1] - pointLonE5[start]) * eastScale;
-  const firstNorth = pointLatE5[start + 1] - pointLatE5[start];
-  for (let point = start + 1; point < firstPoint[edge + 1] - 1; point++) {
-    const east = (pointLonE5[point + 1] - pointLonE5[point]) * eastScale;
-    const north = pointLatE5[point + 1] - pointLatE5[point];
-    const lengthProduct = Math.sqrt((east ** 2 + north ** 2) * (firstEast ** 2 + firstNorth ** 2));
-    if (east * firstEast + north * firstNorth <= MIN_STRAIGHT_ALIGNMENT * lengthProduct) {
-      return false;
+    getMetersPerLongitudeDegree(pointLatE5[startPoint] / COORDINATE_SCALE) / METERS_PER_DEGREE;
+  for (let entry = startPoint; entry < lastPoint - 1; entry++) {
+    const entryEast = (pointLonE5[entry + 1] - pointLonE5[entry]) * eastScale;
+    const entryNorth = pointLatE5[entry + 1] - pointLatE5[entry];
+    const maxOffsetM = pointOffsetM[entry + 1] + HAIRPIN_LENGTH_M;
+    for (let exit = entry + 1; exit < lastPoint && pointOffsetM[exit] <= maxOffsetM; exit++) {
+      const east = (pointLonE5[exit + 1] - pointLonE5[exit]) * eastScale;
+      const north = pointLatE5[exit + 1] - pointLatE5[exit];
+      const dotProduct = east * entryEast + north * entryNorth;
+      const crossProduct = east * entryNorth - north * entryEast;
+      if (dotProduct < OPPOSED_ANGLE_COTANGENT * Math.abs(crossProduct)) {
+        return true;
+      }
     }
   }
-  return true;
+  return false;
 }
 
 function findEdgeHairpins(graph: RoadGraph, edge: number): number[] {
@@ -93,7 +99,8 @@ function findHairpins(graph: RoadGraph): HairpinOffsets {
   const offsetsByEdge = new Map<number, number[]>();
   for (let edge = 0; edge < graph.edgeCount; edge++) {
     const isExempt = hasEdgeFlag(graph, edge, EdgeFlag.Roundabout | EdgeFlag.Ferry);
-    const offsetsM = isExempt || keepsDirection(graph, edge) ? [] : findEdgeHairpins(graph, edge);
+    const offsetsM =
+      isExempt || !hasOpposedSegments(graph, edge) ? [] : findEdgeHairpins(graph, edge);
     if (offsetsM.length > 0) {
       hasHairpin[edge] = 1;
       offsetsByEdge.set(edge, offsetsM);

@@ -1,11 +1,13 @@
 import { RuleFlag, type TripRules } from '../../restrictions/index.ts';
 import { memoizeByObject } from '../../restrictions/memoize.ts';
 import {
+  BACKWARD,
   EdgeFlag,
-  getEdge,
+  FORWARD,
   hasEdgeFlag,
   hasEdgeLimits,
   RoadClass,
+  toDirectedEdge,
   type RoadGraph,
 } from '../../roads/index.ts';
 
@@ -26,9 +28,13 @@ function isPublicRoad(graph: RoadGraph, edge: number): boolean {
 
 /** Rules that ignore structures, limits and networks. They still keep through traffic out of yards. */
 export const getUnrestrictedRules = memoizeByObject((graph: RoadGraph): RoadRules => {
-  const flags = new Uint8Array(2 * graph.edgeCount).map((_, directedEdge) =>
-    isPublicRoad(graph, getEdge(directedEdge)) ? 0 : RuleFlag.LocalAccess,
-  );
+  const flags = new Uint8Array(2 * graph.edgeCount);
+  for (let edge = 0; edge < graph.edgeCount; edge++) {
+    if (!isPublicRoad(graph, edge)) {
+      flags[toDirectedEdge(edge, FORWARD)] = RuleFlag.LocalAccess;
+      flags[toDirectedEdge(edge, BACKWARD)] = RuleFlag.LocalAccess;
+    }
+  }
   return {
     flags,
     flagsKey: 'unrestricted',
