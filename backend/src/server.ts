@@ -85,7 +85,6 @@ export async function startServer(
   settings: Settings,
   dependencies: ServerDependencies,
 ): Promise<RunningServer> {
-  await applyMigrations(settings.databaseUrl);
   const database = createDatabase(settings.databaseUrl, DATABASE_POOL_OPTIONS);
   const writeDatabase = createDatabase(settings.databaseUrl, DATABASE_POOL_OPTIONS);
   const graphs = new GraphStore(settings.dataDirectory, dependencies.logger);
@@ -105,6 +104,8 @@ export async function startServer(
   }
 
   try {
+    // The workers load their modules meanwhile.
+    await applyMigrations(settings.databaseUrl);
     await preloadRegions(services);
     return { url: await startListening(server, settings), close };
   } catch (error) {

@@ -1,9 +1,9 @@
 import type { Collection, FleetChanges } from '@spanwise/core';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import { createNotFoundError } from '../errors.ts';
 import type { Queryable } from './connection.ts';
 import { RECORD_TABLES, selectRecords } from './recordStore.ts';
-import { fleets, tombstones } from './schema/fleets.ts';
+import { fleets, structures, tombstones } from './schema/fleets.ts';
 import { networkSources } from './schema/regions.ts';
 
 /** After a restore from backup, the operator adds more than this, so every reader starts again. */
@@ -26,6 +26,12 @@ function selectNetworkSources(snapshot: Queryable) {
     .orderBy(region, network, name);
 }
 
+function getStructureFieldColumns() {
+  const { fleetId, version, revision, createdAt, updatedAt, unbound, ...columns } =
+    getTableColumns(structures);
+  return columns;
+}
+
 /**
  * Reads what was written after `sinceRevision`. `snapshot` must come from `readSnapshot`, and
  * `revision` must be the fleet's revision in that snapshot.
@@ -38,11 +44,20 @@ export function createChangeReader(
   const revisionGap = revision - sinceRevision;
   const isFullSnapshot = sinceRevision === 0 || revisionGap < 0 || revisionGap > MAX_REVISION_GAP;
   const isCurrent = revisionGap === 0;
+  const knownRevision = isFullSnapshot ? 0 : sinceRevision;
   return {
     isFullSnapshot,
     async selectChanged<C extends Collection>(collection: C) {
-      const isChanged = gt(RECORD_TABLES[collection].revision, isFullSnapshot ? 0 : sinceRevision);
+      const isChanged = gt(RECORD_TABLES[collection].revision, knownRevision);
       return isCurrent ? [] : selectRecords(snapshot, collection, fleetId, isChanged);
+    },
+    /** Leaves out the metadata, whose timestamps take most of the time to decode a row. */
+    selectChangedStructureFields() {
+      return snapshot
+        .select(getStructureFieldColumns())
+        .from(structures)
+        .where(and(eq(structures.fleetId, fleetId), gt(structures.revision, knownRevision)))
+        .orderBy(structures.createdAt, structures.id);
     },
     async selectDeleted(): Promise<FleetChanges['deleted']> {
       if (isFullSnapshot || isCurrent) {

@@ -1,13 +1,17 @@
-import type { FleetChanges, NetworkSegment, Structure } from '@spanwise/core';
+import type { FleetChanges, NetworkSegment, StructureFields } from '@spanwise/core';
 import type { RoadGraph } from '../roads/index.ts';
 import { bindStructure } from './binding/bindStructure.ts';
 import { StructureIndex } from './binding/structureIndex.ts';
 import { SegmentGroup } from './networks/segmentGroup.ts';
 
-export type FleetUpdate = Pick<
+type FleetStructure = StructureFields & { id: string };
+
+export interface FleetUpdate extends Pick<
   FleetChanges,
-  'revision' | 'isFullSnapshot' | 'structures' | 'networkSegments' | 'deleted'
->;
+  'revision' | 'isFullSnapshot' | 'networkSegments' | 'deleted'
+> {
+  structures: FleetStructure[];
+}
 
 /** One fleet's structures and segments, bound to one graph. */
 export class FleetRestrictions {
@@ -70,7 +74,7 @@ export class FleetRestrictions {
     this.segmentGroups = this.segmentGroups.filter(group => !group.isEmpty);
   }
 
-  private upsertStructure(structure: Structure): void {
+  private upsertStructure(structure: FleetStructure): void {
     if (structure.region === this.graph.region) {
       this.structures.setStructure(structure.id, bindStructure(this.graph, structure));
     } else {

@@ -14,7 +14,7 @@ import {
   type RoadGraph,
 } from '../roads/index.ts';
 import { getSynonyms, toSearchWords } from '../search/searchWords.ts';
-import { bindStructure } from './binding/bindStructure.ts';
+import { bindStructure, type BoundSpan } from './binding/bindStructure.ts';
 import { StructureIndex } from './binding/structureIndex.ts';
 import { memoizeByObject } from './memoize.ts';
 
@@ -67,13 +67,23 @@ export function findMapStructuresByName(graph: RoadGraph, query: string): MapStr
     .map(index => toMapStructure(graph, index));
 }
 
+function bindMapStructure(graph: RoadGraph, id: string): BoundSpan[] | null {
+  const structure = findMapStructure(graph, id);
+  return structure && bindStructure(graph, { ...structure, source: 'map' });
+}
+
+/** By id. A map structure changes only with its graph, and every edit rebuilds a permit's rules. */
+const getSpanCache = memoizeByObject<RoadGraph, Map<string, BoundSpan[]>>(() => new Map());
+
 /** Binds map structures as a fleet's are, so that naming one covers both of its carriageways. */
 export function bindMapStructures(graph: RoadGraph, ids: readonly string[]): StructureIndex {
   const index = new StructureIndex();
+  const spansById = getSpanCache(graph);
   for (const id of ids) {
-    const structure = findMapStructure(graph, id);
-    if (structure) {
-      index.setStructure(id, bindStructure(graph, { ...structure, source: 'map' }));
+    const spans = spansById.get(id) ?? bindMapStructure(graph, id);
+    if (spans) {
+      spansById.set(id, spans);
+      index.setStructure(id, spans);
     }
   }
   return index;

@@ -60,7 +60,7 @@ export class RegionCache {
     this.catalog.updateFleet(fleetId, {
       revision,
       isFullSnapshot: reader.isFullSnapshot,
-      structures: await reader.selectChanged('structures'),
+      structures: await reader.selectChangedStructureFields(),
       networkSegments: await reader.selectChanged('networkSegments'),
       deleted: await reader.selectDeleted(),
     });

@@ -16,7 +16,7 @@ export interface NetworkData {
   features: NetworkFeature[];
 }
 
-export function hasLimits(feature: Omit<NetworkFeature, 'polyline'>): boolean {
+function hasLimits(feature: Omit<NetworkFeature, 'polyline'>): boolean {
   return feature.maxHeightM !== null || feature.dgProhibited;
 }
 

@@ -96,16 +96,6 @@ export function getDrivenFlags(context: TripContext, directedEdge: number, drive
   return flags;
 }
 
-function listMarkedEdges(isMarked: Uint8Array): number[] {
-  const edges: number[] = [];
-  for (let edge = 0; edge < isMarked.length; edge++) {
-    if (isMarked[edge]) {
-      edges.push(edge);
-    }
-  }
-  return edges;
-}
-
 function addEdgeFlags(flags: Uint8Array, edge: number, addedFlags: number): void {
   flags[toDirectedEdge(edge, FORWARD)] |= addedFlags;
   flags[toDirectedEdge(edge, BACKWARD)] |= addedFlags;
@@ -142,6 +132,12 @@ function addRoadLimitFlags(context: TripContext, flags: Uint8Array): void {
   });
 }
 
+function addEnclosedRoadFlags({ isEnclosed }: TripContext, flags: Uint8Array): void {
+  for (let edge = isEnclosed.indexOf(1); edge !== -1; edge = isEnclosed.indexOf(1, edge + 1)) {
+    addEdgeFlags(flags, edge, RuleFlag.LocalAccess);
+  }
+}
+
 function addNetworkLimitFlags(context: TripContext, flags: Uint8Array): void {
   for (const index of context.limitIndexes) {
     for (const { edge, rule, value } of index.getAllSpans()) {
@@ -167,10 +163,9 @@ function findUncertainEdges(context: TripContext): number[] {
 
 function setEdgeFlags(context: TripContext, flags: Uint8Array, edges: readonly number[]): void {
   const { graph } = context;
-  const isListed = new Uint8Array(graph.edgeCount);
-  edges.forEach(edge => (isListed[edge] = 1));
-  // Each edge once and in ascending order, so that the graph's arrays are read sequentially.
-  for (const edge of listMarkedEdges(isListed)) {
+  // In ascending order, so that the graph's arrays are read sequentially.
+  const sortedEdges = new Uint32Array(edges).sort();
+  for (const edge of sortedEdges.filter((other, index) => other !== sortedEdges[index + 1])) {
     const span = getWholeEdgeSpan(graph, edge);
     const forward = toDirectedEdge(edge, FORWARD);
     const backward = toDirectedEdge(edge, BACKWARD);
@@ -186,9 +181,7 @@ function setEdgeFlags(context: TripContext, flags: Uint8Array, edges: readonly n
 export function buildRuleFlags(context: TripContext): KeyedFlags {
   const flags = new Uint8Array(2 * context.graph.edgeCount);
   addRoadLimitFlags(context, flags);
-  for (const edge of listMarkedEdges(context.isEnclosed)) {
-    addEdgeFlags(flags, edge, RuleFlag.LocalAccess);
-  }
+  addEnclosedRoadFlags(context, flags);
   addNetworkLimitFlags(context, flags);
   const boundEdges = context.structureIndexes.map(index => [...index.getEdges()]);
   setEdgeFlags(context, flags, findUncertainEdges(context).concat(...boundEdges));
