@@ -85,11 +85,17 @@ export function toLocalityToken(word: string): string {
   return `@${word}`;
 }
 
-/** Returns the abbreviations of a word, or the expansions of an abbreviation. */
-export function getSynonyms(word: string): string[] {
+function findSynonyms(word: string): string[] {
   return ABBREVIATIONS.filter(group => group.includes(word))
     .flat()
     .filter(synonym => synonym !== word);
+}
+
+const SYNONYMS_BY_WORD = new Map(ABBREVIATIONS.flat().map(word => [word, findSynonyms(word)]));
+
+/** Returns the abbreviations of a word, or the expansions of an abbreviation. */
+export function getSynonyms(word: string): readonly string[] {
+  return SYNONYMS_BY_WORD.get(word) ?? [];
 }
 
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];

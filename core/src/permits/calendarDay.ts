@@ -2,6 +2,7 @@
 import moment from 'moment';
 
 const DAY_FORMAT = 'YYYY-MM-DD';
+const US_DATE = /^\D*(\d{2})\D+(\d{2})\D+(\d{4})\D*$/;
 
 /** Creating a formatter is slow, and consecutive calls almost always use the same time zone. */
 let cachedFormatter: { timeZone: string; formatter: Intl.DateTimeFormat } | null = null;
@@ -27,7 +28,7 @@ export function isValidTimeZone(timeZone: string): boolean {
 export function getCalendarDay(timeMs: number, timeZone: string): string {
   // `formatToParts` is incomplete in Hermes on iOS, so the fixed en-US layout is parsed instead.
   const usDate = getDayFormatter(timeZone).format(timeMs);
-  return moment.utc(usDate, 'MM/DD/YYYY').format(DAY_FORMAT);
+  return usDate.replace(US_DATE, '$3-$1-$2');
 }
 
 /** `Date.parse` reads a date-only string as UTC, and is much faster than moment's format parser. */

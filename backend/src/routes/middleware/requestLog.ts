@@ -8,14 +8,13 @@ export function logRequests(logger: Logger) {
   return createMiddleware<AppEnvironment>(async (context, next) => {
     const startMs = performance.now();
     await next();
-    logger.info(
-      {
-        method: context.req.method,
-        route: routePath(context, -1),
-        status: context.res.status,
-        durationMs: Math.round(performance.now() - startMs),
-      },
-      'Request completed',
-    );
+    const entry = {
+      method: context.req.method,
+      route: routePath(context, -1),
+      status: context.res.status,
+      durationMs: Math.round(performance.now() - startMs),
+    };
+    // Deferred, so that the response is sent before the log is written.
+    setImmediate(() => logger.info(entry, 'Request completed'));
   });
 }
