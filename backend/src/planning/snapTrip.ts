@@ -84,8 +84,10 @@ export function snapTrip(
     'destination',
     'the destination',
   );
+  const departure = getOriginPositions(graph, originCandidates, origin.headingDeg ?? null);
   return {
-    ...getOriginPositions(graph, originCandidates, origin.headingDeg ?? null),
+    origin: departure.origin,
+    originTurnBacks: departure.originTurnBacks,
     via: viaCandidates ? getStopPositions(graph, selectViaCandidates(viaCandidates), 'via') : null,
     destination: getStopPositions(graph, destinationCandidates, 'end'),
   };

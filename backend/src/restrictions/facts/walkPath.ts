@@ -1,13 +1,11 @@
 /** Gathers what lies along a path from the source records. It never reads the search's flags. */
 import { allowsLocalAccess, type LimitRule, type RoadSpan } from '@spanwise/core';
 import {
-  EdgeFlag,
   FORWARD,
   getDirection,
   getEdge,
   getNextTurnState,
   getTurnBanMask,
-  hasEdgeFlag,
   toEdgeOffsetM,
   TURN_BANNED,
   type EdgePosition,
@@ -24,11 +22,20 @@ import {
 } from '../rules/edgeLimits.ts';
 import { getStructureIntervals, type StructureInterval } from '../rules/edgeStructures.ts';
 import type { TripContext } from '../rules/tripContext.ts';
-import { areTouching, getMidpointM, isRangeEntered, type Interval } from '../spans.ts';
+import {
+  areTouching,
+  getMidpointM,
+  isRangeEntered,
+  type EdgeSpan,
+  type Interval,
+  type SpanIndex,
+} from '../spans.ts';
+import { getMapRecordIndex, RecordKind } from './mapRecordIndex.ts';
 
 /** Pieces of one structure this close together along the route are one pass. */
 const SAME_PASS_TOLERANCE_M = 100;
 const CONTIGUITY_TOLERANCE_M = 0.01;
+const SPAN_RECORD_KINDS = RecordKind.Limit | RecordKind.Structure;
 
 /** `position` is on the first edge of the limit. */
 export interface PathLimit extends LimitInterval {
@@ -69,6 +76,15 @@ function appendRoadSpan(spans: RoadSpan[], name: string | null, { startM, endM }
   }
 }
 
+function hasSpans(indexes: readonly SpanIndex<EdgeSpan>[], edge: number): boolean {
+  for (let entry = 0; entry < indexes.length; entry++) {
+    if (indexes[entry].getSpans(edge).length > 0) {
+      return true;
+    }
+  }
+  return false;
+}
+
 class PathWalker {
   readonly records: PathRecords = {
     distanceM: 0,
@@ -79,6 +95,8 @@ class PathWalker {
     ferrySpans: [],
     networkMask: 0,
   };
+  private readonly mapRecordKinds: Uint8Array;
+  private readonly spanIndexes: SpanIndex<EdgeSpan>[];
   private readonly turnBanMask: number;
   private turnState = 0;
   /** The current step: the driven part of a directed edge. */
@@ -89,35 +107,70 @@ class PathWalker {
   private firstRecentPass = 0;
 
   constructor(private readonly context: TripContext) {
+    this.mapRecordKinds = getMapRecordIndex(context.graph);
+    this.spanIndexes = [...context.structureIndexes, ...context.limitIndexes];
     this.turnBanMask = getTurnBanMask(context.graph, context.vehicle);
   }
 
   walkLeg({ edges, startM, endM }: PathLeg): void {
-    const { lengthM, isDirectionOpen } = this.context.graph;
     if (edges[0] !== this.directedEdge) {
       this.turnState = edges[0];
     }
-    for (let index = 0; index < edges.length; index++) {
+    for (let index = 0; index < edges.length; index = this.skipPlainEdges(edges, index + 1)) {
       const edge = getEdge(edges[index]);
       this.directedEdge = edges[index];
       this.fromM = index === 0 ? startM : 0;
-      this.toM = index === edges.length - 1 ? endM : lengthM[edge];
+      this.toM = index === edges.length - 1 ? endM : this.context.graph.lengthM[edge];
+      const recordKinds = this.getRecordKinds(this.directedEdge);
       if (index > 0) {
-        this.addTurn();
+        this.addTurn(recordKinds);
       }
-      if (!isDirectionOpen[this.directedEdge] && this.toM > this.fromM) {
-        this.addBanAtEntry('one_way');
-      }
-      const limits = getLimitIntervals(this.context, this.directedEdge);
-      for (let entry = 0; entry < limits.length; entry++) {
-        this.addLimit(limits[entry]);
-      }
-      const structures = getStructureIntervals(this.context, edge);
-      for (let entry = 0; entry < structures.length; entry++) {
-        this.addStructure(structures[entry]);
-      }
+      this.addRecords(recordKinds);
       this.addNetworkSpans(edge);
       this.records.distanceM += this.toM - this.fromM;
+    }
+  }
+
+  /** The kinds of record that a directed edge may have, from the map, the fleet or a network. */
+  private getRecordKinds(directedEdge: number): number {
+    const spanKinds = hasSpans(this.spanIndexes, getEdge(directedEdge)) ? SPAN_RECORD_KINDS : 0;
+    return this.mapRecordKinds[directedEdge] | spanKinds;
+  }
+
+  /** Passes the whole edges that are on the network and have no records. Returns the next index. */
+  private skipPlainEdges(edges: readonly number[], firstIndex: number): number {
+    const { lengthM } = this.context.graph;
+    const { offNetworkM, networkMask } = this.context.coverage;
+    const { records } = this;
+    let index = firstIndex;
+    for (; index < edges.length - 1; index++) {
+      const edge = getEdge(edges[index]);
+      const isOnNetwork = offNetworkM[edge] === 0 && lengthM[edge] > CONTIGUITY_TOLERANCE_M;
+      if (!isOnNetwork || this.getRecordKinds(edges[index]) !== 0) {
+        break;
+      }
+      this.turnState = edges[index];
+      records.distanceM += lengthM[edge];
+      records.networkMask |= networkMask[edge];
+    }
+    return index;
+  }
+
+  private addRecords(recordKinds: number): void {
+    const { context, directedEdge } = this;
+    const edge = getEdge(directedEdge);
+    if (recordKinds & RecordKind.OneWay && this.toM > this.fromM) {
+      this.addBanAtEntry('one_way');
+    }
+    if (recordKinds & RecordKind.Limit) {
+      getLimitIntervals(context, directedEdge).forEach(limit => this.addLimit(limit));
+    }
+    if (recordKinds & RecordKind.Structure) {
+      getStructureIntervals(context, edge).forEach(structure => this.addStructure(structure));
+    }
+    if (recordKinds & RecordKind.Ferry) {
+      const name = getCachedRoadLabel(context.graph, edge);
+      appendRoadSpan(this.records.ferrySpans, name, this.getStepInterval());
     }
   }
 
@@ -142,9 +195,11 @@ class PathWalker {
     };
   }
 
-  private addTurn(): void {
-    const { graph } = this.context;
-    this.turnState = getNextTurnState(graph, this.turnState, this.directedEdge, this.turnBanMask);
+  private addTurn(recordKinds: number): void {
+    this.turnState =
+      recordKinds & RecordKind.Turn
+        ? getNextTurnState(this.context.graph, this.turnState, this.directedEdge, this.turnBanMask)
+        : this.directedEdge;
     if (this.turnState === TURN_BANNED) {
       this.addBanAtEntry('turn_ban');
       this.turnState = this.directedEdge;
@@ -211,10 +266,6 @@ class PathWalker {
 
   private addNetworkSpans(edge: number): void {
     const { graph, coverage } = this.context;
-    if (hasEdgeFlag(graph, edge, EdgeFlag.Ferry)) {
-      const name = getCachedRoadLabel(graph, edge);
-      appendRoadSpan(this.records.ferrySpans, name, this.getStepInterval());
-    }
     let onNetworkM = this.toM - this.fromM;
     const gaps = getNetworkGaps(graph, coverage, edge);
     for (let index = 0; index < gaps.length; index++) {

@@ -31,28 +31,26 @@ export function createMapFacts(
   };
 }
 
-/** By span index, filled on first use. */
-const getMapIntervals = memoizeByObject(
-  (graph: RoadGraph) => new Array<StructureInterval>(graph.structures.spanEdge.length),
-);
+/** Filled on first use. `intervals` is in the order of `edgeSpans`, in which a route reads it. */
+const getMapCache = memoizeByObject(({ structures }: RoadGraph) => ({
+  factsByStructure: new Array<StructureFacts | undefined>(structures.count),
+  intervals: new Array<StructureInterval | undefined>(structures.edgeSpans.length),
+}));
 
 /** All the spans of one structure share one `facts` object. */
-function getMapInterval(graph: RoadGraph, spanIndex: number): StructureInterval {
-  const intervals = getMapIntervals(graph);
-  if (!intervals[spanIndex]) {
-    const { firstSpan, spanStructure, spanStartM, spanEndM } = graph.structures;
-    const mapStructureIndex = spanStructure[spanIndex];
-    const facts = createMapFacts(getRoadStructure(graph, mapStructureIndex));
-    for (let span = firstSpan[mapStructureIndex]; span < firstSpan[mapStructureIndex + 1]; span++) {
-      intervals[span] = {
-        startM: spanStartM[span],
-        endM: spanEndM[span],
-        facts,
-        mapStructureIndex,
-      };
-    }
-  }
-  return intervals[spanIndex];
+function createMapInterval(graph: RoadGraph, spanIndex: number): StructureInterval {
+  const { spanStructure, spanStartM, spanEndM } = graph.structures;
+  const { factsByStructure } = getMapCache(graph);
+  const mapStructureIndex = spanStructure[spanIndex];
+  const facts = (factsByStructure[mapStructureIndex] ??= createMapFacts(
+    getRoadStructure(graph, mapStructureIndex),
+  ));
+  return { startM: spanStartM[spanIndex], endM: spanEndM[spanIndex], facts, mapStructureIndex };
+}
+
+function getMapInterval(graph: RoadGraph, entry: number): StructureInterval {
+  const { intervals } = getMapCache(graph);
+  return (intervals[entry] ??= createMapInterval(graph, graph.structures.edgeSpans[entry]));
 }
 
 export function getStructureTerms(context: TripContext, structureId: string): StructureTerms {
@@ -76,11 +74,11 @@ export function getStructureIntervals(context: TripContext, edge: number): Struc
       }
     }
   }
-  const { firstEdgeSpan, edgeSpans, spanStructure } = context.graph.structures;
+  const { firstEdgeSpan } = context.graph.structures;
   for (let entry = firstEdgeSpan[edge]; entry < firstEdgeSpan[edge + 1]; entry++) {
-    const structureIndex = spanStructure[edgeSpans[entry]];
-    if (!intervals.some(other => other.mapStructureIndex === structureIndex)) {
-      intervals.push(getMapInterval(context.graph, edgeSpans[entry]));
+    const interval = getMapInterval(context.graph, entry);
+    if (!intervals.some(other => other.mapStructureIndex === interval.mapStructureIndex)) {
+      intervals.push(interval);
     }
   }
   return intervals;

@@ -36,18 +36,19 @@ function getDistanceToHeadM(
   return isObstructed ? Infinity : lengthM - fromM;
 }
 
-function getEdgeEnds(
-  view: RoadView,
-  { edge, offsetM }: EdgePosition,
-): { node: number; distanceM: number }[] {
-  return [FORWARD, BACKWARD].map(direction => {
-    const directedEdge = toDirectedEdge(edge, direction);
-    const fromM = toEdgeOffsetM(view.graph, directedEdge, offsetM);
-    return {
-      node: view.graph.headNode[directedEdge],
-      distanceM: getDistanceToHeadM(view, directedEdge, fromM),
-    };
-  });
+function getDistanceToEndM(view: RoadView, { edge, offsetM }: EdgePosition, direction: number) {
+  const directedEdge = toDirectedEdge(edge, direction);
+  return getDistanceToHeadM(view, directedEdge, toEdgeOffsetM(view.graph, directedEdge, offsetM));
+}
+
+/** Infinity unless `node` is an end of the position's edge. */
+function getDistanceToNodeM(view: RoadView, position: EdgePosition, node: number): number {
+  for (let direction = FORWARD; direction <= BACKWARD; direction++) {
+    if (view.graph.headNode[toDirectedEdge(position.edge, direction)] === node) {
+      return getDistanceToEndM(view, position, direction);
+    }
+  }
+  return Infinity;
 }
 
 /** The distance by road from `source` to each target on another edge, or Infinity if it is far. */
@@ -57,33 +58,29 @@ export function measureRoadDistancesM(
   targets: readonly EdgePosition[],
 ): number[] {
   const { firstOutgoing, outgoing, headNode } = view.graph;
-  const targetEnds = targets.map(target => getEdgeEnds(view, target));
-  const pendingNodes = new Set(targetEnds.flat().map(end => end.node));
-  const distancesByNode = new Map<number, number>();
   const queue = new FlatQueue<number>();
-  for (const { node, distanceM } of getEdgeEnds(view, source)) {
-    queue.push(node, distanceM);
+  for (let direction = FORWARD; direction <= BACKWARD; direction++) {
+    const node = headNode[toDirectedEdge(source.edge, direction)];
+    queue.push(node, getDistanceToEndM(view, source, direction));
   }
-  let distancesM = targets.map(() => Infinity);
-  while (distancesByNode.size < MAX_NODE_COUNT) {
+  const settledNodes: number[] = [];
+  const distancesM = targets.map(() => Infinity);
+  while (settledNodes.length < MAX_NODE_COUNT) {
     const distanceM = queue.peekValue() ?? Infinity;
     const node = queue.pop();
     if (node === undefined || distancesM.every(targetM => targetM <= distanceM)) {
       break;
     }
-    if (!distancesByNode.has(node)) {
-      distancesByNode.set(node, distanceM);
-      for (let slot = firstOutgoing[node]; slot < firstOutgoing[node + 1]; slot++) {
-        queue.push(
-          headNode[outgoing[slot]],
-          distanceM + getDistanceToHeadM(view, outgoing[slot], 0),
-        );
-      }
+    if (settledNodes.includes(node)) {
+      continue;
     }
-    if (pendingNodes.delete(node)) {
-      distancesM = targetEnds.map(ends =>
-        Math.min(...ends.map(end => (distancesByNode.get(end.node) ?? Infinity) + end.distanceM)),
-      );
+    settledNodes.push(node);
+    for (let slot = firstOutgoing[node]; slot < firstOutgoing[node + 1]; slot++) {
+      queue.push(headNode[outgoing[slot]], distanceM + getDistanceToHeadM(view, outgoing[slot], 0));
+    }
+    for (let index = 0; index < targets.length; index++) {
+      const throughNodeM = distanceM + getDistanceToNodeM(view, targets[index], node);
+      distancesM[index] = Math.min(distancesM[index], throughNodeM);
     }
   }
   return distancesM;

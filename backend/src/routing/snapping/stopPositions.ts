@@ -46,14 +46,18 @@ function createPositions(
   snapCost: number,
 ): StopPosition[] {
   const offsetM = Math.min(projection.offsetM, graph.lengthM[projection.edge]);
-  return directions
-    .map(direction => toDirectedEdge(projection.edge, direction))
-    .filter(directedEdge => graph.isDirectionOpen[directedEdge])
-    .map(directedEdge => ({
-      directedEdge,
-      offsetM: toEdgeOffsetM(graph, directedEdge, offsetM),
-      snapCost,
-    }));
+  const positions: StopPosition[] = [];
+  for (const direction of directions) {
+    const directedEdge = toDirectedEdge(projection.edge, direction);
+    if (graph.isDirectionOpen[directedEdge]) {
+      positions.push({
+        directedEdge,
+        offsetM: toEdgeOffsetM(graph, directedEdge, offsetM),
+        snapCost,
+      });
+    }
+  }
+  return positions;
 }
 
 /** Positions for a vehicle that may face either way. */
@@ -62,19 +66,15 @@ export function getStopPositions(
   candidates: readonly SnapCandidate[],
   role: StopRole,
 ): StopPosition[] {
-  return candidates
-    .filter(candidate => !candidate.isCutOff)
-    .flatMap(candidate => {
-      const stoppingCost = allowsStopping(graph, candidate.projection.edge)
-        ? 0
-        : ROLE_TERMS[role].noStoppingCost;
-      return createPositions(
-        graph,
-        candidate,
-        [FORWARD, BACKWARD],
-        getSnapCost(candidate, role) + stoppingCost,
-      );
-    });
+  const positions: StopPosition[] = [];
+  for (const candidate of candidates.filter(({ isCutOff }) => !isCutOff)) {
+    const stoppingCost = allowsStopping(graph, candidate.projection.edge)
+      ? 0
+      : ROLE_TERMS[role].noStoppingCost;
+    const snapCost = getSnapCost(candidate, role) + stoppingCost;
+    positions.push(...createPositions(graph, candidate, [FORWARD, BACKWARD], snapCost));
+  }
+  return positions;
 }
 
 /** The positions whose direction is at most `maxAngleDeg` from the heading. */
