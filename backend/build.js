@@ -25,6 +25,16 @@ const EXTERNAL_PACKAGES = ['node-sqlite3-wasm', 'pino', 'piscina'];
 const REQUIRE_DEFINITION = `import { createRequire as createBundleRequire } from 'node:module';
 const require = createBundleRequire(import.meta.url);`;
 
+/** @type {import('esbuild').BuildOptions} */
+export const BUNDLE_OPTIONS = {
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  external: EXTERNAL_PACKAGES,
+  banner: { js: REQUIRE_DEFINITION },
+};
+
 function resolvePath(path) {
   return join(import.meta.dirname, path);
 }
@@ -69,14 +79,10 @@ export async function buildBundles(entryNames) {
     return;
   }
   const { outputFiles } = await build({
+    ...BUNDLE_OPTIONS,
     absWorkingDir: import.meta.dirname,
     entryPoints: entryNames.map(name => ({ in: `src/${name}.ts`, out: name })),
     outdir: 'dist',
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    external: EXTERNAL_PACKAGES,
     banner: { js: header + REQUIRE_DEFINITION },
     write: false,
   });
