@@ -47,6 +47,6 @@ export class RoutePlanner {
       turnBanMask: getTurnBanMask(graph, vehicle),
       rules,
     };
-    return { ...terms, graph, router, rules, searchTerms };
+    return { graph, router, rules, searchTerms, ...terms };
   }
 }

@@ -71,9 +71,11 @@ export class DetourFinder {
     return [...this.detours.values()].flatMap(detoursByRejoin => [...detoursByRejoin.values()]);
   }
 
+  /** An edge shorter than the spacing of the anchors is too short to be much of a detour. */
   private trySideEdges(): void {
-    const { search, known } = this.leg;
-    const { firstOutgoing, outgoing, headNode, hierarchy } = search.costModel.graph;
+    const { search, known, anchors, legIndex } = this.leg;
+    const { firstOutgoing, outgoing, headNode, lengthM, hierarchy } = search.costModel.graph;
+    const { spacingM } = anchors[0].legs[legIndex];
     const nodes = this.forks.nodes.slice(0, this.forks.routeSeedCount);
     const sideNodes = new Set<number>();
     for (const node of nodes) {
@@ -81,6 +83,7 @@ export class DetourFinder {
         const directedEdge = outgoing[slot];
         const head = headNode[directedEdge];
         const isAffordable =
+          lengthM[getEdge(directedEdge)] >= spacingM &&
           search.metric.edgeCosts[directedEdge] < Infinity &&
           !known.isOnAnyRoute(directedEdge) &&
           !known.isOnAnyRoute(directedEdge ^ 1) &&

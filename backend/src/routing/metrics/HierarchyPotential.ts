@@ -1,3 +1,4 @@
+import { memoizeByObject } from '../../restrictions/memoize.ts';
 import type { Hierarchy } from '../../roads/hierarchy/hierarchy.ts';
 import type { Metric } from './metric.ts';
 
@@ -19,6 +20,15 @@ export interface Seeds {
 /** Turns A* into Dijkstra's algorithm. */
 export const ZERO_POTENTIAL: Potential = { setSeeds() {}, getCost: () => 0 };
 
+/** By rank: its parent in the elimination tree. Reading it from the arcs would miss the cache. */
+const getParentRanks = memoizeByObject(({ nodeRank, firstArc, arcHead }: Hierarchy) => {
+  const parentRanks = new Int32Array(nodeRank.length);
+  for (let rank = 0; rank < parentRanks.length; rank++) {
+    parentRanks[rank] = firstArc[rank] < firstArc[rank + 1] ? arcHead[firstArc[rank]] : NO_RANK;
+  }
+  return parentRanks;
+});
+
 /**
  * Exact costs in a metric, evaluated on demand and memoized (CCH-Potentials: Strasser and Zeitz,
  * 2021). A rank's cost depends only on its ancestors in the elimination tree.
@@ -28,6 +38,7 @@ export class HierarchyPotential implements Potential {
   readonly touchedRanks: number[] = [];
   touchedCount = 0;
   private readonly hierarchy: Hierarchy;
+  private readonly parentRanks: Int32Array;
   private readonly states: Uint8Array;
   private readonly costs: Float64Array;
   private readonly seedIndexes: Int32Array;
@@ -37,6 +48,7 @@ export class HierarchyPotential implements Potential {
   constructor(hierarchy: Hierarchy) {
     const rankCount = hierarchy.nodeRank.length;
     this.hierarchy = hierarchy;
+    this.parentRanks = getParentRanks(hierarchy);
     this.states = new Uint8Array(rankCount);
     this.costs = new Float64Array(rankCount);
     this.seedIndexes = new Int32Array(rankCount);
@@ -67,9 +79,7 @@ export class HierarchyPotential implements Potential {
 
   getRankCost(rank: number): number {
     if (this.states[rank] !== RankState.Final) {
-      for (let index = this.stackAncestors(rank, RankState.Final) - 1; index >= 0; index--) {
-        this.evaluateRank(this.stack[index]);
-      }
+      this.evaluateAncestors(rank);
     }
     return this.costs[rank];
   }
@@ -81,28 +91,24 @@ export class HierarchyPotential implements Potential {
 
   /** Stacks `rank` and its ancestors, up to the first that has `endState`. Returns their count. */
   private stackAncestors(rank: number, endState: number): number {
-    const { firstArc, arcHead } = this.hierarchy;
-    const { states, stack } = this;
+    const { states, stack, parentRanks } = this;
     let count = 0;
     let ancestor = rank;
     while (ancestor !== NO_RANK && states[ancestor] !== endState) {
       stack[count++] = ancestor;
-      ancestor =
-        firstArc[ancestor] < firstArc[ancestor + 1] ? arcHead[firstArc[ancestor]] : NO_RANK;
+      ancestor = parentRanks[ancestor];
     }
     return count;
   }
 
-  private reachRank(rank: number): void {
-    this.states[rank] = RankState.Reached;
-    this.costs[rank] = Infinity;
-    this.touchedRanks[this.touchedCount++] = rank;
-  }
-
   /** Appends to `touchedRanks` from the top down, so each rank follows all of its ancestors. */
-  private reachAncestors(rank: number): void {
-    for (let index = this.stackAncestors(rank, RankState.Reached) - 1; index >= 0; index--) {
-      this.reachRank(this.stack[index]);
+  private reachAncestors(lowestRank: number): void {
+    const { states, costs, stack, touchedRanks } = this;
+    for (let index = this.stackAncestors(lowestRank, RankState.Reached) - 1; index >= 0; index--) {
+      const rank = stack[index];
+      states[rank] = RankState.Reached;
+      costs[rank] = Infinity;
+      touchedRanks[this.touchedCount++] = rank;
     }
   }
 
@@ -112,35 +118,43 @@ export class HierarchyPotential implements Potential {
     for (let index = this.touchedCount - 1; index >= 0; index--) {
       const rank = touchedRanks[index];
       const rankCost = costs[rank];
+      const seedIndex = seedIndexes[rank];
       const endArc = firstArc[rank + 1];
       for (let arc = firstArc[rank]; arc < endArc; arc++) {
+        const head = arcHead[arc];
         const cost = rankCost + arcCosts[arc];
-        if (cost < costs[arcHead[arc]]) {
-          costs[arcHead[arc]] = cost;
-          seedIndexes[arcHead[arc]] = seedIndexes[rank];
+        if (cost < costs[head]) {
+          costs[head] = cost;
+          seedIndexes[head] = seedIndex;
         }
       }
     }
   }
 
-  private evaluateRank(rank: number): void {
+  /** Ranks and arcs are both read in descending order, which the processor can prefetch. */
+  private evaluateAncestors(lowestRank: number): void {
     const { firstArc, arcHead } = this.hierarchy;
-    const { costs, evaluationCosts } = this;
-    if (this.states[rank] === RankState.Untouched) {
-      this.reachRank(rank);
-    }
-    let bestCost = costs[rank];
-    let bestRank = rank;
-    const endArc = firstArc[rank + 1];
-    for (let arc = firstArc[rank]; arc < endArc; arc++) {
-      const cost = evaluationCosts[arc] + costs[arcHead[arc]];
-      if (cost < bestCost) {
-        bestCost = cost;
-        bestRank = arcHead[arc];
+    const { states, costs, seedIndexes, stack, evaluationCosts } = this;
+    for (let index = this.stackAncestors(lowestRank, RankState.Final) - 1; index >= 0; index--) {
+      const rank = stack[index];
+      const isReached = states[rank] === RankState.Reached;
+      let bestCost = isReached ? costs[rank] : Infinity;
+      let bestRank = rank;
+      const startArc = firstArc[rank];
+      for (let arc = firstArc[rank + 1] - 1; arc >= startArc; arc--) {
+        const head = arcHead[arc];
+        const cost = evaluationCosts[arc] + costs[head];
+        if (cost < bestCost) {
+          bestCost = cost;
+          bestRank = head;
+        }
+      }
+      costs[rank] = bestCost;
+      seedIndexes[rank] = seedIndexes[bestRank];
+      states[rank] = RankState.Final;
+      if (!isReached) {
+        this.touchedRanks[this.touchedCount++] = rank;
       }
     }
-    costs[rank] = bestCost;
-    this.seedIndexes[rank] = this.seedIndexes[bestRank];
-    this.states[rank] = RankState.Final;
   }
 }

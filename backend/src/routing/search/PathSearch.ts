@@ -1,6 +1,7 @@
 import { RuleFlag } from '../../restrictions/index.ts';
 import {
   getEdge,
+  getJunctionAngleDeg,
   getNextTurnState,
   getNodeDegree,
   reverseDirectedEdge,
@@ -102,7 +103,11 @@ export class PathSearch {
         if (hasEstimate && !this.reopensLabels) {
           label.status = LabelStatus.Final;
         }
-        this.leaveJunction(label, label.goal);
+        const deferredCost = this.leaveJunction(label, label.goal, hasEstimate);
+        if (deferredCost < Infinity) {
+          label.isDeferred = true;
+          queue.push(index, key + deferredCost);
+        }
       }
     }
     return 'label_limit';
@@ -117,7 +122,7 @@ export class PathSearch {
     }
   }
 
-  private leaveJunction(parent: Label, goal: Goal): void {
+  private leaveJunction(parent: Label, goal: Goal, hasEstimate: boolean): number {
     const { graph, costModel } = this;
     const { firstOutgoing, outgoing, headNode, isDirectionOpen } = graph;
     const { zone } = goal;
@@ -127,10 +132,20 @@ export class PathSearch {
     const isInAllowance =
       Math.min(parent.distanceM, zone.getRemainingM(from)) < costModel.allowanceM;
     const isThrough = !isInAllowance && parent.accessPhase === AccessPhase.Through;
+    const canDefer = hasEstimate && !parent.isDeferred && !zone.containsEdge(from);
+    let deferredCost = Infinity;
     const endSlot = firstOutgoing[node + 1];
     for (let slot = firstOutgoing[node]; slot < endSlot; slot++) {
       const to = outgoing[slot];
-      if (to === reverseDirectedEdge(from) || isDirectionOpen[to] === 0) {
+      if (to === reverseDirectedEdge(from)) {
+        continue;
+      }
+      const isTurn = Math.abs(getJunctionAngleDeg(graph, from, to)) >= 45;
+      if (isTurn && canDefer) {
+        deferredCost = 10;
+        continue;
+      }
+      if ((parent.isDeferred && !isTurn) || isDirectionOpen[to] === 0) {
         continue;
       }
       const turnState = getNextTurnState(graph, parent.turnState, to, costModel.terms.turnBanMask);
@@ -148,6 +163,7 @@ export class PathSearch {
         this.driveNearStop(label, 0, goal);
       }
     }
+    return deferredCost;
   }
 
   /**

@@ -19,6 +19,7 @@ export interface Label {
   cost: number;
   distanceM: number;
   status: number;
+  isDeferred: boolean;
   /** The previous label of the same search that has this `turnState`. */
   previousInState: Label | null;
 }
@@ -35,6 +36,7 @@ export function createLabel(parent: Label | null, directedEdge: number, turnStat
     cost: parent ? parent.cost : 0,
     distanceM: parent ? parent.distanceM : 0,
     status: LabelStatus.Replaceable,
+    isDeferred: false,
     previousInState: null,
   };
 }
