@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type {
   BoundingBox,
   CheckedVehicle,
@@ -55,14 +56,30 @@ export interface OverlayQuery {
   zoom: number;
 }
 
+/** The records that one vehicle's flags were derived from. */
+interface FlagInputs {
+  fleetRevision: number;
+  permit: TripTerms['permit'];
+  /** Of the map structures that the permit names, and that the fleet has not adopted. */
+  mapStructureEdges: number[];
+}
+
 interface CachedRules {
   rules: TripRules;
   flagsKey: string;
   coverageKey: string;
   fleetId: string;
-  fleetRevision: number;
-  /** Of the map structures that the permit names, and that the fleet has not adopted. */
-  mapStructureEdges: number[];
+  inputs: FlagInputs;
+}
+
+/** The edges whose flags may differ between the two inputs. Null when any edge's may. */
+function findStaleEdges(fleet: FleetRestrictions, previous: FlagInputs, current: FlagInputs) {
+  // A permit that is deleted and created again repeats its id and version.
+  if (!isDeepStrictEqual(previous.permit, current.permit)) {
+    return null;
+  }
+  const changedEdges = fleet.findChangedEdges(previous.fleetRevision);
+  return changedEdges && changedEdges.concat(previous.mapStructureEdges, current.mapStructureEdges);
 }
 
 function getCapacity(maxBytes: number, bytesPerEntry: number): number {
@@ -235,24 +252,14 @@ export class RestrictionCatalog {
       isEnclosed: getEnclosedEdges(graph),
     };
     const mapStructureEdges = [...mapStructures.getEdges()];
-    const changedEdges =
-      previous &&
-      fleet
-        .findChangedEdges(previous.fleetRevision)
-        ?.concat(previous.mapStructureEdges, mapStructureEdges);
+    const inputs = { fleetRevision: fleet.revision, permit, mapStructureEdges };
+    const staleEdges = previous && findStaleEdges(fleet, previous.inputs, inputs);
     const flags = this.getSharedFlags(
-      changedEdges
-        ? updateRuleFlags(context, previous.rules.flags, changedEdges)
+      staleEdges
+        ? updateRuleFlags(context, previous.rules.flags, staleEdges)
         : buildRuleFlags(context),
     );
     const rules = new TripRules(context, flags, networks, selection.networksNeedingSource);
-    return {
-      rules,
-      flagsKey: flags.key,
-      coverageKey,
-      fleetId,
-      fleetRevision: fleet.revision,
-      mapStructureEdges,
-    };
+    return { rules, flagsKey: flags.key, coverageKey, fleetId, inputs };
   }
 }

@@ -88,6 +88,13 @@ describe('an edit holds from the next calculation', () => {
     expect(map.catalog.getTripRules({ ...TERMS, ...changes }).flags[deck]).not.toBe(0);
   });
 
+  it('a permit created again with the same id and version', async () => {
+    const map = await applyEdit({ structures: [{ at: 1 }] }, {});
+    const permit = { ...HPMV_PERMIT, excludedStructureIds: ['1'] };
+    const { flags } = map.catalog.getTripRules({ ...TERMS, permit });
+    expect(flags[map.getDirectedEdge('BC')]).not.toBe(0);
+  });
+
   it('a source imported again', async () => {
     const source = { name: 'national', features: [{ along: 'AD' }] };
     const map = await createRestrictedMap(drawRoad(), { sources: [source] });
