@@ -156,7 +156,7 @@ export class RestrictionCatalog {
     const { fleetId, vehicle, permit, networks } = terms;
     const key = JSON.stringify([fleetId, permit.id, permit.version, networks, vehicle]);
     let cached = this.tripRules.get(key);
-    if (cached?.fleetRevision !== this.getFleet(fleetId).revision) {
+    if (cached?.inputs.fleetRevision !== this.getFleet(fleetId).revision) {
       cached = this.buildTripRules(terms, cached);
       this.tripRules.set(key, cached);
     }

@@ -106,6 +106,11 @@ describe('an edit holds from the next calculation', () => {
   });
 });
 
+it('returns the cached rules while nothing changes', async () => {
+  const map = await createRestrictedMap(drawRoad());
+  expect(map.getRules()).toBe(map.getRules());
+});
+
 it('keeps the same arrays after an edit that closes nothing', async () => {
   const map = await applyEdit({}, { structures: [{ at: 1, maxMassT: 90 }] });
   expect(map.getRules().flags).toBe(map.rulesBefore.flags);
