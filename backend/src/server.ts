@@ -11,6 +11,7 @@ import { OperatorError } from './errors.ts';
 import { GraphStore } from './graphStore.ts';
 import { describeError } from './logging.ts';
 import { createApp } from './routes/app.ts';
+import { createPlaceSearch, SEARCH_SESSION_SETTINGS } from './search/searchPlaces.ts';
 import type { ServerDependencies, Services } from './services.ts';
 import type { Settings } from './settings.ts';
 import { WorkerPool } from './workers/workerPool.ts';
@@ -23,6 +24,8 @@ const DATABASE_POOL_OPTIONS = {
   // Releases a fleet's lock when this process stops responding in the middle of a write.
   idle_in_transaction_session_timeout: 60_000,
 };
+/** Idle connections stay open, because each holds the plans of the search's statements. */
+const SEARCH_POOL_OPTIONS = { ...DATABASE_POOL_OPTIONS, max: 4, idleTimeoutMillis: 0 };
 /** Longer than the idle timeout of common proxies (60 s), so that the proxy closes first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 15_000;
@@ -87,9 +90,23 @@ export async function startServer(
 ): Promise<RunningServer> {
   const database = createDatabase(settings.databaseUrl, DATABASE_POOL_OPTIONS);
   const writeDatabase = createDatabase(settings.databaseUrl, DATABASE_POOL_OPTIONS);
+  const searchDatabase = createDatabase(
+    settings.databaseUrl,
+    SEARCH_POOL_OPTIONS,
+    SEARCH_SESSION_SETTINGS,
+  );
+  const searchPlaces = createPlaceSearch(searchDatabase);
   const graphs = new GraphStore(settings.dataDirectory, dependencies.logger);
   const workers = new WorkerPool(settings, graphs);
-  const services = { ...dependencies, settings, database, writeDatabase, graphs, workers };
+  const services = {
+    ...dependencies,
+    settings,
+    database,
+    writeDatabase,
+    searchPlaces,
+    graphs,
+    workers,
+  };
   const handleRequest = getRequestListener(createApp(services).fetch);
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
@@ -100,7 +117,12 @@ export async function startServer(
   async function close() {
     clearInterval(expiryTimer);
     await drainConnections(server);
-    await Promise.all([database.$client.end(), writeDatabase.$client.end(), workers.close()]);
+    await Promise.all([
+      database.$client.end(),
+      writeDatabase.$client.end(),
+      searchDatabase.$client.end(),
+      workers.close(),
+    ]);
   }
 
   try {

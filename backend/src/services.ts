@@ -3,6 +3,7 @@ import type { Clock } from './clock.ts';
 import type { Database } from './db/connection.ts';
 import type { GraphStore } from './graphStore.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { PlaceSearch } from './search/searchPlaces.ts';
 import type { Settings } from './settings.ts';
 import type { WorkerPool } from './workers/workerPool.ts';
 
@@ -18,6 +19,7 @@ export interface Services extends ServerDependencies {
   database: Database;
   /** A second pool, so that edits that wait for a fleet's lock cannot delay reads or planning. */
   writeDatabase: Database;
+  searchPlaces: PlaceSearch;
   graphs: GraphStore;
   workers: WorkerPool;
 }

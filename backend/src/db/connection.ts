@@ -19,17 +19,31 @@ class ConnectionError extends OperatorError {}
 
 function ignoreError() {}
 
-export function createDatabase(databaseUrl: string, options: pg.PoolConfig = {}): Database {
+/** Poolers refuse most settings as startup options, so `settings` are applied with queries. */
+async function initializeConnection(client: pg.ClientBase, settings: Record<string, string>) {
+  // A lost connection rejects its query and leaves the pool. It also emits an `error` event, on
+  // itself or on the pool, which would end the process if it had no listener.
+  client.on('error', ignoreError);
+  for (const [name, value] of Object.entries(settings)) {
+    await client.query('select set_config($1, $2, false)', [name, value]);
+  }
+}
+
+/** `sessionSettings` are PostgreSQL settings for each connection of the pool. */
+export function createDatabase(
+  databaseUrl: string,
+  options: pg.PoolConfig = {},
+  sessionSettings: Record<string, string> = {},
+): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it; its types omit that.
+    onConnect: client => initializeConnection(client, sessionSettings),
     ...options,
   });
-  // A lost connection rejects its query and leaves the pool. It also emits an `error` event, which
-  // would end the process if it had no listener.
   pool.on('error', ignoreError);
-  pool.on('connect', client => client.on('error', ignoreError));
   return drizzle({ client: pool, casing: 'snake_case' });
 }
 

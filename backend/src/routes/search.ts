@@ -2,7 +2,6 @@ import { createRoute } from '@hono/zod-openapi';
 import { placeSchema, regionSchema, isStorableText, type Region } from '@spanwise/core';
 import { z } from 'zod';
 import { selectFleet } from '../db/fleetChanges.ts';
-import { searchPlaces } from '../search/searchPlaces.ts';
 import { requireMember, type App, type AppContext } from './context.ts';
 import { describeResponse, ERROR_RESPONSES, restrictAccess } from './routeConfig.ts';
 
@@ -41,8 +40,8 @@ export function addSearchRoutes(app: App): void {
   app.openapi(searchRoute, async context => {
     const { q: query, region: requestedRegion, lat, lon } = context.req.valid('query');
     const near = lat === undefined || lon === undefined ? undefined : { lat, lon };
-    const { database } = context.get('services');
+    const { searchPlaces } = context.get('services');
     const region = requestedRegion ?? (await getDefaultRegion(context));
-    return context.json(await searchPlaces(database, { region, near }, query), 200);
+    return context.json(await searchPlaces({ region, near }, query), 200);
   });
 }

@@ -1,12 +1,13 @@
 import type { Region } from '@spanwise/core';
-import { and, desc, eq, like, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/connection.ts';
-import { isAnyOf } from '../db/recordStore.ts';
 import { placeWords } from '../db/schema/gazetteer.ts';
 import { getSingleEdits, getSynonyms } from './searchWords.ts';
+import { startsWith } from './startsWith.ts';
 
 const MAX_COMPLETIONS = 30;
 const MAX_CORRECTIONS = 12;
+const MAX_SIMILAR_WORDS = 3;
 /** A shorter word is one edit from too many others, and a number has no spelling. */
 const CORRECTABLE_WORD = /^[a-z]{3,30}$/;
 const MIN_TRIGRAM_WORD_LENGTH = 6;
@@ -26,52 +27,61 @@ export function getAllWords(term: SearchTerm): string[] {
   return [...new Set([...term.equivalents, ...term.completions, ...term.corrections])];
 }
 
-async function selectWords(
+function prepareWordQuery(
   queryable: Queryable,
-  region: Region,
+  name: string,
   { condition, order, limit }: { condition: SQL; order?: SQL; limit: number },
-): Promise<string[]> {
-  const rows = await queryable
+) {
+  const statement = queryable
     .select({ word: placeWords.word })
     .from(placeWords)
-    .where(and(eq(placeWords.region, region), condition))
+    .where(and(eq(placeWords.region, sql.placeholder('region')), condition))
     .orderBy(order ?? desc(placeWords.placeCount), placeWords.word)
-    .limit(limit);
-  return rows.map(row => row.word);
+    .limit(limit)
+    .prepare(name);
+  return async (region: Region, input: string | string[]) =>
+    (await statement.execute({ region, input })).map(row => row.word);
 }
 
-async function selectCorrections(queryable: Queryable, region: Region, word: string) {
-  const closeWords = await selectWords(queryable, region, {
-    condition: isAnyOf(placeWords.word, [word, ...getSingleEdits(word)]),
+export function createTermResolver(queryable: Queryable) {
+  const input = sql.placeholder('input');
+  const selectKnownWords = prepareWordQuery(queryable, 'known_words', {
+    condition: sql`${placeWords.word} = any(${input})`,
     limit: MAX_CORRECTIONS,
   });
-  if (closeWords.length > 0 || word.length < MIN_TRIGRAM_WORD_LENGTH) {
-    return closeWords.filter(closeWord => closeWord !== word);
-  }
-  // Trigram similarity finds words with several typos, at a higher cost.
-  return selectWords(queryable, region, {
-    condition: sql`lower(${placeWords.word}) % ${word}`,
-    order: sql`${placeWords.word} <-> ${word}`,
-    limit: 3,
+  const selectSimilarWords = prepareWordQuery(queryable, 'similar_words', {
+    condition: sql`lower(${placeWords.word}) % ${input}`,
+    order: sql`${placeWords.word} <-> ${input}`,
+    limit: MAX_SIMILAR_WORDS,
   });
-}
+  const selectCompletions = prepareWordQuery(queryable, 'word_completions', {
+    condition: startsWith(placeWords.word, input),
+    limit: MAX_COMPLETIONS,
+  });
 
-export async function resolveSearchTerm(
-  queryable: Queryable,
-  region: Region,
-  word: string,
-  isPrefix: boolean,
-): Promise<SearchTerm> {
-  const synonyms = getSynonyms(word);
-  const isCorrectable = synonyms.length === 0 && CORRECTABLE_WORD.test(word);
-  const corrections = isCorrectable ? await selectCorrections(queryable, region, word) : [];
-  // Search words have no punctuation, so `word` cannot hold a LIKE wildcard.
-  const prefixFilter = { condition: like(placeWords.word, `${word}%`), limit: MAX_COMPLETIONS };
-  return {
-    word,
-    isPrefix,
-    equivalents: [word, ...synonyms],
-    completions: isPrefix ? await selectWords(queryable, region, prefixFilter) : [],
-    corrections: corrections.flatMap(correction => [correction, ...getSynonyms(correction)]),
+  async function selectCorrections(region: Region, word: string): Promise<string[]> {
+    const closeWords = await selectKnownWords(region, [word, ...getSingleEdits(word)]);
+    if (closeWords.length > 0 || word.length < MIN_TRIGRAM_WORD_LENGTH) {
+      return closeWords.filter(closeWord => closeWord !== word);
+    }
+    // Trigram similarity finds words with several typos, at a higher cost.
+    return selectSimilarWords(region, word);
+  }
+
+  return async function resolveTerm(
+    region: Region,
+    word: string,
+    isPrefix: boolean,
+  ): Promise<SearchTerm> {
+    const synonyms = getSynonyms(word);
+    const isCorrectable = synonyms.length === 0 && CORRECTABLE_WORD.test(word);
+    const corrections = isCorrectable ? await selectCorrections(region, word) : [];
+    return {
+      word,
+      isPrefix,
+      equivalents: [word, ...synonyms],
+      completions: isPrefix ? await selectCompletions(region, word) : [],
+      corrections: corrections.flatMap(correction => [correction, ...getSynonyms(correction)]),
+    };
   };
 }

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { applyMigrations, createDatabase } from '../../src/db/connection.ts';
 import { replaceGazetteer } from '../../src/search/replaceGazetteer.ts';
-import { searchPlaces } from '../../src/search/searchPlaces.ts';
+import { createPlaceSearch, SEARCH_SESSION_SETTINGS } from '../../src/search/searchPlaces.ts';
 import { createTestDatabase } from '../support/database.ts';
 
 const createPlace = (name: string, kind: string, locality: string | null, lat = -38) => ({
@@ -36,6 +36,7 @@ const PLACES = [
   createPlace('I 695', 'street', null),
   createPlace('MD 26', 'street', null),
   createPlace('Route Cafe', 'site', null),
+  createPlace('Køge Depot', 'site', null),
   createPlace('Fifth Avenue', 'street', null),
   createPlace('Hill Motors', 'site', null),
   createPlace('Hill Motors', 'site', null, -38.0005),
@@ -43,10 +44,12 @@ const PLACES = [
 
 let testDatabase;
 let database;
+let searchPlaces;
 beforeAll(async () => {
   testDatabase = await createTestDatabase();
   await applyMigrations(testDatabase.url);
-  database = createDatabase(testDatabase.url);
+  database = createDatabase(testDatabase.url, {}, SEARCH_SESSION_SETTINGS);
+  searchPlaces = createPlaceSearch(database);
   await replaceGazetteer(database, 'NZ', PLACES);
   await replaceGazetteer(database, 'AU', [createPlace('Wagga Wagga', 'locality', null)]);
 });
@@ -55,7 +58,7 @@ afterAll(async () => {
   await testDatabase.drop();
 });
 
-const runSearch = (query: string, near?) => searchPlaces(database, { region: 'NZ', near }, query);
+const runSearch = (query: string, near?) => searchPlaces({ region: 'NZ', near }, query);
 
 describe('the first result', () => {
   it.each([
@@ -66,6 +69,7 @@ describe('the first result', () => {
     ['cambridge', 'Cambridge'],
     ['camb', 'Cambridge'],
     ['ca', 'Cambridge'],
+    ['k', 'Køge Depot'],
     ['cambridge rd', 'Cambridge Road'],
     ['VICTORIA ST.', 'Victoria Street'],
     ['victoria stre', 'Victoria Street'],
@@ -132,6 +136,16 @@ describe('the results', () => {
     expect(new Set(kinds)).toEqual(new Set(['street']));
   });
 
+  it('come from the gazetteer as it is after an import', async () => {
+    const searchAustralia = () => searchPlaces({ region: 'AU' }, 'dubbo');
+    expect(await searchAustralia()).toEqual([]);
+    await replaceGazetteer(database, 'AU', [
+      createPlace('Wagga Wagga', 'locality', null),
+      createPlace('Dubbo', 'locality', null),
+    ]);
+    expect(await searchAustralia()).toMatchObject([{ name: 'Dubbo' }]);
+  });
+
   it.each([
     '',
     '%',
@@ -143,5 +157,16 @@ describe('the results', () => {
     '95.0, 200.0',
   ])('are empty for %j', async query => {
     expect(await runSearch(query)).toEqual([]);
+  });
+});
+
+describe('the search pool', () => {
+  it('applies the session settings to each connection', async () => {
+    const results = await Promise.all(
+      [1, 2, 3].map(() => database.$client.query('show plan_cache_mode')),
+    );
+    expect(results.map(({ rows }) => rows[0].plan_cache_mode)).toEqual(
+      Array(3).fill('force_generic_plan'),
+    );
   });
 });
