@@ -83,6 +83,8 @@ export async function buildBundles(entryNames) {
     absWorkingDir: import.meta.dirname,
     entryPoints: entryNames.map(name => ({ in: `src/${name}.ts`, out: name })),
     outdir: 'dist',
+    // Otherwise esbuild also reads the app's, whose base a server does not install.
+    tsconfig: 'tsconfig.json',
     banner: { js: header + REQUIRE_DEFINITION },
     write: false,
   });

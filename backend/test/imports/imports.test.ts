@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { encodePolyline } from '@spanwise/core';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { removeNetworkSource, runNetworkImport } from '../../src/imports/networkImport.ts';
+import { writeGeoPackage } from '../restrictions/files/networkFiles.ts';
 import { spawnCommand } from '../support/commands.ts';
 import { lockTable } from '../support/databaseFaults.ts';
 import { writeDrawnMap } from '../support/drawnMap.ts';
@@ -122,6 +123,13 @@ describe('a network import', () => {
     );
     expect(stdout).toContain('100.0%');
     expect([before.networksUsed, (await calculateRoute()).networksUsed]).toEqual([[], ['HPMV']]);
+  });
+
+  it('reads a GeoPackage from its bundle, which loads SQLite from a file', async () => {
+    const path = writeGeoPackage({ roads: ['Approved'] });
+    const options = ['--region=NZ', '--network=HPMV', '--approve=Approved'];
+    const output = await runCommand('importNetwork', ...options, path);
+    expect(output).toMatchObject({ stderr: '', stdout: expect.stringContaining('stored: 1.') });
   });
 
   it('replaces its own source and no other', async () => {
