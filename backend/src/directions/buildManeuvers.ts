@@ -19,6 +19,7 @@ import { isLink } from './roadComparison.ts';
 import { findRoundaboutInstruction } from './roundabouts.ts';
 import { getSilentJunctions } from './silentJunctions.ts';
 
+/** A null result is cached, so it may depend only on the junction's two edges and their bearings. */
 function findInstruction(leg: MeasuredLeg, junction: number): Instruction | null {
   const roundabout = findRoundaboutInstruction(leg, junction);
   if (roundabout || isRoundabout(leg.graph, leg.edges[junction])) {

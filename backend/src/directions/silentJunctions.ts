@@ -6,7 +6,7 @@ import { memoizeByObject } from '../restrictions/index.ts';
 import type { RoadGraph } from '../roads/index.ts';
 import { hasBearing, type MeasuredLeg } from './measuredLeg.ts';
 
-/** A power of two. The table takes 4 MiB. */
+/** A power of two. The table takes up to 4 MiB. */
 const SLOT_COUNT = 2 ** 19;
 
 function getSlotIndex(from: number): number {
@@ -15,7 +15,8 @@ function getSlotIndex(from: number): number {
 
 /** A direct-mapped cache of pairs of consecutive directed edges: a new pair replaces its slot's. */
 class SilentJunctions {
-  private readonly edgePairs = new Int32Array(2 * SLOT_COUNT).fill(-1);
+  /** An empty slot matches no junction, because no directed edge follows itself. */
+  private readonly edgePairs = new Int32Array(2 * SLOT_COUNT);
 
   hasJunction({ edges }: MeasuredLeg, junction: number): boolean {
     const index = getSlotIndex(edges[junction - 1]);

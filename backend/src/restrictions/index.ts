@@ -10,6 +10,7 @@ export {
   findMapStructuresInBox,
 } from './mapStructures.ts';
 export { isLineUnmatched } from './matching/matchLine.ts';
+export { memoizeByObject } from './memoize.ts';
 export type { NetworkData, NetworkFeature } from './networks/networkData.ts';
 export { MATCHER_VERSION, matchNetwork, type NetworkMatch } from './networks/networkMatch.ts';
 export * from './reports/bindingReport.ts';
@@ -17,4 +18,3 @@ export { formatMatchReport, measureNetworkMatch } from './reports/matchReport.ts
 export { getEnclosedEdges } from './rules/enclosedRoads.ts';
 export { CLOSED_FLAGS, RuleFlag } from './rules/ruleFlags.ts';
 export type { TripRules } from './tripRules.ts';
-export { memoizeByObject } from './memoize.ts';

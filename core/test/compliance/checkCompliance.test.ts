@@ -43,6 +43,11 @@ describe('a structure', () => {
     expect(checkStructure({ maxMassT })).toEqual(expected);
   });
 
+  it('is excluded by a permit that lists more structures than the route passes', () => {
+    const permit = { excludedStructureIds: ['first', 'kiln', 'last'] };
+    expect(checkStructure({}, { permit })).toEqual(['excluded']);
+  });
+
   it.each([
     ['kiln', []],
     ['another', ['restricted']],

@@ -195,6 +195,7 @@ class PathWalker {
     };
   }
 
+  /** With no transition onto it, a directed edge is its own state. */
   private addTurn(recordKinds: number): void {
     this.turnState =
       recordKinds & RecordKind.Turn

@@ -101,7 +101,10 @@ export function toLimitTerms(limit: RoadLimit, vehicle: CheckedVehicle): LimitTe
   }
 }
 
-/** The limits met on a directed edge. Offsets are from the first point of its edge. */
+/**
+ * The limits met on a directed edge. Offsets are from the first point of its edge. `walkPath` calls
+ * this only where `getMapRecordIndex` or a span index has an entry, so a new source needs one too.
+ */
 export function getLimitIntervals(context: TripContext, directedEdge: number): LimitInterval[] {
   const { graph, vehicle } = context;
   const edge = getEdge(directedEdge);
