@@ -103,7 +103,7 @@ test('does not flood the graph when closures cut it in two', () => {
     IGNORE_NETWORK,
   );
   expect(search.findBestRoute()).toBeNull();
-  expect(search.labels.length).toBeLessThan(10);
+  expect(search.lastSearch.labels.length).toBeLessThan(10);
 });
 
 describe('the metric cache', () => {

@@ -28,8 +28,6 @@ export interface Detour {
   rejoin: Anchor;
   /** Of the whole route. */
   cost: number;
-  /** By known route. */
-  sharedM: number[];
 }
 
 const getNodesByRank = memoizeByObject(({ nodeRank }: Hierarchy) => {
@@ -143,17 +141,12 @@ export class DetourFinder {
     directedEdge: number,
     rank: number,
   ): void {
-    const { search, anchors, legIndex } = this.leg;
+    const { search, legIndex } = this.leg;
     const fork = this.forks.anchors[forkSeed];
     const forkLabel = this.forks.labels[forkSeed];
     const detoursByRejoin = this.detours.get(fork) ?? new Map<Anchor, Detour>();
     if (cost < (detoursByRejoin.get(rejoin)?.cost ?? Infinity)) {
-      const { end } = anchors[rejoin.routeIndex];
-      const { spacingM } = anchors[0].legs[legIndex];
       const node = getNodesByRank(search.metric.hierarchy)[rank];
-      const sharedM = end.sharedM.map(
-        (totalM, index) => fork.sharedM[index] + spacingM + totalM - rejoin.sharedM[index],
-      );
       detoursByRejoin.set(rejoin, {
         legIndex,
         node,
@@ -162,7 +155,6 @@ export class DetourFinder {
         forkLabel,
         rejoin,
         cost,
-        sharedM,
       });
       this.detours.set(fork, detoursByRejoin);
     }

@@ -11,6 +11,8 @@ import type { KnownRoutes } from './KnownRoutes.ts';
 
 /** A search starts this far before a detour's fork, whose estimate leaves out turn rules. */
 const FORK_MARGIN_M = 500;
+/** An alternative need not be the cheapest way through its waypoint. */
+const POTENTIAL_WEIGHT = 1.1;
 
 /** Appends to `label` the steps that follow `match`, its equivalent on a known route. */
 function appendSteps(label: Label, match: Label, steps: readonly Label[]): Label {
@@ -84,8 +86,10 @@ export class DetourSearch {
       startLabels.push(earliest);
     }
     const goal = this.createWaypointGoal(toWaypoint(this.search, detour), earliest.distanceM);
+    costModel.raisePotentialWeight(POTENTIAL_WEIGHT);
     const pathSearch = new PathSearch(costModel, metric, buffers);
     pathSearch.exhaustiveM = 0;
+    pathSearch.maxCost = this.maxCost;
     for (const label of startLabels) {
       if (label.parent) {
         pathSearch.addEarlierLabel(label, goal);
@@ -95,7 +99,6 @@ export class DetourSearch {
     }
     const outcome = pathSearch.run({
       maxLabelCount: this.labelBudget,
-      maxCost: this.maxCost,
       isEndLabel: label => this.findKnownStep(label, detour) !== undefined,
     });
     this.labelBudget -= pathSearch.labels.length;

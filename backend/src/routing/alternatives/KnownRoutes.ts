@@ -1,5 +1,4 @@
-import type { FoundRoute } from '../search/foundRoute.ts';
-import { getStepLengthM } from '../search/label.ts';
+import type { FoundLeg, FoundRoute } from '../search/foundRoute.ts';
 
 /** The routes accepted so far, best first, with a constant-time test of which use an edge. */
 export class KnownRoutes {
@@ -12,9 +11,10 @@ export class KnownRoutes {
   }
 
   add(route: FoundRoute): void {
+    const mask = 1 << this.routes.length;
     for (const { edges } of route.legs) {
       for (const directedEdge of edges) {
-        this.routeMasks[directedEdge] |= 1 << this.routes.length;
+        this.routeMasks[directedEdge] |= mask;
       }
     }
     this.routes.push(route);
@@ -36,27 +36,31 @@ export class KnownRoutes {
     return (this.routeMasks[directedEdge] & (1 << routeIndex)) !== 0;
   }
 
-  /** Adds `lengthM` to the entry of `sharedM` for each known route that uses the edge. */
-  addSharedLength(sharedM: number[], directedEdge: number, lengthM: number): void {
-    for (let routeIndex = 0; routeIndex < sharedM.length; routeIndex++) {
-      if (this.isOnRoute(directedEdge, routeIndex)) {
-        sharedM[routeIndex] += lengthM;
+  /** The length that the steps from `startIndex` up to `endIndex` share with a known route. */
+  measureSharedM(
+    { edges, lengthsM }: FoundLeg,
+    startIndex: number,
+    endIndex: number,
+    routeIndex: number,
+  ): number {
+    let sharedM = 0;
+    for (let index = startIndex; index < endIndex; index++) {
+      if (this.isOnRoute(edges[index], routeIndex)) {
+        sharedM += lengthsM[index];
       }
     }
+    return sharedM;
   }
 
   /** The most that `route` has in common with one known route, as a share of the shorter. */
-  getLargestOverlap(route: FoundRoute): number {
-    const sharedM = this.routes.map(() => 0);
-    for (const { steps } of route.legs) {
-      for (const step of steps) {
-        this.addSharedLength(sharedM, step.directedEdge, getStepLengthM(step));
-      }
-    }
-    return Math.max(
-      ...this.routes.map(
-        (known, index) => sharedM[index] / Math.min(route.distanceM, known.distanceM),
-      ),
-    );
+  getLargestOverlap({ legs, distanceM }: FoundRoute): number {
+    const overlaps = this.routes.map((known, routeIndex) => {
+      const sharedM = legs.reduce(
+        (sumM, leg) => sumM + this.measureSharedM(leg, 0, leg.edges.length, routeIndex),
+        0,
+      );
+      return sharedM / Math.min(distanceM, known.distanceM);
+    });
+    return Math.max(...overlaps);
   }
 }

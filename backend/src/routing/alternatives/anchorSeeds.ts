@@ -84,16 +84,11 @@ function needsSeed(leg: LegContext, innerEdge: number, outerEdge: number): boole
 
 /** From the labels of the best search whose edge begins inside the first allowance. */
 function selectDepartureLabels(leg: LegContext): Set<Label> {
-  const { labels, stopGoals, costModel } = leg.search;
+  const { lastSearch, stopGoals } = leg.search;
   const selected = new Set<Label>();
-  for (const label of labels) {
-    const { parent, goal, position, directedEdge } = label;
-    if (
-      !parent ||
-      parent.distanceM > costModel.allowanceM ||
-      position ||
-      goal !== stopGoals[leg.legIndex]
-    ) {
+  for (const label of lastSearch?.departureLabels ?? []) {
+    const { parent, goal, directedEdge } = label;
+    if (!parent || goal !== stopGoals[leg.legIndex]) {
       continue;
     }
     if (parent.position || (isSmallLeg(leg) && isOverstated(leg, directedEdge))) {
@@ -106,7 +101,7 @@ function selectDepartureLabels(leg: LegContext): Set<Label> {
 }
 
 export function createForkSeeds(leg: LegContext): AnchorSeeds {
-  const { start } = leg.anchors[0].legs[leg.legIndex];
+  const [start] = leg.anchors[0].legs[leg.legIndex].all;
   const seeds = new AnchorSeeds(leg, anchor => anchor.seedCost);
   for (const label of selectDepartureLabels(leg)) {
     let ancestor = label;
@@ -122,7 +117,7 @@ export function createForkSeeds(leg: LegContext): AnchorSeeds {
 export function createRejoinSeeds(leg: LegContext): AnchorSeeds {
   const { zone } = leg.search.stopGoals[leg.legIndex];
   const [best] = leg.anchors;
-  const legEnd = best.legs[leg.legIndex + 1]?.start ?? best.end;
+  const legEnd = best.legs[leg.legIndex + 1]?.all[0] ?? best.end;
   const seeds = new AnchorSeeds(
     leg,
     anchor => leg.anchors[anchor.routeIndex].end.seedCost - anchor.seedCost,

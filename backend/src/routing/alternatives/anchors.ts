@@ -1,6 +1,8 @@
 import { getEdge, reverseDirectedEdge, type RoadGraph } from '../../roads/index.ts';
-import type { FoundLeg, FoundRoute } from '../search/foundRoute.ts';
-import { getStepLengthM, type Label } from '../search/label.ts';
+import type { Metric } from '../metrics/metric.ts';
+import type { FoundLeg } from '../search/foundRoute.ts';
+import { estimateRemainingCost } from '../search/goal.ts';
+import type { Label } from '../search/label.ts';
 import type { TripSearch } from '../search/TripSearch.ts';
 import type { KnownRoutes } from './KnownRoutes.ts';
 
@@ -13,6 +15,8 @@ const ON_JUNCTION_TOLERANCE_M = 2;
 /** A point of a known route at which a detour can fork or rejoin, with totals from the origin. */
 export interface Anchor {
   routeIndex: number;
+  /** How many steps of its leg come before it. */
+  stepCount: number;
   /** Where a search that forks here starts. */
   label: Label;
   cost: number;
@@ -24,7 +28,8 @@ export interface Anchor {
 }
 
 export interface LegAnchors {
-  start: Anchor;
+  /** In driving order, from the start of the leg to its end. */
+  all: Anchor[];
   /** By the directed edge that ends at the anchor. */
   junctions: Map<number, Anchor>;
   /** How much a detour typically shares beyond its anchors, since not every junction is one. */
@@ -37,143 +42,146 @@ export interface RouteAnchors {
 }
 
 /**
- * The steps that end at the highest-ranked junction of each stretch. Such junctions have few
- * ancestors, which keeps the potentials small. Both ends of a long edge are included.
+ * The indexes of the steps that end at the highest-ranked junction of each stretch. Such junctions
+ * have few ancestors, which keeps the potentials small. Both ends of a long edge are included.
  */
 function selectAnchorSteps(
-  { metric }: TripSearch,
-  { steps }: FoundLeg,
+  graph: RoadGraph,
+  { edges, lengthsM }: FoundLeg,
   spacingM: number,
-): Uint8Array {
-  const isSelected = new Uint8Array(steps.length);
+): number[] {
+  const { headNode, hierarchy } = graph;
+  const indexes = new Set<number>();
   let stretchM = 0;
   let highestIndex = 0;
   let highestRank = -1;
-  for (let index = 0; index < steps.length - 1; index++) {
-    const rank = metric.hierarchy.nodeRank[metric.headNode[steps[index].directedEdge]];
+  for (let index = 0; index < edges.length - 1; index++) {
+    const rank = hierarchy.nodeRank[headNode[edges[index]]];
     if (rank > highestRank) {
       highestRank = rank;
       highestIndex = index;
     }
-    stretchM += getStepLengthM(steps[index + 1]);
+    stretchM += lengthsM[index + 1];
     if (stretchM >= spacingM) {
-      isSelected[highestIndex] = 1;
+      indexes.add(highestIndex);
       highestRank = -1;
       stretchM = 0;
     }
-    const isAtEnd = index === 0 || index === steps.length - 2;
-    if (
-      isAtEnd ||
-      Math.max(getStepLengthM(steps[index]), getStepLengthM(steps[index + 1])) >= 2 * spacingM
-    ) {
-      isSelected[index] = 1;
+    const isAtEnd = index === 0 || index === edges.length - 2;
+    if (isAtEnd || Math.max(lengthsM[index], lengthsM[index + 1]) >= 2 * spacingM) {
+      indexes.add(index);
     }
   }
-  return isSelected;
+  return [...indexes].sort((first, second) => first - second);
 }
 
-function getMetricStepCost({ metric, costModel }: TripSearch, step: Label): number {
-  const lengthM = getStepLengthM(step);
-  const edgeLengthM = costModel.graph.lengthM[getEdge(step.directedEdge)];
-  return lengthM > 0 ? (metric.edgeCosts[step.directedEdge] * lengthM) / edgeLengthM : 0;
-}
-
-function copyAnchor(
-  { routeIndex, cost, seedCost, distanceM, sharedM }: Anchor,
-  label: Label,
+function createAnchor(
+  leg: FoundLeg,
+  routeIndex: number,
+  stepCount: number,
+  seedCost: number,
 ): Anchor {
-  return { routeIndex, label, cost, seedCost, distanceM, sharedM: sharedM.slice() };
+  const getLabelAfter = (count: number) => (count === 0 ? leg.start : leg.steps[count - 1]);
+  const { cost, distanceM } = getLabelAfter(stepCount);
+  const label = getLabelAfter(Math.min(stepCount, leg.steps.length - 1));
+  return { routeIndex, stepCount, label, cost, seedCost, distanceM, sharedM: [] };
 }
 
 /** A stop on a junction is an anchor too, though no step of the leg ends there. */
-function addStopJunctions(
+function indexJunctions(
   graph: RoadGraph,
   { edges, startM, endM }: FoundLeg,
-  anchors: LegAnchors,
-  end: Anchor,
-): void {
+  all: Anchor[],
+): Map<number, Anchor> {
+  const junctions = new Map(all.slice(1, -1).map(anchor => [edges[anchor.stepCount - 1], anchor]));
   const lastEdge = edges[edges.length - 1];
   if (startM <= ON_JUNCTION_TOLERANCE_M) {
-    anchors.junctions.set(reverseDirectedEdge(edges[0]), anchors.start);
+    junctions.set(reverseDirectedEdge(edges[0]), all[0]);
   }
   if (graph.lengthM[getEdge(lastEdge)] - endM <= ON_JUNCTION_TOLERANCE_M) {
-    anchors.junctions.set(lastEdge, end);
+    junctions.set(lastEdge, all[all.length - 1]);
   }
+  return junctions;
 }
 
-/** Advances `totals` from the start of the leg to its end. */
-function measureLegAnchors(
-  search: TripSearch,
-  known: KnownRoutes,
-  legIndex: number,
-  totals: Anchor,
-): LegAnchors {
-  const { metric, buffers } = search;
-  const leg = known.routes[totals.routeIndex].legs[legIndex];
-  const { steps } = leg;
-  const potential = buffers.getProgressPotential(legIndex);
-  const spacingM = steps.length > ANCHOR_COUNT ? known.routes[0].distanceM / ANCHOR_COUNT : 0;
-  const anchors: LegAnchors = {
-    start: copyAnchor(totals, leg.start),
-    junctions: new Map(),
-    spacingM,
-  };
-  const isSelected = selectAnchorSteps(search, leg, spacingM);
-
-  let previousRemainingCost = Infinity;
-  let stretchCost = 0;
-  for (let index = 0; index < steps.length; index++) {
-    const step = steps[index];
-    const { directedEdge } = step;
-    stretchCost += Math.min(step.cost - totals.cost, getMetricStepCost(search, step));
-    totals.cost = step.cost;
-    totals.distanceM = step.distanceM;
-    known.addSharedLength(totals.sharedM, directedEdge, getStepLengthM(step));
-    if (isSelected[index]) {
-      // A route that turn rules lead astray makes less progress than it costs.
-      const remainingCost = potential.getCost(metric.headNode[directedEdge]);
-      const progress = remainingCost < Infinity ? previousRemainingCost - remainingCost : Infinity;
-      totals.seedCost +=
-        SEED_COST_DISCOUNT * Math.max(-stretchCost, Math.min(stretchCost, progress));
-      anchors.junctions.set(directedEdge, copyAnchor(totals, step));
-      previousRemainingCost = remainingCost;
-      stretchCost = 0;
+/** Of the steps from `startIndex` up to `endIndex`. */
+function sumMetricCosts(
+  graph: RoadGraph,
+  { edgeCosts }: Metric,
+  { edges, lengthsM }: FoundLeg,
+  startIndex: number,
+  endIndex: number,
+): number {
+  let sum = 0;
+  for (let index = startIndex; index < endIndex; index++) {
+    if (lengthsM[index] > 0) {
+      sum += (edgeCosts[edges[index]] * lengthsM[index]) / graph.lengthM[getEdge(edges[index])];
     }
   }
-  totals.seedCost += SEED_COST_DISCOUNT * stretchCost;
-  addStopJunctions(
-    search.costModel.graph,
-    leg,
-    anchors,
-    copyAnchor(totals, steps.at(-2) ?? leg.start),
-  );
-  return anchors;
+  return sum;
 }
 
-/** Prepares `measureAnchors` with the metric's cost to the end of each leg. */
-export function seedProgressPotentials({ metric, buffers }: TripSearch, best: FoundRoute): void {
-  best.legs.forEach(({ edges }, legIndex) => {
-    const lastThroughEdge = edges.findLast(edge => metric.edgeCosts[edge] < Infinity) ?? edges[0];
-    const seeds = { nodes: [metric.headNode[reverseDirectedEdge(lastThroughEdge)]], costs: [0] };
-    buffers.getProgressPotential(legIndex).setSeeds(metric, seeds, 'to_seeds');
-  });
+function createLegAnchors(
+  { costModel: { graph }, metric, stopGoals }: TripSearch,
+  known: KnownRoutes,
+  legIndex: number,
+  startSeedCost: number,
+): LegAnchors {
+  const routeIndex = known.routes.length - 1;
+  const leg = known.routes[routeIndex].legs[legIndex];
+  const { edges, steps } = leg;
+  const spacingM = edges.length > ANCHOR_COUNT ? known.routes[0].distanceM / ANCHOR_COUNT : 0;
+  const all = [createAnchor(leg, routeIndex, 0, startSeedCost)];
+  let previousRemainingCost = Infinity;
+  for (const index of [...selectAnchorSteps(graph, leg, spacingM), edges.length - 1]) {
+    const previous = all[all.length - 1];
+    const { directedEdge, cost, position } = steps[index];
+    const stretchCost = Math.min(
+      cost - previous.cost,
+      sumMetricCosts(graph, metric, leg, previous.stepCount, index + 1),
+    );
+    const remainingCost = position
+      ? Infinity
+      : estimateRemainingCost(stopGoals[legIndex], directedEdge, graph.headNode[directedEdge]);
+    // A route that turn rules lead astray makes less progress than it costs.
+    const progress = remainingCost < Infinity ? previousRemainingCost - remainingCost : Infinity;
+    const seedCost =
+      previous.seedCost +
+      SEED_COST_DISCOUNT * Math.max(-stretchCost, Math.min(stretchCost, progress));
+    all.push(createAnchor(leg, routeIndex, index + 1, seedCost));
+    previousRemainingCost = remainingCost;
+  }
+  return { all, junctions: indexJunctions(graph, leg, all), spacingM };
 }
 
-export function measureAnchors(
+/** Appends to each anchor's `sharedM` the entries for the known routes that it lacks. */
+function addSharedLengths(known: KnownRoutes, { legs, end }: RouteAnchors): void {
+  for (let otherIndex = end.sharedM.length; otherIndex < known.routes.length; otherIndex++) {
+    let sharedM = 0;
+    known.routes[end.routeIndex].legs.forEach((leg, legIndex) => {
+      let stepCount = 0;
+      for (const anchor of legs[legIndex].all) {
+        sharedM += known.measureSharedM(leg, stepCount, anchor.stepCount, otherIndex);
+        stepCount = anchor.stepCount;
+        anchor.sharedM.push(sharedM);
+      }
+    });
+  }
+}
+
+/** Extends `anchors`, which is by known route, for the route that was added last. */
+export function addRouteAnchors(
   search: TripSearch,
   known: KnownRoutes,
-  routeIndex: number,
-): RouteAnchors {
-  const totals = {
-    routeIndex,
-    label: known.routes[routeIndex].end,
-    cost: 0,
-    seedCost: 0,
-    distanceM: 0,
-    sharedM: known.routes.map(() => 0),
-  };
-  const legs = known.routes[routeIndex].legs.map((_, legIndex) =>
-    measureLegAnchors(search, known, legIndex, totals),
-  );
-  return { legs, end: totals };
+  anchors: RouteAnchors[],
+): void {
+  const legs: LegAnchors[] = [];
+  let end: Anchor | undefined;
+  do {
+    const leg = createLegAnchors(search, known, legs.length, end?.seedCost ?? 0);
+    legs.push(leg);
+    end = leg.all[leg.all.length - 1];
+  } while (legs.length < search.stopGoals.length);
+  anchors.push({ legs, end });
+  anchors.forEach(routeAnchors => addSharedLengths(known, routeAnchors));
 }

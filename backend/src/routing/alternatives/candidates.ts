@@ -1,14 +1,20 @@
 import { getOutgoingEdges, reverseDirectedEdge } from '../../roads/index.ts';
 import type { Waypoint } from '../search/goal.ts';
 import type { TripSearch } from '../search/TripSearch.ts';
-import { measureAnchors, type Anchor } from './anchors.ts';
-import { ANY_EDGE, DetourFinder, type Detour } from './DetourFinder.ts';
+import type { Anchor, RouteAnchors } from './anchors.ts';
+import { ANY_EDGE, type Detour } from './DetourFinder.ts';
 import type { KnownRoutes } from './KnownRoutes.ts';
 
 export const MAX_OVERLAP = 0.75;
 /** In ranking, sharing the whole of a known route weighs as much as this share of its cost. */
 const OVERLAP_WEIGHT = 0.2;
 const MAX_COMBINED_DETOURS = 3;
+
+export interface DetourList {
+  detours: Detour[];
+  /** How many routes were known when the detours were found. */
+  seededRouteCount: number;
+}
 
 /** A route made of detours in driving order, with estimated totals. */
 interface Candidate {
@@ -17,7 +23,27 @@ interface Candidate {
   sharedM: number[];
 }
 
-function getOverlap({ sharedM }: Pick<Candidate, 'sharedM'>, known: KnownRoutes): number {
+/**
+ * The potentials kept a detour off the first `seededRouteCount` routes. It is assumed to share a
+ * later route wherever both bypass the best one.
+ */
+function createCandidate(
+  detour: Detour,
+  anchors: readonly RouteAnchors[],
+  seededRouteCount: number,
+): Candidate {
+  const { legIndex, fork, rejoin, cost } = detour;
+  const { spacingM } = anchors[0].legs[legIndex];
+  const sharedM = anchors[rejoin.routeIndex].end.sharedM.map((totalM, routeIndex) => {
+    const bypassedM = rejoin.sharedM[routeIndex] - fork.sharedM[routeIndex];
+    const assumedM =
+      routeIndex < seededRouteCount ? 0 : rejoin.distanceM - fork.distanceM - bypassedM;
+    return totalM - bypassedM + assumedM + spacingM;
+  });
+  return { detours: [detour], cost, sharedM };
+}
+
+function getOverlap({ sharedM }: Candidate, known: KnownRoutes): number {
   return known.routes.reduce(
     (largest, route, index) => Math.max(largest, sharedM[index] / route.distanceM),
     0,
@@ -32,14 +58,19 @@ function areDisjoint(first: Detour, second: Detour): boolean {
 }
 
 /** Joins detours from the best route that are each too short to make a different route. */
-function combineDetours(detours: Detour[], bestEnd: Anchor, known: KnownRoutes): Candidate {
-  const getStretch = ({ cost, fork, rejoin }: Detour) =>
+function combineCandidates(
+  candidates: Candidate[],
+  bestEnd: Anchor,
+  known: KnownRoutes,
+): Candidate {
+  const getStretch = ({ cost, detours: [{ fork, rejoin }] }: Candidate) =>
     (cost - bestEnd.cost) / (rejoin.cost - fork.cost);
-  const usable = detours
-    .filter(detour => detour.fork.routeIndex === 0 && detour.rejoin.routeIndex === 0)
+  const usable = candidates
+    .filter(({ detours: [{ fork, rejoin }] }) => fork.routeIndex === 0 && rejoin.routeIndex === 0)
     .sort((first, second) => getStretch(first) - getStretch(second));
   const combined: Candidate = { detours: [], cost: bestEnd.cost, sharedM: bestEnd.sharedM };
-  for (const detour of usable) {
+  for (const candidate of usable) {
+    const [detour] = candidate.detours;
     if (
       combined.detours.length === MAX_COMBINED_DETOURS ||
       getOverlap(combined, known) <= MAX_OVERLAP
@@ -50,7 +81,7 @@ function combineDetours(detours: Detour[], bestEnd: Anchor, known: KnownRoutes):
       combined.detours.push(detour);
       combined.cost += detour.cost - bestEnd.cost;
       combined.sharedM = combined.sharedM.map(
-        (sharedM, index) => sharedM + detour.sharedM[index] - bestEnd.sharedM[index],
+        (sharedM, index) => sharedM + candidate.sharedM[index] - bestEnd.sharedM[index],
       );
     }
   }
@@ -74,20 +105,17 @@ export function toWaypoint(
 }
 
 /** The detours of routes that promise to differ enough from the known ones, best first. */
-export function findCandidates(
-  search: TripSearch,
+export function rankCandidates(
+  { detours, seededRouteCount }: DetourList,
   known: KnownRoutes,
+  anchors: readonly RouteAnchors[],
   maxCost: number,
 ): Detour[][] {
   const [best] = known.routes;
-  const anchors = known.routes.map((_, routeIndex) => measureAnchors(search, known, routeIndex));
-  const detours = best.legs.flatMap((_, legIndex) =>
-    new DetourFinder({ search, known, anchors, legIndex }, maxCost).findDetours(),
-  );
-  const shortDetours = detours.filter(detour => getOverlap(detour, known) > MAX_OVERLAP);
-  const candidates = detours
-    .map((detour): Candidate => ({ detours: [detour], cost: detour.cost, sharedM: detour.sharedM }))
-    .concat(combineDetours(shortDetours, anchors[0].end, known))
+  const singles = detours.map(detour => createCandidate(detour, anchors, seededRouteCount));
+  const tooShort = singles.filter(candidate => getOverlap(candidate, known) > MAX_OVERLAP);
+  const candidates = singles
+    .concat(combineCandidates(tooShort, anchors[0].end, known))
     .filter(candidate => candidate.cost <= maxCost && getOverlap(candidate, known) <= MAX_OVERLAP);
   const getScore = (candidate: Candidate) =>
     candidate.cost / best.cost + OVERLAP_WEIGHT * getOverlap(candidate, known);

@@ -42,21 +42,25 @@ export function hasPointlessDetour(
   waypoint: Waypoint,
 ): boolean {
   const { metric, buffers } = search;
-  const steps = route.legs[waypoint.legIndex].steps.slice(0, -1);
-  const center = steps.find(step => metric.headNode[step.directedEdge] === waypoint.node);
-  if (!center) {
+  const { edges, steps } = route.legs[waypoint.legIndex];
+  const center = edges.findIndex(directedEdge => waypoint.directedEdges.includes(directedEdge));
+  if (center === -1 || center === edges.length - 1) {
     return false;
   }
-  const window = steps.filter(
-    step => Math.abs(step.cost - center.cost) <= WINDOW_SHARE * route.cost,
-  );
-  let windowCost = 0;
-  for (let index = 1; index < window.length; index++) {
-    const { directedEdge, cost } = window[index];
-    windowCost += Math.min(cost - window[index - 1].cost, metric.edgeCosts[directedEdge]);
+  const isInWindow = (index: number) =>
+    Math.abs(steps[index].cost - steps[center].cost) <= WINDOW_SHARE * route.cost;
+  let first = center;
+  while (first > 0 && isInWindow(first - 1)) {
+    first--;
   }
-  const startNode = metric.headNode[window[0].directedEdge];
-  const endNode = metric.headNode[window[window.length - 1].directedEdge];
+  let last = first;
+  let windowCost = 0;
+  while (last < edges.length - 2 && isInWindow(last + 1)) {
+    last++;
+    windowCost += Math.min(steps[last].cost - steps[last - 1].cost, metric.edgeCosts[edges[last]]);
+  }
+  const startNode = metric.headNode[edges[first]];
+  const endNode = metric.headNode[edges[last]];
   buffers.forkPotential.setSeeds(metric, { nodes: [startNode], costs: [0] }, 'from_seeds');
   return windowCost > MAX_WINDOW_STRETCH * buffers.forkPotential.getCost(endNode);
 }

@@ -1,4 +1,3 @@
-import { LOCAL_ACCESS_ALLOWANCE_M } from '@spanwise/core';
 import { CLOSED_FLAGS, RuleFlag } from '../../restrictions/index.ts';
 import { getEdge, type RoadGraph } from '../../roads/index.ts';
 import type { DrivingProfile } from './drivingProfile.ts';
@@ -32,6 +31,7 @@ export class CostModel {
   readonly impassableEdges = new Set<number>();
   /** Starts as the objective's. */
   potentialWeight: number;
+  private readonly countsNetwork: boolean;
   private readonly baseCosts: Float32Array;
   private readonly flags: Uint8Array;
   private readonly offNetworkM: Float32Array;
@@ -41,7 +41,8 @@ export class CostModel {
     this.graph = graph;
     this.terms = terms;
     this.objective = objective;
-    this.allowanceM = countsNetwork(objective) ? LOCAL_ACCESS_ALLOWANCE_M : 0;
+    this.allowanceM = objective.allowanceM;
+    this.countsNetwork = countsNetwork(objective);
     this.potentialWeight = objective.potentialWeight;
     this.baseCosts = baseCosts;
     this.flags = terms.rules.flags;
@@ -77,7 +78,7 @@ export class CostModel {
     const lengthM = this.graph.lengthM[getEdge(directedEdge)];
     const drivingCost = toM - fromM < lengthM ? (baseCost * (toM - fromM)) / lengthM : baseCost;
     const cost = closureCost + drivingCost + (flags & RuleFlag.Unknown ? UNKNOWN_PENALTY : 0);
-    if (this.allowanceM === 0) {
+    if (!this.countsNetwork) {
       return cost;
     }
     const countedFromM = fromM + Math.max(0, this.allowanceM - drivenM);
@@ -123,7 +124,7 @@ export class CostModel {
     }
     const isPlain =
       flags === 0 &&
-      (this.allowanceM === 0 || this.offNetworkM[edge] === 0) &&
+      (!this.countsNetwork || this.offNetworkM[edge] === 0) &&
       !this.hairpins?.hasHairpin[edge];
     return isPlain
       ? this.baseCosts[directedEdge]

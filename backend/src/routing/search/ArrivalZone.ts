@@ -9,6 +9,7 @@ import {
 } from '../../roads/index.ts';
 import type { CostModel } from '../costs/CostModel.ts';
 import type { Seeds } from '../metrics/HierarchyPotential.ts';
+import { NO_INDEX, type IndexTable } from './IndexTable.ts';
 import type { LabelQueue } from './LabelQueue.ts';
 import type { GoalPosition } from './stops.ts';
 
@@ -34,10 +35,10 @@ export class ArrivalZone {
   readonly frontierEntries: ZoneEntry[] = [];
   private readonly queue: LabelQueue;
   private readonly costModel: CostModel;
-  private readonly entryIndexes: Int32Array;
+  private readonly entryIndexes: IndexTable;
 
-  /** `entryIndexes` is a buffer by directed edge. It needs no clearing between zones. */
-  constructor(costModel: CostModel, entryIndexes: Int32Array, queue: LabelQueue) {
+  /** `entryIndexes` is a buffer by directed edge. */
+  constructor(costModel: CostModel, entryIndexes: IndexTable, queue: LabelQueue) {
     this.queue = queue;
     this.costModel = costModel;
     this.entryIndexes = entryIndexes;
@@ -47,6 +48,7 @@ export class ArrivalZone {
   build(positions: readonly GoalPosition[], minEdgeCount: number): void {
     const { costModel, queue } = this;
     queue.clear();
+    this.entryIndexes.clear();
     for (const { directedEdge } of positions) {
       this.addEntry({ directedEdge, next: null, remainingCost: Infinity, remainingM: Infinity });
     }
@@ -58,7 +60,7 @@ export class ArrivalZone {
     }
     for (let index = queue.pop(); index !== undefined; index = queue.pop()) {
       const entry = this.entries[index];
-      if (this.entryIndexes[entry.directedEdge] === index) {
+      if (this.entryIndexes.getIndex(entry.directedEdge) === index) {
         this.expandEntry(entry, minEdgeCount);
       }
     }
@@ -80,10 +82,8 @@ export class ArrivalZone {
   }
 
   private findEntry(directedEdge: number): ZoneEntry | null {
-    const { entries } = this;
-    const index = this.entryIndexes[directedEdge];
-    const isValid = index < entries.length && entries[index].directedEdge === directedEdge;
-    return isValid ? entries[index] : null;
+    const index = this.entryIndexes.getIndex(directedEdge);
+    return index === NO_INDEX ? null : this.entries[index];
   }
 
   private expandEntry(entry: ZoneEntry, minEdgeCount: number): void {
@@ -143,7 +143,7 @@ export class ArrivalZone {
   }
 
   private addEntry(entry: ZoneEntry): void {
-    this.entryIndexes[entry.directedEdge] = this.entries.length;
+    this.entryIndexes.setIndex(entry.directedEdge, this.entries.length);
     this.entries.push(entry);
   }
 }

@@ -1,4 +1,5 @@
 import type { CostModel } from '../costs/CostModel.ts';
+import { NO_INDEX, type IndexTable } from './IndexTable.ts';
 import { LabelStatus, type Label } from './label.ts';
 import { getRecentTurnDeg } from './recentTurn.ts';
 
@@ -9,12 +10,13 @@ const TURN_BUCKET_DEG = 30;
 export class LabelStore {
   readonly labels: Label[] = [];
   private readonly costModel: CostModel;
-  private readonly latestIndexes: Int32Array;
+  private readonly latestIndexes: IndexTable;
 
-  /** `latestIndexes` is a buffer by turn state. It needs no clearing between searches. */
-  constructor(costModel: CostModel, latestIndexes: Int32Array) {
+  /** `latestIndexes` is a buffer by turn state. */
+  constructor(costModel: CostModel, latestIndexes: IndexTable) {
     this.costModel = costModel;
     this.latestIndexes = latestIndexes;
+    latestIndexes.clear();
   }
 
   /** Adds a label at the head of its edge, unless a rival is as cheap. Returns whether it did. */
@@ -31,18 +33,14 @@ export class LabelStore {
       rival.status = LabelStatus.Replaced;
     }
     label.previousInState = latest;
-    this.latestIndexes[label.turnState] = this.labels.length;
+    this.latestIndexes.setIndex(label.turnState, this.labels.length);
     this.labels.push(label);
     return true;
   }
 
   private findLatestLabel(turnState: number): Label | null {
-    const index = this.latestIndexes[turnState];
-    if (index >= this.labels.length) {
-      return null;
-    }
-    const label = this.labels[index];
-    return label.turnState === turnState && label.position === null ? label : null;
+    const index = this.latestIndexes.getIndex(turnState);
+    return index === NO_INDEX ? null : this.labels[index];
   }
 
   /** The two labels have the same turn state. */

@@ -1,7 +1,6 @@
 import { RuleFlag } from '../../restrictions/index.ts';
 import {
   getEdge,
-  getJunctionAngleDeg,
   getNextTurnState,
   getNodeDegree,
   reverseDirectedEdge,
@@ -19,11 +18,12 @@ import { getRecentTurnDeg } from './recentTurn.ts';
 import type { SearchBuffers } from './SearchBuffers.ts';
 import type { StopPosition } from './stops.ts';
 
+const MIN_DEFERRING_SLACK = 60;
+
 export type SearchOutcome = Label | 'no_route' | 'label_limit';
 
 export interface SearchLimits {
   maxLabelCount: number;
-  maxCost?: number;
   /** Ends the search before the destination, at the first label that it accepts. */
   isEndLabel?: (label: Label) => boolean;
 }
@@ -40,6 +40,10 @@ export class PathSearch {
   reopensLabels = true;
   /** Up to this distance from the origin, the metric overstates the cost and every road is searched. */
   exhaustiveM: number;
+  maxCost = Infinity;
+  /** The labels whose edge begins at a stop or inside the first allowance, parents first. */
+  readonly departureLabels: Label[] = [];
+  private readonly minDeferringCost: number;
   private readonly graph: RoadGraph;
   private readonly costModel: CostModel;
   private readonly throughCosts: Float32Array;
@@ -48,6 +52,7 @@ export class PathSearch {
 
   constructor(costModel: CostModel, metric: Metric, buffers: SearchBuffers) {
     this.exhaustiveM = costModel.allowanceM;
+    this.minDeferringCost = MIN_DEFERRING_SLACK / (costModel.potentialWeight - 1);
     this.graph = costModel.graph;
     this.costModel = costModel;
     this.throughCosts = metric.edgeCosts;
@@ -80,13 +85,12 @@ export class PathSearch {
     }
   }
 
-  run({ maxLabelCount, maxCost = Infinity, isEndLabel }: SearchLimits): SearchOutcome {
+  run({ maxLabelCount, isEndLabel }: SearchLimits): SearchOutcome {
     const { labels, queue } = this;
-    const maxKey = maxCost * this.costModel.potentialWeight;
     while (labels.length < maxLabelCount) {
       const key = queue.getLeastKey();
       const index = queue.pop();
-      if (index === undefined || key > maxKey) {
+      if (index === undefined) {
         return 'no_route';
       }
       const label = labels[index];
@@ -103,9 +107,13 @@ export class PathSearch {
         if (hasEstimate && !this.reopensLabels) {
           label.status = LabelStatus.Final;
         }
-        const deferredCost = this.leaveJunction(label, label.goal, hasEstimate);
+        const deferredCost = this.leaveJunction(
+          label,
+          label.goal,
+          key - label.cost > this.minDeferringCost,
+        );
         if (deferredCost < Infinity) {
-          label.isDeferred = true;
+          label.hasDeferredTurns = true;
           queue.push(index, key + deferredCost);
         }
       }
@@ -122,30 +130,30 @@ export class PathSearch {
     }
   }
 
-  private leaveJunction(parent: Label, goal: Goal, hasEstimate: boolean): number {
+  private leaveJunction(parent: Label, goal: Goal, mayDefer: boolean): number {
     const { graph, costModel } = this;
     const { firstOutgoing, outgoing, headNode, isDirectionOpen } = graph;
     const { zone } = goal;
     const from = parent.directedEdge;
     const node = headNode[from];
     const recentTurnDeg = getRecentTurnDeg(graph, parent);
-    const isInAllowance =
-      Math.min(parent.distanceM, zone.getRemainingM(from)) < costModel.allowanceM;
+    const remainingM = zone.getRemainingM(from);
+    const isInAllowance = Math.min(parent.distanceM, remainingM) < costModel.allowanceM;
     const isThrough = !isInAllowance && parent.accessPhase === AccessPhase.Through;
-    const canDefer = hasEstimate && !parent.isDeferred && !zone.containsEdge(from);
+    const defersTurns = mayDefer && !parent.hasDeferredTurns && remainingM === Infinity;
     let deferredCost = Infinity;
     const endSlot = firstOutgoing[node + 1];
     for (let slot = firstOutgoing[node]; slot < endSlot; slot++) {
       const to = outgoing[slot];
-      if (to === reverseDirectedEdge(from)) {
+      if (to === reverseDirectedEdge(from) || isDirectionOpen[to] === 0) {
         continue;
       }
-      const isTurn = Math.abs(getJunctionAngleDeg(graph, from, to)) >= 45;
-      if (isTurn && canDefer) {
-        deferredCost = 10;
+      const turnCost = costModel.getTurnCost(from, to, recentTurnDeg, isInAllowance);
+      if (defersTurns && turnCost > 0) {
+        deferredCost = Math.min(deferredCost, turnCost);
         continue;
       }
-      if ((parent.isDeferred && !isTurn) || isDirectionOpen[to] === 0) {
+      if (parent.hasDeferredTurns && turnCost === 0) {
         continue;
       }
       const turnState = getNextTurnState(graph, parent.turnState, to, costModel.terms.turnBanMask);
@@ -154,7 +162,7 @@ export class PathSearch {
         continue;
       }
       const label = createLabel(parent, to, turnState);
-      label.cost += costModel.getTurnCost(from, to, recentTurnDeg, isInAllowance);
+      label.cost += turnCost;
       if (isThrough && !isInZone) {
         label.cost += this.throughCosts[to];
         label.distanceM += graph.lengthM[getEdge(to)];
@@ -186,8 +194,11 @@ export class PathSearch {
       }
     }
     const lengthM = this.graph.lengthM[getEdge(directedEdge)];
+    const isDeparture = label.distanceM <= this.costModel.allowanceM;
     this.driveSpan(label, fromM, lengthM, goal.zone.getRemainingM(directedEdge));
-    this.addLabel(label, goal);
+    if (this.addLabel(label, goal) && isDeparture) {
+      this.departureLabels.push(label);
+    }
   }
 
   /** The label's cost becomes infinite if the move is forbidden. */
@@ -208,12 +219,14 @@ export class PathSearch {
     label.distanceM += toM - fromM;
   }
 
-  /** The label is at the head of its edge. */
-  private addLabel(label: Label, goal: Goal): void {
+  /** The label is at the head of its edge. Returns whether it is kept. */
+  private addLabel(label: Label, goal: Goal): boolean {
     label.goal = goal;
-    if (label.cost < Infinity && this.store.addIfCheapest(label)) {
+    const isKept = label.cost < Infinity && this.store.addIfCheapest(label);
+    if (isKept) {
       this.enqueueLastLabel(label, this.estimateCostFrom(label, goal));
     }
+    return isKept;
   }
 
   /** Zero where the metric would overstate the cost: near the origin and on local-access roads. */
@@ -224,7 +237,7 @@ export class PathSearch {
   }
 
   private enqueueLastLabel({ cost }: Label, remainingCost: number): void {
-    if (cost + remainingCost < Infinity) {
+    if (cost + remainingCost < this.maxCost) {
       this.queue.push(this.labels.length - 1, cost + this.costModel.weightPotential(remainingCost));
     }
   }

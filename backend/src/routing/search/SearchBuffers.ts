@@ -1,11 +1,12 @@
 import type { RoadGraph } from '../../roads/index.ts';
 import { HierarchyPotential, type Potential } from '../metrics/HierarchyPotential.ts';
+import { IndexTable } from './IndexTable.ts';
 import { LabelQueue } from './LabelQueue.ts';
 
 /** Everything of the graph's size that a search writes to. It is allocated once, not for each trip. */
 export class SearchBuffers {
   /** By turn state, for `LabelStore`. */
-  readonly latestLabelIndexes: Int32Array;
+  readonly latestLabelIndexes: IndexTable;
   readonly queue = new LabelQueue();
   /** How many more labels the restarted searches may create in all. */
   labelBudget = Infinity;
@@ -19,13 +20,12 @@ export class SearchBuffers {
   private readonly graph: RoadGraph;
   private readonly createPotential: () => Potential;
   private readonly goalPotentials: Potential[] = [];
-  private readonly progressPotentials: HierarchyPotential[] = [];
-  private readonly zoneBuffers: Int32Array[] = [];
+  private readonly zoneBuffers: IndexTable[] = [];
 
   constructor(graph: RoadGraph, createPotential: () => Potential) {
     this.graph = graph;
     this.createPotential = createPotential;
-    this.latestLabelIndexes = new Int32Array(graph.turns.stateCount);
+    this.latestLabelIndexes = new IndexTable(graph.turns.stateCount);
     this.isNodeVisited = new Uint8Array(graph.nodeCount);
     this.routeMasks = new Uint8Array(2 * graph.edgeCount);
     this.forkPotential = new HierarchyPotential(graph.hierarchy);
@@ -36,11 +36,7 @@ export class SearchBuffers {
     return (this.goalPotentials[index] ??= this.createPotential());
   }
 
-  getProgressPotential(legIndex: number): HierarchyPotential {
-    return (this.progressPotentials[legIndex] ??= new HierarchyPotential(this.graph.hierarchy));
-  }
-
-  getZoneBuffer(legIndex: number): Int32Array {
-    return (this.zoneBuffers[legIndex] ??= new Int32Array(2 * this.graph.edgeCount));
+  getZoneBuffer(legIndex: number): IndexTable {
+    return (this.zoneBuffers[legIndex] ??= new IndexTable(2 * this.graph.edgeCount));
   }
 }

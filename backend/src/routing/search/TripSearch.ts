@@ -36,8 +36,8 @@ export class TripSearch {
   readonly buffers: SearchBuffers;
   /** One for each leg, as of the last `findBestRoute`. */
   stopGoals: Goal[] = [];
-  /** Those of the last `findBestRoute`, parents first. */
-  labels: readonly Label[] = [];
+  /** The last search of `findBestRoute`. */
+  lastSearch: PathSearch | null = null;
   /** Whether a search has stopped at a label limit, so that its result proves nothing. */
   hasGivenUp = false;
   private restarts = RESTARTS;
@@ -118,7 +118,7 @@ export class TripSearch {
       : [destinationGoal];
     const search = new PathSearch(this.costModel, this.metric, this.buffers);
     search.addOrigins(origin, drivenM, this.stopGoals[0]);
-    this.labels = search.labels;
+    this.lastSearch = search;
     return search;
   }
 

@@ -5,8 +5,9 @@ import type { StopPosition } from './stops.ts';
 export interface FoundLeg extends PathLeg {
   /** At the stop where the leg begins. */
   start: Label;
-  /** By index in `edges`: the label at the end of the driven part. */
+  /** By index in `edges`: the label at the end of the driven part, and the length of that part. */
   steps: Label[];
+  lengthsM: number[];
 }
 
 export interface FoundRoute {
@@ -28,20 +29,23 @@ function getPosition({ position, directedEdge }: Label): StopPosition {
 
 /** The leg that ends at the stop label `end`. */
 function readLeg(graph: RoadGraph, end: Label): FoundLeg {
-  const steps = [end];
-  const edges = [end.directedEdge];
-  let start = end.parent ?? end;
-  while (start.parent && !start.position) {
+  const steps: Label[] = [];
+  const edges: number[] = [];
+  const lengthsM: number[] = [];
+  let start = end;
+  while (start.parent && (start === end || !start.position)) {
     steps.push(start);
     edges.push(start.directedEdge);
+    lengthsM.push(start.distanceM - start.parent.distanceM);
     start = start.parent;
   }
   steps.reverse();
   edges.reverse();
+  lengthsM.reverse();
   const { directedEdge, offsetM } = getPosition(start);
   const isTurnBack = edges[0] !== directedEdge;
   const startM = isTurnBack ? graph.lengthM[getEdge(directedEdge)] - offsetM : offsetM;
-  return { edges, startM, endM: getPosition(end).offsetM, start, steps };
+  return { edges, startM, endM: getPosition(end).offsetM, start, steps, lengthsM };
 }
 
 /** `end` is a label at the destination. */

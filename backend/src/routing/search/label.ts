@@ -19,7 +19,8 @@ export interface Label {
   cost: number;
   distanceM: number;
   status: number;
-  isDeferred: boolean;
+  /** Whether the search has made the label's straight moves, and queued it again for its turns. */
+  hasDeferredTurns: boolean;
   /** The previous label of the same search that has this `turnState`. */
   previousInState: Label | null;
 }
@@ -36,7 +37,7 @@ export function createLabel(parent: Label | null, directedEdge: number, turnStat
     cost: parent ? parent.cost : 0,
     distanceM: parent ? parent.distanceM : 0,
     status: LabelStatus.Replaceable,
-    isDeferred: false,
+    hasDeferredTurns: false,
     previousInState: null,
   };
 }
@@ -50,9 +51,4 @@ export function copyLabel(label: Label, parent: Label | null): Label {
   copy.cost = label.cost;
   copy.distanceM = label.distanceM;
   return copy;
-}
-
-/** The length driven since the parent. */
-export function getStepLengthM({ parent, distanceM }: Label): number {
-  return parent ? distanceM - parent.distanceM : 0;
 }
