@@ -67,6 +67,7 @@ function prepareStatements(queryable: Queryable, category: PlaceCategory, termCo
   const suffix = `${category}_${termCount}`;
   return {
     prefix: select([hasPrefix]).prepare(`prefix_matches_${suffix}`),
+    exact: select([hasName], MAX_SCANNED_NAME_MATCHES).prepare(`exact_matches_${suffix}`),
     // Each condition has its own limit, so that loose matches cannot displace closer ones.
     close: union(
       select([hasName], MAX_SCANNED_NAME_MATCHES),
@@ -97,6 +98,15 @@ export function createCandidateSelector(queryable: Queryable) {
     // One or two letters begin too many words, so they match only the start of a name.
     if (SHORT_PREFIX.test(prefix)) {
       return statements.prefix.execute(parameters);
+    }
+
+    // For a name as common as "Main Street", the other conditions would only read the same rows again.
+    if (terms.length > 1) {
+      const names = joinWords(terms.map(term => term.equivalents));
+      const exactMatches = await statements.exact.execute({ ...parameters, names });
+      if (exactMatches.length >= MAX_CANDIDATES_PER_CONDITION) {
+        return exactMatches;
+      }
     }
 
     const closeMatches = await statements.close.execute({

@@ -40,6 +40,9 @@ const PLACES = [
   createPlace('Fifth Avenue', 'street', null),
   createPlace('Hill Motors', 'site', null),
   createPlace('Hill Motors', 'site', null, -38.0005),
+  ...Array.from({ length: 50 }, (_, index) =>
+    createPlace('Queen Street', 'street', null, -40 - index / 10),
+  ),
 ];
 
 let testDatabase;
@@ -103,6 +106,10 @@ describe('the first result', () => {
   it('is in the locality that the query names', async () => {
     const [place] = await runSearch('victoria st cambridge', { lat: -37, lon: 175 });
     expect(place).toMatchObject({ name: 'Victoria Street', locality: 'Cambridge' });
+  });
+
+  it('is the nearest of a name that more places have than a query selects', async () => {
+    expect((await runSearch('queen st', { lat: -44.9, lon: 175 }))[0].lat).toBe(-44.9);
   });
 
   it.each([-37, -39])('is the nearer of two equal names from latitude %i', async lat => {
