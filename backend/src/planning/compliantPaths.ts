@@ -44,8 +44,11 @@ function findBestAttempt(context: PlanningContext, stops: TripStops): Attempt | 
   if (!preferred || isCompliant(preferred.checked)) {
     return preferred;
   }
-  // A charge by the meter floods the network when a turn rule forces a route off it.
-  const fewest = runAttempt(context, createSearch(FEWEST_OFF_NETWORK_METERS).limitEffort());
+  // A charge by the meter floods the network when a turn rule forces a route off it, as is usual
+  // for a long vehicle.
+  const fewest = context.searchTerms.profile.isLong
+    ? null
+    : runAttempt(context, createSearch(FEWEST_OFF_NETWORK_METERS).limitEffort());
   if (fewest && !isCompliant(fewest.checked) && !fewest.search.hasGivenUp) {
     return fewest;
   }

@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { LRUCache } from 'lru-cache';
-import { getEdge, type RoadGraph } from '../../roads/index.ts';
+import { BACKWARD, FORWARD, toDirectedEdge, type RoadGraph } from '../../roads/index.ts';
 import type { CostModel } from '../costs/CostModel.ts';
 import { getProfileKey } from '../costs/drivingProfile.ts';
 import { countsNetwork, IGNORE_NETWORK, PREFER_NETWORK } from '../costs/objectives.ts';
@@ -19,8 +20,11 @@ const MAX_UPDATED_EDGE_SHARE = 0.01;
 const MAX_METRIC_COUNT = 128;
 /** Every request uses two metrics, so that many are kept however large the graph is. */
 const MIN_METRIC_COUNT = 2;
-/** A metric is idle once the cache has served this many others since its last use. */
-const MAX_IDLE_USE_COUNT = 1000;
+/** For eviction, a metric ages faster if it can be derived again, or if few requests need it. */
+const DERIVABLE_AGE_FACTOR = 16;
+const FALLBACK_AGE_FACTOR = 4;
+/** Arrays are compared in blocks of this many values, nearly all of which are equal. */
+const BLOCK_LENGTH = 4096;
 
 interface CacheEntry extends Pick<RoadRules, 'flags' | 'offNetworkM'> {
   /** Metrics of one family differ only in their closed and off-network edges. */
@@ -31,25 +35,38 @@ interface CacheEntry extends Pick<RoadRules, 'flags' | 'offNetworkM'> {
   lastUse: number;
 }
 
+/** Stops once it has more than `maxCount`. */
+function findChangedIndexes(
+  first: Uint8Array | Float32Array,
+  second: Uint8Array | Float32Array,
+  maxCount: number,
+): number[] {
+  const indexes: number[] = [];
+  for (let start = 0; start < first.length && indexes.length <= maxCount; start += BLOCK_LENGTH) {
+    const end = Math.min(first.length, start + BLOCK_LENGTH);
+    if (isDeepStrictEqual(first.subarray(start, end), second.subarray(start, end))) {
+      continue;
+    }
+    for (let index = start; index < end; index++) {
+      if (first[index] !== second[index]) {
+        indexes.push(index);
+      }
+    }
+  }
+  return indexes;
+}
+
 /** The directed edges whose rules differ, or null when there are too many for a partial update. */
 function findChangedEdges(
   previous: CacheEntry,
   { flags, offNetworkM }: RoadRules,
 ): number[] | null {
-  const changedEdges: number[] = [];
-  for (let directedEdge = 0; directedEdge < flags.length; directedEdge++) {
-    const edge = getEdge(directedEdge);
-    if (
-      previous.flags[directedEdge] !== flags[directedEdge] ||
-      previous.offNetworkM[edge] !== offNetworkM[edge]
-    ) {
-      changedEdges.push(directedEdge);
-      if (changedEdges.length > MAX_UPDATED_EDGE_SHARE * flags.length) {
-        return null;
-      }
-    }
+  const maxCount = MAX_UPDATED_EDGE_SHARE * flags.length;
+  const changedEdges = findChangedIndexes(previous.flags, flags, maxCount);
+  for (const edge of findChangedIndexes(previous.offNetworkM, offNetworkM, maxCount)) {
+    changedEdges.push(toDirectedEdge(edge, FORWARD), toDirectedEdge(edge, BACKWARD));
   }
-  return changedEdges;
+  return changedEdges.length > maxCount ? null : changedEdges;
 }
 
 function setCosts(metric: Metric, costModel: CostModel, similar?: CacheEntry): void {
@@ -106,17 +123,20 @@ export class MetricCache {
     return { familyKey, metric, flags, offNetworkM, isFallback, lastUse: 0 };
   }
 
-  /** The least recently used of the fallback, derivable and idle metrics, or else of all. */
   private evictMetric(addedFamilyKey: string): Metric {
-    const oldestFirst = [...this.entries.entries()].reverse();
-    const familyKeys = [addedFamilyKey, ...oldestFirst.map(([, entry]) => entry.familyKey)];
-    const expendable = oldestFirst.find(
-      ([, { familyKey, isFallback, lastUse }]) =>
-        isFallback ||
-        familyKeys.indexOf(familyKey) !== familyKeys.lastIndexOf(familyKey) ||
-        this.useCount - lastUse > MAX_IDLE_USE_COUNT,
+    const entries = [...this.entries.entries()];
+    const familyKeys = [addedFamilyKey, ...entries.map(([, entry]) => entry.familyKey)];
+    const getWeightedAge = ({ familyKey, isFallback, lastUse }: CacheEntry) => {
+      const isDerivable = familyKeys.indexOf(familyKey) !== familyKeys.lastIndexOf(familyKey);
+      return (
+        (1 + this.useCount - lastUse) *
+        (isDerivable ? DERIVABLE_AGE_FACTOR : 1) *
+        (isFallback ? FALLBACK_AGE_FACTOR : 1)
+      );
+    };
+    const [[key, { metric }]] = entries.sort(
+      ([, first], [, second]) => getWeightedAge(second) - getWeightedAge(first),
     );
-    const [key, { metric }] = expendable ?? oldestFirst[0];
     this.entries.delete(key);
     return metric;
   }

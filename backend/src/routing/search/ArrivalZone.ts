@@ -13,14 +13,16 @@ import { NO_INDEX, type IndexTable } from './IndexTable.ts';
 import type { LabelQueue } from './LabelQueue.ts';
 import type { GoalPosition } from './stops.ts';
 
-/** The cheapest way inside the zone from the head of a directed edge. */
-export interface ZoneEntry {
-  directedEdge: number;
-  /** Null when the stop is on the next edge. */
-  next: ZoneEntry | null;
-  /** Infinity for the edge of a stop, unless a way from its head leads to the stop too. */
-  remainingCost: number;
-  remainingM: number;
+/** The cheapest way inside the zone from the head of a directed edge. A class, as `Label` is. */
+export class ZoneEntry {
+  constructor(
+    readonly directedEdge: number,
+    /** Null when the stop is on the next edge. */
+    readonly next: ZoneEntry | null,
+    /** Infinity for the edge of a stop, unless a way from its head leads to the stop too. */
+    readonly remainingCost: number,
+    readonly remainingM: number,
+  ) {}
 }
 
 /**
@@ -50,7 +52,7 @@ export class ArrivalZone {
     queue.clear();
     this.entryIndexes.clear();
     for (const { directedEdge } of positions) {
-      this.addEntry({ directedEdge, next: null, remainingCost: Infinity, remainingM: Infinity });
+      this.addEntry(new ZoneEntry(directedEdge, null, Infinity, Infinity));
     }
     for (const { directedEdge, offsetM, snapCost, onwardCost, onwardM } of positions) {
       const cost =
@@ -137,7 +139,7 @@ export class ArrivalZone {
         if (getNodeDegree(graph, getTailNode(graph, from)) > 1) {
           this.queue.push(this.entries.length, remainingCost);
         }
-        this.addEntry({ directedEdge: from, next, remainingCost, remainingM });
+        this.addEntry(new ZoneEntry(from, next, remainingCost, remainingM));
       }
     }
   }

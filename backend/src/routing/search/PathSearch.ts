@@ -11,7 +11,7 @@ import type { CostModel } from '../costs/CostModel.ts';
 import type { Metric } from '../metrics/metric.ts';
 import { AccessPhase, getNextAccessPhase } from './accessPhase.ts';
 import { estimateRemainingCost, getGoalOnEdge, type Goal } from './goal.ts';
-import { copyLabel, createLabel, LabelStatus, type Label } from './label.ts';
+import { copyLabel, Label, LabelStatus } from './label.ts';
 import type { LabelQueue } from './LabelQueue.ts';
 import { LabelStore } from './LabelStore.ts';
 import { getRecentTurnDeg } from './recentTurn.ts';
@@ -68,7 +68,7 @@ export class PathSearch {
   /** `drivenM` is the length of the trip before these positions. */
   addOrigins(positions: readonly StopPosition[], drivenM: number, goal: Goal): void {
     for (const position of positions) {
-      const label = createLabel(null, position.directedEdge, position.directedEdge);
+      const label = new Label(null, position.directedEdge, position.directedEdge);
       label.position = position;
       label.cost = position.snapCost;
       label.distanceM = drivenM;
@@ -122,11 +122,11 @@ export class PathSearch {
   }
 
   private leaveStop(label: Label, { directedEdge, offsetM }: StopPosition, goal: Goal): void {
-    this.driveNearStop(createLabel(label, directedEdge, label.turnState), offsetM, goal);
+    this.driveNearStop(new Label(label, directedEdge, label.turnState), offsetM, goal);
     if (goal.allowsTurnBack) {
       const reverse = reverseDirectedEdge(directedEdge);
       const fromM = this.graph.lengthM[getEdge(reverse)] - offsetM;
-      this.driveNearStop(createLabel(label, reverse, reverse), fromM, goal);
+      this.driveNearStop(new Label(label, reverse, reverse), fromM, goal);
     }
   }
 
@@ -161,7 +161,7 @@ export class PathSearch {
       if (turnState === TURN_BANNED || (!isInZone && getNodeDegree(graph, headNode[to]) === 1)) {
         continue;
       }
-      const label = createLabel(parent, to, turnState);
+      const label = new Label(parent, to, turnState);
       label.cost += turnCost;
       if (isThrough && !isInZone) {
         label.cost += this.throughCosts[to];

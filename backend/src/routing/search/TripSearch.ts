@@ -17,11 +17,12 @@ import {
 
 const FIRST_ATTEMPT = { zoneEdgeCount: 32, maxLabelCount: 30_000 };
 /**
- * A search that turn rules keep from its goal would flood the graph. It is restarted with a larger
- * arrival zone, which knows those rules, each time that it reaches the label limit.
+ * The potential does not know turn rules, so they can make a search flood the graph. Each time that
+ * it reaches the label limit, it is restarted with a heavier potential or a larger arrival zone.
  */
 const RESTARTS = [
-  { zoneEdgeCount: 10_000, maxLabelCount: 200_000, minPotentialWeight: 1 },
+  { zoneEdgeCount: 10_000, maxLabelCount: 30_000, minPotentialWeight: 1.1 },
+  { zoneEdgeCount: 10_000, maxLabelCount: 100_000, minPotentialWeight: 1.25 },
   { zoneEdgeCount: 100_000, maxLabelCount: Infinity, minPotentialWeight: 1.25 },
 ];
 
