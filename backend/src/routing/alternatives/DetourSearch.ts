@@ -1,9 +1,9 @@
 import { getEdge, getTailNode } from '../../roads/index.ts';
+import { ShapeFlag } from '../costs/edgeShapes.ts';
 import { readFoundRoute, type FoundRoute } from '../search/foundRoute.ts';
 import { estimateRemainingCost, type Goal, type Waypoint } from '../search/goal.ts';
 import { copyLabel, type Label } from '../search/label.ts';
 import { PathSearch } from '../search/PathSearch.ts';
-import { isTurnHistoryReset } from '../search/recentTurn.ts';
 import type { TripSearch } from '../search/TripSearch.ts';
 import { toWaypoint } from './candidates.ts';
 import type { Detour } from './DetourFinder.ts';
@@ -112,7 +112,7 @@ export class DetourSearch {
     if (
       legIndex === -1 ||
       !this.known.isOnRoute(label.directedEdge, rejoin.routeIndex) ||
-      !isTurnHistoryReset(costModel.graph, label.directedEdge)
+      !(costModel.shapes[label.directedEdge] & ShapeFlag.ResetsRecentTurn)
     ) {
       return undefined;
     }

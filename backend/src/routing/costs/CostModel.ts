@@ -1,6 +1,7 @@
 import { CLOSED_FLAGS, RuleFlag } from '../../restrictions/index.ts';
-import { getEdge, type RoadGraph } from '../../roads/index.ts';
+import { getEdge, getNextTurnState, type RoadGraph } from '../../roads/index.ts';
 import type { DrivingProfile } from './drivingProfile.ts';
+import { getEdgeShapes, ShapeFlag } from './edgeShapes.ts';
 import { containsHairpin, getHairpinOffsets, type HairpinOffsets } from './hairpins.ts';
 import { FEWEST_CLOSURES, countsNetwork, type Objective } from './objectives.ts';
 import type { RoadRules } from './roadRules.ts';
@@ -23,6 +24,8 @@ export interface SearchTerms {
 /** The cost of each move for one vehicle, permit and objective. Infinity forbids the move. */
 export class CostModel {
   readonly graph: RoadGraph;
+  /** By directed edge. */
+  readonly shapes: Int32Array;
   readonly terms: SearchTerms;
   readonly objective: Objective;
   /** The length at each end of a trip that does not count toward the network share. */
@@ -39,6 +42,7 @@ export class CostModel {
 
   constructor(graph: RoadGraph, terms: SearchTerms, objective: Objective, baseCosts: Float32Array) {
     this.graph = graph;
+    this.shapes = getEdgeShapes(graph);
     this.terms = terms;
     this.objective = objective;
     this.allowanceM = objective.allowanceM;
@@ -94,10 +98,22 @@ export class CostModel {
     return cost + this.getOffNetworkCost(baseCost / lengthM, countedM, offNetworkM - countedM);
   }
 
-  getTurnCost(from: number, to: number, recentTurnDeg: number, isInAllowance: boolean): number {
-    const cost = getTurnCost(this.graph, this.terms.profile, from, to, recentTurnDeg);
+  getTurnCost(
+    fromShape: number,
+    toShape: number,
+    recentTurnDeg: number,
+    isInAllowance: boolean,
+  ): number {
+    const cost = getTurnCost(this.terms.profile, fromShape, toShape, recentTurnDeg);
     const isFree = isInAllowance && this.objective.hasShortestAccess;
     return isFree && cost < Infinity ? 0 : cost;
+  }
+
+  /** The turn state after turning onto `to`, or `TURN_BANNED`. */
+  getNextTurnState(turnState: number, to: number, toShape: number): number {
+    return toShape & ShapeFlag.InTurnBan
+      ? getNextTurnState(this.graph, turnState, to, this.terms.turnBanMask)
+      : to;
   }
 
   /** Closures are not weighted, or the first one that a search passed would look like the best. */

@@ -1,6 +1,7 @@
 import { getEdge, type PathLeg, type RoadGraph, type RoadPath } from '../../roads/index.ts';
 import type { DrivingProfile } from './drivingProfile.ts';
 import { getEdgeTimeS } from './edgeCosts.ts';
+import { getEdgeShapes } from './edgeShapes.ts';
 import { getTurnTimeS } from './turnCosts.ts';
 
 function getLegDurationS(
@@ -8,6 +9,7 @@ function getLegDurationS(
   profile: DrivingProfile,
   { edges, startM, endM }: PathLeg,
 ): number {
+  const shapes = getEdgeShapes(graph);
   let durationS = 0;
   for (let index = 0; index < edges.length; index++) {
     const lengthM = graph.lengthM[getEdge(edges[index])];
@@ -16,7 +18,7 @@ function getLegDurationS(
       durationS += (getEdgeTimeS(graph, profile, edges[index]) * drivenM) / lengthM;
     }
     if (index > 0) {
-      durationS += getTurnTimeS(graph, profile, edges[index - 1], edges[index]);
+      durationS += getTurnTimeS(profile, shapes[edges[index - 1]], shapes[edges[index]]);
     }
   }
   return durationS;

@@ -1,13 +1,6 @@
-import { getTurnAngleDeg } from '@spanwise/core';
-import {
-  getEdge,
-  getJunctionAngleDeg,
-  getNodeDegree,
-  isFerry,
-  isRoundabout,
-  type RoadGraph,
-} from '../../roads/index.ts';
+import { getWholeTurnAngleDeg } from '../../roads/index.ts';
 import type { DrivingProfile } from './drivingProfile.ts';
+import { getShapeTurnDeg, ShapeFlag } from './edgeShapes.ts';
 import { HAIRPIN_ANGLE_DEG } from './hairpins.ts';
 
 const TURN_ANGLE_DEG = 45;
@@ -20,11 +13,6 @@ const LONG_VEHICLE_SHARP_TURN_PENALTY = 150;
 const HAIRPIN_PENALTY = 180;
 const FERRY_BOARDING_TIME_S = 900;
 
-/** False where one road merely continues as another, with no choice of direction. */
-function endsAtJunction(graph: RoadGraph, directedEdge: number): boolean {
-  return getNodeDegree(graph, graph.headNode[directedEdge]) > 2;
-}
-
 function getSteeringTimeS(profile: DrivingProfile, angleDeg: number): number {
   if (angleDeg < TURN_ANGLE_DEG) {
     return 0;
@@ -34,27 +22,21 @@ function getSteeringTimeS(profile: DrivingProfile, angleDeg: number): number {
 }
 
 /** The time lost between two consecutive directed edges. */
-export function getTurnTimeS(
-  graph: RoadGraph,
-  profile: DrivingProfile,
-  from: number,
-  to: number,
-): number {
-  if (isFerry(graph, from)) {
+export function getTurnTimeS(profile: DrivingProfile, fromShape: number, toShape: number): number {
+  if (fromShape & ShapeFlag.Ferry) {
     return 0;
   }
-  return isFerry(graph, to)
+  return toShape & ShapeFlag.Ferry
     ? FERRY_BOARDING_TIME_S
-    : getSteeringTimeS(profile, Math.abs(getJunctionAngleDeg(graph, from, to)));
+    : getSteeringTimeS(profile, Math.abs(getShapeTurnDeg(fromShape, toShape)));
 }
 
 /** On a roundabout, only the angle between the entry and the exit counts. */
-function getManeuverAngleDeg(graph: RoadGraph, from: number, to: number, totalDeg: number): number {
-  if (!isRoundabout(graph, from)) {
+function getManeuverAngleDeg(fromShape: number, toShape: number, totalDeg: number): number {
+  if (!(fromShape & ShapeFlag.Roundabout)) {
     return Math.abs(totalDeg);
   }
-  const isExit = !isRoundabout(graph, to);
-  return isExit ? Math.abs(getTurnAngleDeg(0, totalDeg)) : 0;
+  return toShape & ShapeFlag.Roundabout ? 0 : Math.abs(getWholeTurnAngleDeg(0, totalDeg));
 }
 
 /**
@@ -62,30 +44,28 @@ function getManeuverAngleDeg(graph: RoadGraph, from: number, to: number, totalDe
  * just before this turn, so that two quick turns across a median count as one hairpin.
  */
 export function getTurnCost(
-  graph: RoadGraph,
   profile: DrivingProfile,
-  from: number,
-  to: number,
+  fromShape: number,
+  toShape: number,
   recentTurnDeg: number,
 ): number {
-  if (isFerry(graph, from) || isFerry(graph, to)) {
-    return getTurnTimeS(graph, profile, from, to);
+  if ((fromShape | toShape) & ShapeFlag.Ferry) {
+    return getTurnTimeS(profile, fromShape, toShape);
   }
-  // An edge whose nodes round to the same point has no direction.
-  if (graph.lengthM[getEdge(from)] === 0 || graph.lengthM[getEdge(to)] === 0) {
+  if ((fromShape | toShape) & ShapeFlag.ZeroLength) {
     return 0;
   }
-  const signedAngleDeg = getJunctionAngleDeg(graph, from, to);
+  const signedAngleDeg = getShapeTurnDeg(fromShape, toShape);
   const angleDeg = Math.abs(signedAngleDeg);
   // Where the map draws one road twice, this would be turning back in the road.
   if (angleDeg === REVERSAL_ANGLE_DEG) {
     return Infinity;
   }
   const timeS = getSteeringTimeS(profile, angleDeg);
-  const maneuverDeg = getManeuverAngleDeg(graph, from, to, signedAngleDeg + recentTurnDeg);
+  const maneuverDeg = getManeuverAngleDeg(fromShape, toShape, signedAngleDeg + recentTurnDeg);
   const isHairpin = Math.max(angleDeg, maneuverDeg) >= HAIRPIN_ANGLE_DEG;
   if (!profile.isLong) {
-    return isHairpin && endsAtJunction(graph, from) ? timeS + HAIRPIN_PENALTY : timeS;
+    return isHairpin && fromShape & ShapeFlag.EndsAtJunction ? timeS + HAIRPIN_PENALTY : timeS;
   }
   if (isHairpin) {
     return Infinity;

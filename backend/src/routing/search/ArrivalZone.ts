@@ -1,13 +1,7 @@
 import { RuleFlag } from '../../restrictions/index.ts';
-import {
-  getEdge,
-  getNextTurnState,
-  getNodeDegree,
-  getTailNode,
-  reverseDirectedEdge,
-  TURN_BANNED,
-} from '../../roads/index.ts';
+import { getEdge, getTailNode, reverseDirectedEdge, TURN_BANNED } from '../../roads/index.ts';
 import type { CostModel } from '../costs/CostModel.ts';
+import { ShapeFlag } from '../costs/edgeShapes.ts';
 import type { Seeds } from '../metrics/HierarchyPotential.ts';
 import { NO_INDEX, type IndexTable } from './IndexTable.ts';
 import type { LabelQueue } from './LabelQueue.ts';
@@ -120,23 +114,26 @@ export class ArrivalZone {
     remainingM: number,
   ): void {
     const { costModel } = this;
-    const { graph, terms } = costModel;
+    const { graph, shapes, terms } = costModel;
+    const toShape = shapes[to];
     const node = getTailNode(graph, to);
     const allowsLocalAccess = (flags & RuleFlag.LocalAccess) !== 0;
     const isInAllowance = remainingM < costModel.allowanceM;
     const endSlot = graph.firstOutgoing[node + 1];
     for (let slot = graph.firstOutgoing[node]; slot < endSlot; slot++) {
       const from = reverseDirectedEdge(graph.outgoing[slot]);
-      const isAllowed =
-        from !== reverseDirectedEdge(to) &&
-        graph.isDirectionOpen[from] === 1 &&
-        (allowsLocalAccess || (terms.rules.flags[from] & RuleFlag.LocalAccess) === 0) &&
-        getNextTurnState(graph, from, to, terms.turnBanMask) !== TURN_BANNED;
-      const remainingCost = isAllowed
-        ? cost + costModel.getTurnCost(from, to, 0, isInAllowance)
-        : Infinity;
-      if (isAllowed && remainingCost < this.getRemainingCost(from)) {
-        if (getNodeDegree(graph, getTailNode(graph, from)) > 1) {
+      const fromShape = shapes[from];
+      if (
+        from === reverseDirectedEdge(to) ||
+        !(fromShape & ShapeFlag.Open) ||
+        (!allowsLocalAccess && terms.rules.flags[from] & RuleFlag.LocalAccess) ||
+        costModel.getNextTurnState(from, to, toShape) === TURN_BANNED
+      ) {
+        continue;
+      }
+      const remainingCost = cost + costModel.getTurnCost(fromShape, toShape, 0, isInAllowance);
+      if (remainingCost < this.getRemainingCost(from)) {
+        if (!(shapes[reverseDirectedEdge(from)] & ShapeFlag.DeadEnd)) {
           this.queue.push(this.entries.length, remainingCost);
         }
         this.addEntry(new ZoneEntry(from, next, remainingCost, remainingM));

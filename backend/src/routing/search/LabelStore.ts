@@ -54,6 +54,7 @@ export class LabelStore {
   }
 
   private getTurnBucket(label: Label): number {
-    return Math.round(getRecentTurnDeg(this.costModel.graph, label) / TURN_BUCKET_DEG);
+    const { graph, shapes } = this.costModel;
+    return Math.round(getRecentTurnDeg(graph, shapes, label) / TURN_BUCKET_DEG);
   }
 }

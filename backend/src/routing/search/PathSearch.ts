@@ -1,13 +1,7 @@
 import { RuleFlag } from '../../restrictions/index.ts';
-import {
-  getEdge,
-  getNextTurnState,
-  getNodeDegree,
-  reverseDirectedEdge,
-  TURN_BANNED,
-  type RoadGraph,
-} from '../../roads/index.ts';
+import { getEdge, reverseDirectedEdge, TURN_BANNED, type RoadGraph } from '../../roads/index.ts';
 import type { CostModel } from '../costs/CostModel.ts';
+import { ShapeFlag } from '../costs/edgeShapes.ts';
 import type { Metric } from '../metrics/metric.ts';
 import { AccessPhase, getNextAccessPhase } from './accessPhase.ts';
 import { estimateRemainingCost, getGoalOnEdge, type Goal } from './goal.ts';
@@ -18,6 +12,7 @@ import { getRecentTurnDeg } from './recentTurn.ts';
 import type { SearchBuffers } from './SearchBuffers.ts';
 import type { StopPosition } from './stops.ts';
 
+/** With less slack than this in its weighted potential, a search comes back to most turns. */
 const MIN_DEFERRING_SLACK = 60;
 
 export type SearchOutcome = Label | 'no_route' | 'label_limit';
@@ -43,7 +38,7 @@ export class PathSearch {
   maxCost = Infinity;
   /** The labels whose edge begins at a stop or inside the first allowance, parents first. */
   readonly departureLabels: Label[] = [];
-  private readonly minDeferringCost: number;
+  private readonly minDeferringEstimate: number;
   private readonly graph: RoadGraph;
   private readonly costModel: CostModel;
   private readonly throughCosts: Float32Array;
@@ -52,7 +47,7 @@ export class PathSearch {
 
   constructor(costModel: CostModel, metric: Metric, buffers: SearchBuffers) {
     this.exhaustiveM = costModel.allowanceM;
-    this.minDeferringCost = MIN_DEFERRING_SLACK / (costModel.potentialWeight - 1);
+    this.minDeferringEstimate = MIN_DEFERRING_SLACK / (costModel.potentialWeight - 1);
     this.graph = costModel.graph;
     this.costModel = costModel;
     this.throughCosts = metric.edgeCosts;
@@ -107,11 +102,8 @@ export class PathSearch {
         if (hasEstimate && !this.reopensLabels) {
           label.status = LabelStatus.Final;
         }
-        const deferredCost = this.leaveJunction(
-          label,
-          label.goal,
-          key - label.cost > this.minDeferringCost,
-        );
+        const mayDefer = key - label.cost > this.minDeferringEstimate && !label.hasDeferredTurns;
+        const deferredCost = this.leaveJunction(label, label.goal, mayDefer);
         if (deferredCost < Infinity) {
           label.hasDeferredTurns = true;
           queue.push(index, key + deferredCost);
@@ -130,48 +122,62 @@ export class PathSearch {
     }
   }
 
+  /**
+   * With `mayDefer`, it leaves out the moves that have a turn cost, and returns the least such cost.
+   * Most side roads of a long route are then never read (partial expansion: Yoshizumi et al., 2000).
+   */
   private leaveJunction(parent: Label, goal: Goal, mayDefer: boolean): number {
     const { graph, costModel } = this;
-    const { firstOutgoing, outgoing, headNode, isDirectionOpen } = graph;
-    const { zone } = goal;
+    const { firstOutgoing, outgoing } = graph;
+    const { shapes } = costModel;
     const from = parent.directedEdge;
-    const node = headNode[from];
-    const recentTurnDeg = getRecentTurnDeg(graph, parent);
-    const remainingM = zone.getRemainingM(from);
+    const fromShape = shapes[from];
+    const node = graph.headNode[from];
+    const recentTurnDeg =
+      fromShape & ShapeFlag.ResetsRecentTurn ? 0 : getRecentTurnDeg(graph, shapes, parent);
+    const remainingM = goal.zone.getRemainingM(from);
     const isInAllowance = Math.min(parent.distanceM, remainingM) < costModel.allowanceM;
-    const isThrough = !isInAllowance && parent.accessPhase === AccessPhase.Through;
-    const defersTurns = mayDefer && !parent.hasDeferredTurns && remainingM === Infinity;
+    // Inside the zone, the estimate already includes the turn.
+    const defersTurns = mayDefer && remainingM === Infinity;
     let deferredCost = Infinity;
     const endSlot = firstOutgoing[node + 1];
     for (let slot = firstOutgoing[node]; slot < endSlot; slot++) {
       const to = outgoing[slot];
-      if (to === reverseDirectedEdge(from) || isDirectionOpen[to] === 0) {
+      const toShape = shapes[to];
+      if (
+        to === reverseDirectedEdge(from) ||
+        !(toShape & ShapeFlag.Open) ||
+        (toShape & ShapeFlag.DeadEnd && !goal.zone.containsEdge(to))
+      ) {
         continue;
       }
-      const turnCost = costModel.getTurnCost(from, to, recentTurnDeg, isInAllowance);
+      const turnCost = costModel.getTurnCost(fromShape, toShape, recentTurnDeg, isInAllowance);
+      const turnState = costModel.getNextTurnState(parent.turnState, to, toShape);
+      const wasDriven = parent.hasDeferredTurns && turnCost === 0;
       if (defersTurns && turnCost > 0) {
         deferredCost = Math.min(deferredCost, turnCost);
-        continue;
-      }
-      if (parent.hasDeferredTurns && turnCost === 0) {
-        continue;
-      }
-      const turnState = getNextTurnState(graph, parent.turnState, to, costModel.terms.turnBanMask);
-      const isInZone = zone.containsEdge(to);
-      if (turnState === TURN_BANNED || (!isInZone && getNodeDegree(graph, headNode[to]) === 1)) {
-        continue;
-      }
-      const label = new Label(parent, to, turnState);
-      label.cost += turnCost;
-      if (isThrough && !isInZone) {
-        label.cost += this.throughCosts[to];
-        label.distanceM += graph.lengthM[getEdge(to)];
-        this.addLabel(label, getGoalOnEdge(goal, to, headNode[to]));
-      } else {
-        this.driveNearStop(label, 0, goal);
+      } else if (turnState !== TURN_BANNED && !wasDriven) {
+        const label = new Label(parent, to, turnState);
+        label.cost += turnCost;
+        this.driveWholeEdge(label, goal, isInAllowance);
       }
     }
     return deferredCost;
+  }
+
+  private driveWholeEdge(label: Label, goal: Goal, isInAllowance: boolean): void {
+    const { directedEdge } = label;
+    if (
+      isInAllowance ||
+      label.accessPhase !== AccessPhase.Through ||
+      goal.zone.containsEdge(directedEdge)
+    ) {
+      this.driveNearStop(label, 0, goal);
+      return;
+    }
+    label.cost += this.throughCosts[directedEdge];
+    label.distanceM += this.graph.lengthM[getEdge(directedEdge)];
+    this.addLabel(label, getGoalOnEdge(goal, directedEdge, this.graph.headNode[directedEdge]));
   }
 
   /**

@@ -1,5 +1,6 @@
 import { getEdge, type PathLeg, type RoadGraph, type RoadPath } from '../../roads/index.ts';
 import type { DrivingProfile } from '../costs/drivingProfile.ts';
+import { getEdgeShapes } from '../costs/edgeShapes.ts';
 import { containsHairpin, getHairpinOffsets } from '../costs/hairpins.ts';
 import { getTurnCost } from '../costs/turnCosts.ts';
 import { getRecentTurnDeg, type PathLink } from './recentTurn.ts';
@@ -13,13 +14,14 @@ function hasTightBend(graph: RoadGraph, { edges, startM, endM }: PathLeg): boole
 }
 
 function hasTightJunction(graph: RoadGraph, profile: DrivingProfile, path: RoadPath): boolean {
+  const shapes = getEdgeShapes(graph);
   const [firstEdge, ...laterEdges] = path.flatMap(leg => leg.edges);
   let link: PathLink = { parent: null, directedEdge: firstEdge };
   for (const to of laterEdges) {
     const from = link.directedEdge;
     const isViaPoint = getEdge(from) === getEdge(to);
-    const recentTurnDeg = getRecentTurnDeg(graph, link);
-    if (!isViaPoint && getTurnCost(graph, profile, from, to, recentTurnDeg) === Infinity) {
+    const recentTurnDeg = getRecentTurnDeg(graph, shapes, link);
+    if (!isViaPoint && getTurnCost(profile, shapes[from], shapes[to], recentTurnDeg) === Infinity) {
       return true;
     }
     link = { parent: link, directedEdge: to };
