@@ -109,7 +109,7 @@ const hermesLimits = {
 };
 
 export default defineConfig(
-  { ignores: ['android', 'ios', 'out', 'data', '.cache', 'backend/dist', '**/*.json'] },
+  { ignores: ['android', 'ios', 'out', 'data', '.cache', '{backend,bench}/dist', '**/*.json'] },
   {
     files: ['App.tsx', '*.js', 'src/**/*.{ts,tsx}', '{dev,test}/**/*.{js,tsx}'],
     extends: [reactNative],

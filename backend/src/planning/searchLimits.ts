@@ -4,7 +4,7 @@ import type { Router } from '../routing/index.ts';
 /** For finding the routes: a few seconds of search, and about 90 MB of labels. */
 export const ROUTE_LABEL_BUDGET = 2_000_000;
 /** For the hidden routes, and again for explaining a missing route. */
-export const EXPLANATION_LABEL_BUDGET = 250_000;
+export const EXPLANATION_LABEL_BUDGET = 100_000;
 
 /** The message is for the user. */
 export class SearchLimitError extends Error {

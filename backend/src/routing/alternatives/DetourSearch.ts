@@ -55,21 +55,22 @@ export class DetourSearch {
 
   /** `detours` are in driving order. */
   findRoute(detours: readonly Detour[]): FoundRoute | null {
+    const { costModel, stopGoals } = this.search;
     let label = detours[0].forkLabel;
+    let legIndex = detours[0].legIndex;
     for (const [index, detour] of detours.entries()) {
-      const end = this.searchDetour(label, detour);
-      if (!end) {
-        return null;
+      // The previous detour may have joined the known route only after the via point.
+      const end = legIndex <= detour.legIndex ? this.searchDetour(label, detour) : null;
+      const match = end && this.findKnownStep(end, detour);
+      if (!end?.goal || !match) {
+        return end && readFoundRoute(costModel.graph, end);
       }
-      const match = this.findKnownStep(end, detour);
-      const next =
-        detours.at(index + 1)?.fork.label ?? this.known.routes[detour.rejoin.routeIndex].end;
-      label = match ? appendSteps(end, match, listStepsAfter(match, next)) : end;
-      if (!label.goal) {
-        break;
-      }
+      const { end: routeEnd } = this.known.routes[detour.rejoin.routeIndex];
+      const nextFork = detours.at(index + 1)?.fork.label;
+      label = appendSteps(end, match, listStepsAfter(match, nextFork ?? routeEnd));
+      legIndex = stopGoals.indexOf(end.goal);
     }
-    return readFoundRoute(this.search.costModel.graph, label);
+    return readFoundRoute(costModel.graph, label);
   }
 
   /** Ends where the detour has joined its known route, or else at the destination. */

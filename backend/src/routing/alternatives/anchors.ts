@@ -104,29 +104,31 @@ function indexJunctions(
   return junctions;
 }
 
-/** Of the steps from `startIndex` up to `endIndex`. */
-function sumMetricCosts(
-  graph: RoadGraph,
-  { edgeCosts }: Metric,
-  { edges, lengthsM }: FoundLeg,
+/** Of the steps from `startIndex` up to `endIndex`, each at the lower of its own and its metric cost. */
+function sumLeastCosts(
+  { costModel, metric }: TripSearch,
+  { edges, lengthsM, costs }: FoundLeg,
   startIndex: number,
   endIndex: number,
 ): number {
   let sum = 0;
   for (let index = startIndex; index < endIndex; index++) {
     if (lengthsM[index] > 0) {
-      sum += (edgeCosts[edges[index]] * lengthsM[index]) / graph.lengthM[getEdge(edges[index])];
+      const drivenShare = lengthsM[index] / costModel.graph.lengthM[getEdge(edges[index])];
+      sum += Math.min(costs[index], drivenShare * metric.edgeCosts[edges[index]]);
     }
   }
   return sum;
 }
 
 function createLegAnchors(
-  { costModel: { graph }, metric, stopGoals }: TripSearch,
+  search: TripSearch,
   known: KnownRoutes,
   legIndex: number,
   startSeedCost: number,
 ): LegAnchors {
+  const { graph } = search.costModel;
+  const goal = search.stopGoals[legIndex];
   const routeIndex = known.routes.length - 1;
   const leg = known.routes[routeIndex].legs[legIndex];
   const { edges, steps } = leg;
@@ -135,14 +137,11 @@ function createLegAnchors(
   let previousRemainingCost = Infinity;
   for (const index of [...selectAnchorSteps(graph, leg, spacingM), edges.length - 1]) {
     const previous = all[all.length - 1];
-    const { directedEdge, cost, position } = steps[index];
-    const stretchCost = Math.min(
-      cost - previous.cost,
-      sumMetricCosts(graph, metric, leg, previous.stepCount, index + 1),
-    );
+    const { directedEdge, position } = steps[index];
+    const stretchCost = sumLeastCosts(search, leg, previous.stepCount, index + 1);
     const remainingCost = position
       ? Infinity
-      : estimateRemainingCost(stopGoals[legIndex], directedEdge, graph.headNode[directedEdge]);
+      : estimateRemainingCost(goal, directedEdge, graph.headNode[directedEdge]);
     // A route that turn rules lead astray makes less progress than it costs.
     const progress = remainingCost < Infinity ? previousRemainingCost - remainingCost : Infinity;
     const seedCost =

@@ -22,7 +22,7 @@ const FIRST_ATTEMPT = { zoneEdgeCount: 32, maxLabelCount: 30_000 };
  */
 const RESTARTS = [
   { zoneEdgeCount: 10_000, maxLabelCount: 30_000, minPotentialWeight: 1.1 },
-  { zoneEdgeCount: 10_000, maxLabelCount: 100_000, minPotentialWeight: 1.25 },
+  { zoneEdgeCount: 10_000, maxLabelCount: 200_000, minPotentialWeight: 1.25 },
   { zoneEdgeCount: 100_000, maxLabelCount: Infinity, minPotentialWeight: 1.25 },
 ];
 

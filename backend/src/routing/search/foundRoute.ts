@@ -5,9 +5,10 @@ import type { StopPosition } from './stops.ts';
 export interface FoundLeg extends PathLeg {
   /** At the stop where the leg begins. */
   start: Label;
-  /** By index in `edges`: the label at the end of the driven part, and the length of that part. */
+  /** By index in `edges`: the label at the end of the driven part, and that part's length and cost. */
   steps: Label[];
   lengthsM: number[];
+  costs: number[];
 }
 
 export interface FoundRoute {
@@ -32,20 +33,23 @@ function readLeg(graph: RoadGraph, end: Label): FoundLeg {
   const steps: Label[] = [];
   const edges: number[] = [];
   const lengthsM: number[] = [];
+  const costs: number[] = [];
   let start = end;
   while (start.parent && (start === end || !start.position)) {
     steps.push(start);
     edges.push(start.directedEdge);
     lengthsM.push(start.distanceM - start.parent.distanceM);
+    costs.push(start.cost - start.parent.cost);
     start = start.parent;
   }
   steps.reverse();
   edges.reverse();
   lengthsM.reverse();
+  costs.reverse();
   const { directedEdge, offsetM } = getPosition(start);
   const isTurnBack = edges[0] !== directedEdge;
   const startM = isTurnBack ? graph.lengthM[getEdge(directedEdge)] - offsetM : offsetM;
-  return { edges, startM, endM: getPosition(end).offsetM, start, steps, lengthsM };
+  return { edges, startM, endM: getPosition(end).offsetM, start, steps, lengthsM, costs };
 }
 
 /** `end` is a label at the destination. */
