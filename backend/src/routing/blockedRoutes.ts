@@ -1,7 +1,7 @@
 import { CLOSED_FLAGS } from '../restrictions/index.ts';
 import { getEdge, reverseDirectedEdge } from '../roads/index.ts';
 import type { CostModel } from './costs/CostModel.ts';
-import { updateMetric } from './metrics/metric.ts';
+import { revertMetric, updateMetric, type CostJournal } from './metrics/metric.ts';
 import type { FoundRoute } from './search/foundRoute.ts';
 import type { TripSearch } from './search/TripSearch.ts';
 
@@ -37,7 +37,7 @@ export function visitBlockedRoutes(
   visitRoute: (route: FoundRoute) => number[] | null,
 ): void {
   const { costModel, metric } = search;
-  const originalCosts = new Map<number, number>();
+  const journal: CostJournal = { indexes: [], previousCosts: [] };
   try {
     for (let count = 1; count <= MAX_BLOCKED_ROUTE_COUNT; count++) {
       const route = search.findBestRoute();
@@ -48,21 +48,17 @@ export function visitBlockedRoutes(
       }
       const costsByEdge = new Map<number, number>();
       for (const directedEdge of [...closedEdges, ...excludeStopReversals(obstacleEdges, route)]) {
-        if (
-          costModel.terms.rules.flags[directedEdge] & CLOSED_FLAGS &&
-          !originalCosts.has(directedEdge)
-        ) {
-          originalCosts.set(directedEdge, metric.edgeCosts[directedEdge]);
+        if (costModel.terms.rules.flags[directedEdge] & CLOSED_FLAGS) {
           costModel.impassableEdges.add(directedEdge);
           costsByEdge.set(directedEdge, Infinity);
         }
       }
-      updateMetric(metric, costsByEdge);
+      updateMetric(metric, costsByEdge, journal);
       // One more way round is not worth flooding the graph for.
       search.limitEffort();
     }
   } finally {
     // The metric is cached, and copying it would cost far more than these few changes.
-    updateMetric(metric, originalCosts);
+    revertMetric(metric, journal);
   }
 }

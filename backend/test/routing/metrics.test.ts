@@ -1,6 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { HierarchyPotential } from '../../src/routing/metrics/HierarchyPotential.ts';
-import { allocateMetric, customizeMetric, updateMetric } from '../../src/routing/metrics/metric.ts';
+import {
+  allocateMetric,
+  customizeMetric,
+  revertMetric,
+  updateMetric,
+} from '../../src/routing/metrics/metric.ts';
 import { createRandomGraph } from '../support/randomGraph.ts';
 
 function pickCost(random) {
@@ -60,12 +65,28 @@ describe.each([1, 2, 3, 4, 5, 6, 7, 8])('a random graph with seed %i', seed => {
         Math.floor(random() * graph.headNode.length),
         pickCost(random),
       ]);
-      updateMetric(metric, new Map(changes));
+      updateMetric(metric, new Map(changes), { indexes: [], previousCosts: [] });
       const expected = createMetric(graph, metric.edgeCosts.slice());
       expect([metric.upwardCosts, metric.downwardCosts]).toEqual([
         expected.upwardCosts,
         expected.downwardCosts,
       ]);
     }
+  });
+
+  test('has its original costs after its updates are reverted', () => {
+    const { graph, random } = createRandomGraph(seed);
+    const metric = createMetric(
+      graph,
+      Float32Array.from(graph.headNode, () => pickCost(random)),
+    );
+    const originalCosts = metric.allCosts.slice();
+    const journal = { indexes: [], previousCosts: [] };
+    for (let updateIndex = 0; updateIndex < 20; updateIndex++) {
+      const edge = Math.floor(random() * graph.headNode.length);
+      updateMetric(metric, new Map([[edge, pickCost(random)]]), journal);
+    }
+    revertMetric(metric, journal);
+    expect(metric.allCosts).toEqual(originalCosts);
   });
 });

@@ -1,5 +1,4 @@
 import { getEdge, reverseDirectedEdge, type RoadGraph } from '../../roads/index.ts';
-import type { Metric } from '../metrics/metric.ts';
 import type { FoundLeg } from '../search/foundRoute.ts';
 import { estimateRemainingCost } from '../search/goal.ts';
 import type { Label } from '../search/label.ts';

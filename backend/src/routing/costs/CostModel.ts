@@ -135,16 +135,18 @@ export class CostModel {
   getThroughCost(directedEdge: number): number {
     const edge = getEdge(directedEdge);
     const flags = this.flags[directedEdge];
-    if (flags & RuleFlag.LocalAccess) {
+    const baseCost = this.baseCosts[directedEdge];
+    if (flags & RuleFlag.LocalAccess || baseCost === Infinity) {
       return Infinity;
     }
-    const isPlain =
-      flags === 0 &&
-      (!this.countsNetwork || this.offNetworkM[edge] === 0) &&
-      !this.hairpins?.hasHairpin[edge];
-    return isPlain
-      ? this.baseCosts[directedEdge]
-      : this.getSpanCost(directedEdge, 0, this.graph.lengthM[edge], Infinity, Infinity);
+    const lengthM = this.graph.lengthM[edge];
+    if (flags !== 0 || this.hairpins?.hasHairpin[edge]) {
+      return this.getSpanCost(directedEdge, 0, lengthM, Infinity, Infinity);
+    }
+    const offNetworkM = this.countsNetwork ? Math.min(lengthM, this.offNetworkM[edge]) : 0;
+    return offNetworkM > 0
+      ? baseCost + this.getOffNetworkCost(baseCost / lengthM, offNetworkM, 0)
+      : baseCost;
   }
 
   private getOffNetworkM(directedEdge: number, fromM: number, toM: number): number {

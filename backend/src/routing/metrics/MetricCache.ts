@@ -1,143 +1,157 @@
-import { isDeepStrictEqual } from 'node:util';
 import { LRUCache } from 'lru-cache';
-import { BACKWARD, FORWARD, toDirectedEdge, type RoadGraph } from '../../roads/index.ts';
+import type { RoadGraph } from '../../roads/index.ts';
 import type { CostModel } from '../costs/CostModel.ts';
 import { getProfileKey } from '../costs/drivingProfile.ts';
 import { countsNetwork, IGNORE_NETWORK, PREFER_NETWORK } from '../costs/objectives.ts';
-import type { RoadRules } from '../costs/roadRules.ts';
+import { findChangedEdges, type EdgeRules } from './changedEdges.ts';
 import {
   allocateMetric,
-  copyMetric,
   customizeMetric,
   getMetricByteLength,
   updateMetric,
   type Metric,
 } from './metric.ts';
+import {
+  createPatch,
+  EMPTY_PATCH,
+  getPatchByteLength,
+  replacePatch,
+  toJournal,
+  type MetricPatch,
+} from './metricPatch.ts';
 
-/** Above this share of changed edges, a full customization is the faster. */
-const MAX_UPDATED_EDGE_SHARE = 0.01;
-/** Keeps the metrics that edits leave behind from filling the byte limit on a small graph. */
+/** The share of the byte limit that is for patches. */
+const PATCH_BYTE_SHARE = 0.05;
+const MAX_PATCH_COUNT = 1000;
 const MAX_METRIC_COUNT = 128;
 /** Every request uses two metrics, so that many are kept however large the graph is. */
 const MIN_METRIC_COUNT = 2;
-/** For eviction, a metric ages faster if it can be derived again, or if few requests need it. */
-const DERIVABLE_AGE_FACTOR = 16;
+/** For eviction, a metric that few requests need ages this many times as fast. */
 const FALLBACK_AGE_FACTOR = 4;
-/** Arrays are compared in blocks of this many values, nearly all of which are equal. */
-const BLOCK_LENGTH = 4096;
 
-interface CacheEntry extends Pick<RoadRules, 'flags' | 'offNetworkM'> {
-  /** Metrics of one family differ only in their closed and off-network edges. */
-  familyKey: string;
+/** One metric in memory. With a patch, it serves any rules that differ from its own in few edges. */
+interface MetricSlot {
   metric: Metric;
+  familyKey: string;
+  /** The metric was customized for these, and each patch is relative to that state. */
+  rules: EdgeRules;
   /** False for the objectives that every request searches with. */
   isFallback: boolean;
+  appliedPatch: MetricPatch;
   lastUse: number;
 }
 
-/** Stops once it has more than `maxCount`. */
-function findChangedIndexes(
-  first: Uint8Array | Float32Array,
-  second: Uint8Array | Float32Array,
-  maxCount: number,
-): number[] {
-  const indexes: number[] = [];
-  for (let start = 0; start < first.length && indexes.length <= maxCount; start += BLOCK_LENGTH) {
-    const end = Math.min(first.length, start + BLOCK_LENGTH);
-    if (isDeepStrictEqual(first.subarray(start, end), second.subarray(start, end))) {
-      continue;
-    }
-    for (let index = start; index < end; index++) {
-      if (first[index] !== second[index]) {
-        indexes.push(index);
-      }
-    }
-  }
-  return indexes;
+interface Variant {
+  slot: MetricSlot;
+  patch: MetricPatch;
 }
 
-/** The directed edges whose rules differ, or null when there are too many for a partial update. */
-function findChangedEdges(
-  previous: CacheEntry,
-  { flags, offNetworkM }: RoadRules,
-): number[] | null {
-  const maxCount = MAX_UPDATED_EDGE_SHARE * flags.length;
-  const changedEdges = findChangedIndexes(previous.flags, flags, maxCount);
-  for (const edge of findChangedIndexes(previous.offNetworkM, offNetworkM, maxCount)) {
-    changedEdges.push(toDirectedEdge(edge, FORWARD), toDirectedEdge(edge, BACKWARD));
-  }
-  return changedEdges.length > maxCount ? null : changedEdges;
+/** Metrics of one family differ only in their closed and off-network edges. */
+function getFamilyKey({ objective, terms }: CostModel): string {
+  const { offNetworkFactor, offNetworkCostPerM, closureCost } = objective;
+  return [getProfileKey(terms.profile), offNetworkFactor, offNetworkCostPerM, closureCost].join();
 }
 
-function setCosts(metric: Metric, costModel: CostModel, similar?: CacheEntry): void {
-  const changedEdges = similar && findChangedEdges(similar, costModel.terms.rules);
-  if (changedEdges) {
-    copyMetric(similar.metric, metric);
-    updateMetric(metric, new Map(changedEdges.map(edge => [edge, costModel.getThroughCost(edge)])));
-  } else {
-    customizeMetric(metric, edge => costModel.getThroughCost(edge));
-  }
+function getVariantKey(costModel: CostModel): string {
+  const { flagsKey, networkKey } = costModel.terms.rules;
+  return [
+    getFamilyKey(costModel),
+    flagsKey,
+    countsNetwork(costModel.objective) ? networkKey : '',
+  ].join();
 }
 
-/** Keyed on content, so vehicles and permits that close the same edges share a metric. */
+/** Updates from the applied patch, which after an edit differs in only a few edges. */
+function patchSlot(slot: MetricSlot, costModel: CostModel, changedEdges: number[]): void {
+  const { metric, appliedPatch } = slot;
+  const patchedEdges = appliedPatch.indexes.filter(index => index < metric.edgeCosts.length);
+  const costsByEdge = new Map(
+    [...patchedEdges, ...changedEdges].map(edge => [edge, costModel.getThroughCost(edge)]),
+  );
+  const journal = toJournal(appliedPatch);
+  updateMetric(metric, costsByEdge, journal);
+  slot.appliedPatch = createPatch(metric, journal);
+}
+
+/** Keyed on content, so vehicles and permits that close the same edges share a variant. */
 export class MetricCache {
-  private readonly entries: LRUCache<string, CacheEntry>;
+  private readonly maxSlotCount: number;
+  private readonly variants: LRUCache<string, Variant>;
+  private slots: MetricSlot[] = [];
   private useCount = 0;
 
   constructor(graph: RoadGraph, maxBytes: number) {
-    const count = Math.floor(maxBytes / getMetricByteLength(graph));
-    this.entries = new LRUCache({
-      max: Math.min(MAX_METRIC_COUNT, Math.max(MIN_METRIC_COUNT, count)),
+    const maxPatchBytes = Math.ceil(PATCH_BYTE_SHARE * maxBytes);
+    const slotCount = Math.floor((maxBytes - maxPatchBytes) / getMetricByteLength(graph));
+    this.maxSlotCount = Math.min(MAX_METRIC_COUNT, Math.max(MIN_METRIC_COUNT, slotCount));
+    this.variants = new LRUCache({
+      max: MAX_PATCH_COUNT,
+      maxSize: maxPatchBytes,
+      sizeCalculation: ({ patch }) => 1 + getPatchByteLength(patch),
     });
   }
 
-  /** The metric is valid until the next call, which may evict it and reuse its memory. */
+  /** The metric is valid until the next call, which may change its costs. */
   getMetric(costModel: CostModel): Metric {
-    const { objective, terms } = costModel;
-    const { offNetworkFactor, offNetworkCostPerM, closureCost } = objective;
-    const familyKey = [
-      getProfileKey(terms.profile),
-      offNetworkFactor,
-      offNetworkCostPerM,
-      closureCost,
-    ].join();
-    const networkKey = countsNetwork(objective) ? terms.rules.networkKey : '';
-    const key = [familyKey, terms.rules.flagsKey, networkKey].join();
-    let entry = this.entries.get(key);
-    if (!entry) {
-      entry = this.createEntry(costModel, familyKey);
-      this.entries.set(key, entry);
+    const key = getVariantKey(costModel);
+    let variant = this.variants.get(key);
+    if (!variant) {
+      const slot = this.patchSimilarSlot(costModel) ?? this.addSlot(costModel);
+      variant = { slot, patch: slot.appliedPatch };
+      this.variants.set(key, variant);
     }
-    entry.lastUse = ++this.useCount;
-    return entry.metric;
+    const { slot, patch } = variant;
+    if (slot.appliedPatch !== patch) {
+      replacePatch(slot.metric, slot.appliedPatch, patch);
+      slot.appliedPatch = patch;
+    }
+    slot.lastUse = ++this.useCount;
+    return slot.metric;
   }
 
-  private createEntry(costModel: CostModel, familyKey: string): CacheEntry {
-    const { entries } = this;
-    const similar = entries.find(other => other.familyKey === familyKey);
+  private patchSimilarSlot(costModel: CostModel): MetricSlot | null {
+    const familyKey = getFamilyKey(costModel);
+    for (const slot of this.slots.filter(other => other.familyKey === familyKey)) {
+      const changedEdges = findChangedEdges(slot.rules, costModel.terms.rules);
+      if (changedEdges) {
+        patchSlot(slot, costModel, changedEdges);
+        return slot;
+      }
+    }
+    return null;
+  }
+
+  private addSlot(costModel: CostModel): MetricSlot {
     const metric =
-      entries.size < entries.max ? allocateMetric(costModel.graph) : this.evictMetric(familyKey);
-    setCosts(metric, costModel, similar);
+      this.slots.length < this.maxSlotCount
+        ? allocateMetric(costModel.graph)
+        : this.evictSlot().metric;
+    customizeMetric(metric, edge => costModel.getThroughCost(edge));
     const { flags, offNetworkM } = costModel.terms.rules;
-    const isFallback = ![PREFER_NETWORK, IGNORE_NETWORK].includes(costModel.objective);
-    return { familyKey, metric, flags, offNetworkM, isFallback, lastUse: 0 };
+    const slot = {
+      metric,
+      familyKey: getFamilyKey(costModel),
+      rules: { flags, offNetworkM },
+      isFallback: ![PREFER_NETWORK, IGNORE_NETWORK].includes(costModel.objective),
+      appliedPatch: EMPTY_PATCH,
+      lastUse: 0,
+    };
+    this.slots.push(slot);
+    return slot;
   }
 
-  private evictMetric(addedFamilyKey: string): Metric {
-    const entries = [...this.entries.entries()];
-    const familyKeys = [addedFamilyKey, ...entries.map(([, entry]) => entry.familyKey)];
-    const getWeightedAge = ({ familyKey, isFallback, lastUse }: CacheEntry) => {
-      const isDerivable = familyKeys.indexOf(familyKey) !== familyKeys.lastIndexOf(familyKey);
-      return (
-        (1 + this.useCount - lastUse) *
-        (isDerivable ? DERIVABLE_AGE_FACTOR : 1) *
-        (isFallback ? FALLBACK_AGE_FACTOR : 1)
-      );
-    };
-    const [[key, { metric }]] = entries.sort(
-      ([, first], [, second]) => getWeightedAge(second) - getWeightedAge(first),
+  private evictSlot(): MetricSlot {
+    const getWeightedAge = ({ isFallback, lastUse }: MetricSlot) =>
+      (1 + this.useCount - lastUse) * (isFallback ? FALLBACK_AGE_FACTOR : 1);
+    const [evicted, ...kept] = this.slots.toSorted(
+      (first, second) => getWeightedAge(second) - getWeightedAge(first),
     );
-    this.entries.delete(key);
-    return metric;
+    this.slots = kept;
+    for (const [key, { slot }] of [...this.variants.entries()]) {
+      if (slot === evicted) {
+        this.variants.delete(key);
+      }
+    }
+    return evicted;
   }
 }

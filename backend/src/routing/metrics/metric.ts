@@ -6,11 +6,19 @@ import type { RoadGraph } from '../../roads/index.ts';
 type MetricGraph = Pick<RoadGraph, 'hierarchy' | 'headNode'>;
 
 export interface Metric extends MetricGraph {
+  /** The three arrays below are views of this one, in their order. */
+  allCosts: Float32Array;
   /** By directed edge. Infinity closes the edge. */
   edgeCosts: Float32Array;
   /** By arc: the cheapest way through lower ranks from tail to head, and from head to tail. */
   upwardCosts: Float32Array;
   downwardCosts: Float32Array;
+}
+
+/** Changes to a metric in their order: an index in `allCosts`, and the cost that it had. */
+export interface CostJournal {
+  indexes: number[];
+  previousCosts: number[];
 }
 
 /** By rank. Reused, so that a small update allocates nothing of the graph's size. */
@@ -45,9 +53,9 @@ function applyLowerTriangles(metric: Metric, rank: number, arcByHead: Int32Array
   const { firstArc, arcHead, firstIncoming, incomingArc, incomingTail } = metric.hierarchy;
   for (let slot = firstIncoming[rank]; slot < firstIncoming[rank + 1]; slot++) {
     const lowerArc = incomingArc[slot];
+    const endArc = firstArc[incomingTail[slot] + 1];
     const costToLower = downwardCosts[lowerArc];
     const costFromLower = upwardCosts[lowerArc];
-    const endArc = firstArc[incomingTail[slot] + 1];
     for (let sideArc = lowerArc + 1; sideArc < endArc; sideArc++) {
       const arc = arcByHead[arcHead[sideArc]];
       const upwardCost = costToLower + upwardCosts[sideArc];
@@ -68,14 +76,21 @@ function customizeRank(metric: Metric, rank: number, arcByHead: Int32Array): voi
   applyLowerTriangles(metric, rank, arcByHead);
 }
 
-/** Its costs are all zero until `customizeMetric` or `copyMetric` sets them. */
+function getCostCount({ hierarchy, headNode }: MetricGraph): number {
+  return headNode.length + 2 * hierarchy.arcHead.length;
+}
+
+/** Its costs are all zero until `customizeMetric` sets them. */
 export function allocateMetric({ hierarchy, headNode }: MetricGraph): Metric {
+  const allCosts = new Float32Array(getCostCount({ hierarchy, headNode }));
+  const downwardStart = headNode.length + hierarchy.arcHead.length;
   return {
     hierarchy,
     headNode,
-    edgeCosts: new Float32Array(headNode.length),
-    upwardCosts: new Float32Array(hierarchy.arcHead.length),
-    downwardCosts: new Float32Array(hierarchy.arcHead.length),
+    allCosts,
+    edgeCosts: allCosts.subarray(0, headNode.length),
+    upwardCosts: allCosts.subarray(headNode.length, downwardStart),
+    downwardCosts: allCosts.subarray(downwardStart),
   };
 }
 
@@ -90,9 +105,29 @@ export function customizeMetric(metric: Metric, getCost: (directedEdge: number) 
   }
 }
 
+/** Returns whether the cost at `index` differs from `previousCost`. */
+function recordChange(
+  { allCosts }: Metric,
+  journal: CostJournal,
+  index: number,
+  previousCost: number,
+): boolean {
+  const hasChanged = allCosts[index] !== previousCost;
+  if (hasChanged) {
+    journal.indexes.push(index);
+    journal.previousCosts.push(previousCost);
+  }
+  return hasChanged;
+}
+
 /** A changed arc is in a lower triangle of its own head and of each lower head of the same tail. */
-function refreshRank(metric: Metric, rank: number, { arcByHead, isStale }: Buffers): void {
-  const { upwardCosts, downwardCosts, hierarchy } = metric;
+function refreshRank(
+  metric: Metric,
+  rank: number,
+  { arcByHead, isStale }: Buffers,
+  journal: CostJournal,
+): void {
+  const { edgeCosts, upwardCosts, downwardCosts, hierarchy } = metric;
   const startArc = hierarchy.firstArc[rank];
   const endArc = hierarchy.firstArc[rank + 1];
   const previousUpwardCosts = upwardCosts.slice(startArc, endArc);
@@ -101,36 +136,58 @@ function refreshRank(metric: Metric, rank: number, { arcByHead, isStale }: Buffe
   isStale[rank] = 0;
   let hasChanged = false;
   for (let arc = endArc - 1; arc >= startArc; arc--) {
-    hasChanged ||=
-      upwardCosts[arc] !== previousUpwardCosts[arc - startArc] ||
-      downwardCosts[arc] !== previousDownwardCosts[arc - startArc];
+    const upwardIndex = edgeCosts.length + arc;
+    const downwardIndex = upwardIndex + upwardCosts.length;
+    const isUpwardChanged = recordChange(
+      metric,
+      journal,
+      upwardIndex,
+      previousUpwardCosts[arc - startArc],
+    );
+    const isDownwardChanged = recordChange(
+      metric,
+      journal,
+      downwardIndex,
+      previousDownwardCosts[arc - startArc],
+    );
+    hasChanged ||= isUpwardChanged || isDownwardChanged;
     if (hasChanged) {
       isStale[hierarchy.arcHead[arc]] = 1;
     }
   }
 }
 
-/** Sets the costs of some directed edges, and customizes only the ranks that depend on them. */
-export function updateMetric(metric: Metric, costsByEdge: ReadonlyMap<number, number>): void {
-  const { headNode } = metric;
+/**
+ * Sets the costs of some directed edges, and customizes only the ranks that depend on them. It adds
+ * each change to `journal`.
+ */
+export function updateMetric(
+  metric: Metric,
+  costsByEdge: ReadonlyMap<number, number>,
+  journal: CostJournal,
+): void {
+  const { headNode, edgeCosts } = metric;
   const { nodeRank } = metric.hierarchy;
   const buffers = getBuffers(metric.hierarchy);
   const { isStale } = buffers;
   for (const [edge, cost] of costsByEdge) {
-    metric.edgeCosts[edge] = cost;
-    isStale[Math.min(nodeRank[headNode[edge]], nodeRank[headNode[edge ^ 1]])] = 1;
+    const previousCost = edgeCosts[edge];
+    edgeCosts[edge] = cost;
+    if (recordChange(metric, journal, edge, previousCost)) {
+      isStale[Math.min(nodeRank[headNode[edge]], nodeRank[headNode[edge ^ 1]])] = 1;
+    }
   }
   for (let rank = isStale.indexOf(1); rank !== -1; rank = isStale.indexOf(1, rank)) {
-    refreshRank(metric, rank, buffers);
+    refreshRank(metric, rank, buffers, journal);
   }
 }
 
-export function copyMetric(source: Metric, target: Metric): void {
-  target.edgeCosts.set(source.edgeCosts);
-  target.upwardCosts.set(source.upwardCosts);
-  target.downwardCosts.set(source.downwardCosts);
+export function revertMetric({ allCosts }: Metric, journal: CostJournal): void {
+  for (let entry = journal.indexes.length - 1; entry >= 0; entry--) {
+    allCosts[journal.indexes[entry]] = journal.previousCosts[entry];
+  }
 }
 
-export function getMetricByteLength({ hierarchy, headNode }: MetricGraph): number {
-  return Float32Array.BYTES_PER_ELEMENT * (headNode.length + 2 * hierarchy.arcHead.length);
+export function getMetricByteLength(graph: MetricGraph): number {
+  return Float32Array.BYTES_PER_ELEMENT * getCostCount(graph);
 }
