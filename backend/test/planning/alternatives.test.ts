@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { planTrip } from '../support/drawnTrip.ts';
+import { banTurn, LONG_COMBINATION } from './maps.ts';
 
 const FOUR_ROADS = {
   drawing: `
@@ -111,6 +112,41 @@ test.each([
     ways: { PQRS: {}, QUR: {} },
   };
   expect((await planTrip(map, { ...stops, via: 3 })).paths).toEqual(expectedPaths);
+});
+
+describe('where an alternative rejoins the best route', () => {
+  test.each([
+    [[], ['QRST', 'QURST']],
+    [[banTurn('QUR', ['RS', 'ST'], 'TV')], ['QRST', 'QURSTWV']],
+  ])('it obeys a ban that begins on the detour: %j', async (turnRestrictions, expectedPaths) => {
+    const map = {
+      drawing: `
+        P1Q-----------------------------RST2V
+                        U                  W`,
+      cellM: [500, 300],
+      ways: { PQ: {}, QR: {}, QUR: {}, RS: {}, ST: {}, TV: {}, TWV: {} },
+      turnRestrictions,
+    };
+    expect((await planTrip(map)).paths).toEqual(expectedPaths);
+  });
+
+  test.each([
+    [{}, ['QNRS', 'QURS']],
+    [LONG_COMBINATION, ['QNRS']],
+  ])('its last turn and the next count as one hairpin for %j', async (vehicle, expectedPaths) => {
+    const map = {
+      drawing: `
+                                                            N
+
+
+        P1Q
+                                U                           R
+                                                         T2-S`,
+      cellM: [1000, 30],
+      ways: { PQ: {}, QNR: {}, QUR: {}, RS: {}, ST: {} },
+    };
+    expect((await planTrip(map, { vehicle })).paths).toEqual(expectedPaths);
+  });
 });
 
 describe('hidden routes', () => {

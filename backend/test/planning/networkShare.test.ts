@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { planTrip } from '../support/drawnTrip.ts';
 import { DECK } from '../support/restrictedMap.ts';
 import { BYPASS_PATH, DIRECT_PATH, drawBypass } from './maps.ts';
+import { LONG_COMBINATION } from './maps.ts';
 
 function approveRoads(...lines) {
   return lines.map(along => ({ along }));
@@ -67,6 +68,11 @@ describe('a 14 km trip with a gap in the middle', () => {
     expect(hiddenRoutes).toMatchObject([{ violations: [{ rule: 'network_share' }] }]);
   });
 
+  test('takes a long vehicle round a gap of 8% by a loop 60 km deep', async () => {
+    const trip = { segments, vehicle: LONG_COMBINATION };
+    expect((await planTrip(drawGap(800, 60_000), trip)).paths).toEqual(['QUVR']);
+  });
+
   test('gives the best share and its gaps when no way meets the share', async () => {
     const { noRoute } = await planTrip(drawGap(800, 5000), { segments: approveRoads('PQ', 'RS') });
     expect(noRoute).toMatchObject({
@@ -97,18 +103,21 @@ describe('a 14 km trip with a gap in the middle', () => {
   });
 });
 
-test('never pads a route to dilute a gap that every way has', async () => {
-  const map = {
-    drawing: `
+test.each([{}, LONG_COMBINATION])(
+  'never pads a route to dilute a gap that every way has, for %j',
+  async vehicle => {
+    const map = {
+      drawing: `
       P1------Q-R---S---T------2W
                     U---V`,
-    cellM: [400, 10_000],
-    ways: { PQ: {}, QR: {}, RSTW: {}, SUVT: {} },
-  };
-  expect((await planTrip(map, { segments: approveRoads('PQ', 'RSTW', 'SUVT') })).routes).toEqual(
-    [],
-  );
-});
+      cellM: [400, 10_000],
+      ways: { PQ: {}, QR: {}, RSTW: {}, SUVT: {} },
+    };
+    expect(
+      (await planTrip(map, { vehicle, segments: approveRoads('PQ', 'RSTW', 'SUVT') })).routes,
+    ).toEqual([]);
+  },
+);
 
 test.each([
   [{ from: 1, to: 2 }, 'QR'],

@@ -42,15 +42,23 @@ beforeAll(async () => {
 });
 
 /** Without a potential, the search floods the grid. */
-function searchWithBudget(labelCount) {
+function searchWithBudget(labelCount, via = null) {
   const router = new Router(graph, { createPotential: () => ZERO_POTENTIAL });
   const terms = { profile: PROFILE, turnBanMask: 0, rules: getUnrestrictedRules(graph) };
   router.setLabelBudget(labelCount);
-  return { router, route: router.createSearch(stops, terms, IGNORE_NETWORK).findBestRoute() };
+  return {
+    router,
+    route: router.createSearch({ ...stops, via }, terms, IGNORE_NETWORK).findBestRoute(),
+  };
 }
 
 test('restarts a large search, and finds its route within the budget', () => {
   expect(searchWithBudget(1_000_000).route).not.toBeNull();
+});
+
+test('restarts a large search through a via point, and finds both legs', () => {
+  const via = [{ ...stops.destination[0], offsetM: 10 }];
+  expect(searchWithBudget(1_000_000, via).route.legs).toHaveLength(2);
 });
 
 test('gives up when the budget is spent', () => {

@@ -4,7 +4,7 @@ import type { Waypoint } from '../search/goal.ts';
 import type { TripSearch } from '../search/TripSearch.ts';
 import { addRouteAnchors, type RouteAnchors } from './anchors.ts';
 import { MAX_OVERLAP, rankCandidates, toWaypoint, type DetourList } from './candidates.ts';
-import { DetourFinder, type Detour } from './DetourFinder.ts';
+import { DetourFinder } from './DetourFinder.ts';
 import { DetourSearch } from './DetourSearch.ts';
 import { KnownRoutes } from './KnownRoutes.ts';
 import { hasLoop, hasPointlessDetour } from './routeShape.ts';
@@ -18,65 +18,97 @@ const LABEL_BUDGET_PER_EDGE = 12;
 
 type RouteFilter = (route: FoundRoute) => boolean;
 
-function getMaxCost({ costModel }: TripSearch, best: FoundRoute, extraShare: number): number {
+/** What the extra cost of an alternative is a share of. */
+function getComparedCost({ costModel }: TripSearch, best: FoundRoute): number {
   // A charge by the meter dwarfs the cost of driving, so a share of it would admit any detour.
-  const comparedCost =
-    costModel.objective.offNetworkCostPerM > 0
-      ? getPathDurationS(costModel.graph, costModel.terms.profile, best.legs)
-      : best.cost - best.snapCost;
-  return best.cost + extraShare * comparedCost;
+  return costModel.objective.offNetworkCostPerM > 0
+    ? getPathDurationS(costModel.graph, costModel.terms.profile, best.legs)
+    : best.cost - best.snapCost;
 }
 
 function passesWaypoint({ legs }: FoundRoute, { legIndex, directedEdges }: Waypoint): boolean {
   return directedEdges.some(directedEdge => legs[legIndex].edges.includes(directedEdge));
 }
 
-function isDistinctRoute(
-  search: TripSearch,
-  known: KnownRoutes,
-  route: FoundRoute,
-  waypoints: Waypoint[],
-): boolean {
-  return (
-    known.getLargestOverlap(route) <= MAX_OVERLAP &&
-    !hasLoop(search, route, known.routes[0]) &&
-    !waypoints.some(waypoint => hasPointlessDetour(search, route, waypoint))
-  );
-}
+class AlternativeFinder {
+  private readonly anchors: RouteAnchors[] = [];
+  /** Accepted or not. A candidate that one of them passes would give that route again. */
+  private readonly seenRoutes: FoundRoute[];
+  private readonly maxCost: number;
+  private readonly maxGoodCost: number;
 
-function confirmFirstCandidate(
-  search: TripSearch,
-  known: KnownRoutes,
-  candidates: readonly Detour[][],
-  acceptRoute: RouteFilter,
-): FoundRoute | null {
-  const [best] = known.routes;
-  const maxCost = getMaxCost(search, best, MAX_EXTRA_COST_SHARE);
-  const edgeCount = best.legs.reduce((count, leg) => count + leg.edges.length, 0);
-  const labelBudget = LABEL_BUDGET + LABEL_BUDGET_PER_EDGE * edgeCount;
-  const detourSearch = new DetourSearch(search, known, maxCost, labelBudget);
-  const seenRoutes = [...known.routes];
-  for (const detours of candidates) {
-    const waypoints = detours.map(detour => toWaypoint(search, detour));
-    if (seenRoutes.some(route => waypoints.every(waypoint => passesWaypoint(route, waypoint)))) {
-      continue;
-    }
-    const route = detourSearch.findRoute(detours);
-    if (route) {
-      if (
-        route.cost <= maxCost &&
-        isDistinctRoute(search, known, route, waypoints) &&
-        acceptRoute(route)
-      ) {
-        return route;
-      }
-      seenRoutes.push(route);
-    }
-    if (detourSearch.labelBudget <= 0) {
-      break;
-    }
+  constructor(
+    private readonly search: TripSearch,
+    private readonly known: KnownRoutes,
+    private readonly best: FoundRoute,
+    private readonly acceptRoute: RouteFilter,
+  ) {
+    const comparedCost = getComparedCost(search, best);
+    this.seenRoutes = [best];
+    this.maxCost = best.cost + MAX_EXTRA_COST_SHARE * comparedCost;
+    this.maxGoodCost = best.cost + GOOD_EXTRA_COST_SHARE * comparedCost;
   }
-  return null;
+
+  findRoutes(): FoundRoute[] {
+    this.addKnownRoute(this.best);
+    const detours = this.findDetours();
+    const second = this.findRoute(detours, this.maxCost);
+    if (!second) {
+      return [];
+    }
+    this.addKnownRoute(second);
+    const third =
+      this.findRoute(detours, this.maxGoodCost) ?? this.findRoute(this.findDetours(), this.maxCost);
+    return third ? [second, third] : [second];
+  }
+
+  private addKnownRoute(route: FoundRoute): void {
+    this.known.add(route);
+    addRouteAnchors(this.search, this.known, this.anchors);
+  }
+
+  private findDetours(): DetourList {
+    const { search, known, anchors } = this;
+    const detours = this.best.legs.flatMap((_, legIndex) =>
+      new DetourFinder({ search, known, anchors, legIndex }, this.maxCost).findDetours(),
+    );
+    return { detours, seededRouteCount: known.routes.length };
+  }
+
+  /** Searches the candidates in turn, until one gives an acceptable route. */
+  private findRoute(detourList: DetourList, maxEstimatedCost: number): FoundRoute | null {
+    const { search, known, seenRoutes } = this;
+    const edgeCount = this.best.legs.reduce((count, leg) => count + leg.edges.length, 0);
+    const labelBudget = LABEL_BUDGET + LABEL_BUDGET_PER_EDGE * edgeCount;
+    const detourSearch = new DetourSearch(search, known, this.maxCost, labelBudget);
+    for (const detours of rankCandidates(detourList, known, this.anchors, maxEstimatedCost)) {
+      const waypoints = detours.map(detour => toWaypoint(search, detour));
+      const isSeen = seenRoutes.some(seen =>
+        waypoints.every(waypoint => passesWaypoint(seen, waypoint)),
+      );
+      const route = isSeen ? null : detourSearch.findRoute(detours);
+      if (route) {
+        seenRoutes.push(route);
+        if (this.isAcceptable(route, waypoints)) {
+          return route;
+        }
+      }
+      if (detourSearch.labelBudget <= 0) {
+        break;
+      }
+    }
+    return null;
+  }
+
+  private isAcceptable(route: FoundRoute, waypoints: readonly Waypoint[]): boolean {
+    return (
+      route.cost <= this.maxCost &&
+      this.known.getLargestOverlap(route) <= MAX_OVERLAP &&
+      !hasLoop(this.search, route, this.best) &&
+      !waypoints.some(waypoint => hasPointlessDetour(this.search, route, waypoint)) &&
+      this.acceptRoute(route)
+    );
+  }
 }
 
 /**
@@ -89,42 +121,8 @@ export function findAlternatives(
   acceptRoute: RouteFilter = () => true,
 ): FoundRoute[] {
   const known = new KnownRoutes(search.buffers.routeMasks);
-  const anchors: RouteAnchors[] = [];
-
-  function addKnownRoute(route: FoundRoute): void {
-    known.add(route);
-    addRouteAnchors(search, known, anchors);
-  }
-
-  function findDetours(): DetourList {
-    const maxCost = getMaxCost(search, best, MAX_EXTRA_COST_SHARE);
-    const detours = best.legs.flatMap((_, legIndex) =>
-      new DetourFinder({ search, known, anchors, legIndex }, maxCost).findDetours(),
-    );
-    return { detours, seededRouteCount: known.routes.length };
-  }
-
-  function findRoute(detours: DetourList, extraShare: number): FoundRoute | null {
-    const candidates = rankCandidates(
-      detours,
-      known,
-      anchors,
-      getMaxCost(search, best, extraShare),
-    );
-    return confirmFirstCandidate(search, known, candidates, acceptRoute);
-  }
-
   try {
-    addKnownRoute(best);
-    const detours = findDetours();
-    const second = findRoute(detours, MAX_EXTRA_COST_SHARE);
-    if (!second) {
-      return [];
-    }
-    addKnownRoute(second);
-    const third =
-      findRoute(detours, GOOD_EXTRA_COST_SHARE) ?? findRoute(findDetours(), MAX_EXTRA_COST_SHARE);
-    return third ? [second, third] : [second];
+    return new AlternativeFinder(search, known, best, acceptRoute).findRoutes();
   } finally {
     known.release();
   }

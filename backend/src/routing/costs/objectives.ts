@@ -46,7 +46,7 @@ export const FEWEST_OFF_NETWORK_METERS: Objective = {
   potentialWeight: 1,
 };
 
-/** Its route is never driven, so only the number of closures needs to be the least. */
+/** Its route is never driven, so it needs no allowances, and only the closures must be fewest. */
 export const FEWEST_CLOSURES: Objective = {
   ...PREFER_NETWORK,
   allowanceM: 0,

@@ -12,7 +12,7 @@ import { getRecentTurnDeg } from './recentTurn.ts';
 import type { SearchBuffers } from './SearchBuffers.ts';
 import type { StopPosition } from './stops.ts';
 
-/** With less slack than this in its weighted potential, a search comes back to most turns. */
+/** When the weight adds less than this to an estimate, most deferred turns are expanded anyway. */
 const MIN_DEFERRING_SLACK = 60;
 
 export type SearchOutcome = Label | 'no_route' | 'label_limit';
@@ -35,8 +35,9 @@ export class PathSearch {
   reopensLabels = true;
   /** Up to this distance from the origin, the metric overstates the cost and every road is searched. */
   exhaustiveM: number;
+  /** A label is dropped when its cost and its estimate add up to this. */
   maxCost = Infinity;
-  /** The labels whose edge begins at a stop or inside the first allowance, parents first. */
+  /** The labels whose edge begins at the origin or inside the first allowance, parents first. */
   readonly departureLabels: Label[] = [];
   private readonly minDeferringEstimate: number;
   private readonly graph: RoadGraph;
