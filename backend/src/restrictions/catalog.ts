@@ -56,30 +56,25 @@ export interface OverlayQuery {
   zoom: number;
 }
 
-/** The records that one vehicle's flags were derived from. */
-interface FlagInputs {
-  fleetRevision: number;
-  permit: TripTerms['permit'];
-  /** Of the map structures that the permit names, and that the fleet has not adopted. */
-  mapStructureEdges: number[];
-}
-
 interface CachedRules {
   rules: TripRules;
   flagsKey: string;
   coverageKey: string;
   fleetId: string;
-  inputs: FlagInputs;
+  fleetRevision: number;
+  permit: TripTerms['permit'];
 }
 
-/** The edges whose flags may differ between the two inputs. Null when any edge's may. */
-function findStaleEdges(fleet: FleetRestrictions, previous: FlagInputs, current: FlagInputs) {
+/** The edges whose fleet structures changed after `cached` was built. Null when more changed. */
+function findStaleEdges(
+  fleet: FleetRestrictions,
+  cached: CachedRules,
+  permit: TripTerms['permit'],
+) {
   // A permit that is deleted and created again repeats its id and version.
-  if (!isDeepStrictEqual(previous.permit, current.permit)) {
-    return null;
-  }
-  const changedEdges = fleet.findChangedEdges(previous.fleetRevision);
-  return changedEdges && changedEdges.concat(previous.mapStructureEdges, current.mapStructureEdges);
+  return isDeepStrictEqual(cached.permit, permit)
+    ? fleet.findChangedEdges(cached.fleetRevision)
+    : null;
 }
 
 function getCapacity(maxBytes: number, bytesPerEntry: number): number {
@@ -156,7 +151,7 @@ export class RestrictionCatalog {
     const { fleetId, vehicle, permit, networks } = terms;
     const key = JSON.stringify([fleetId, permit.id, permit.version, networks, vehicle]);
     let cached = this.tripRules.get(key);
-    if (cached?.inputs.fleetRevision !== this.getFleet(fleetId).revision) {
+    if (cached?.fleetRevision !== this.getFleet(fleetId).revision) {
       cached = this.buildTripRules(terms, cached);
       this.tripRules.set(key, cached);
     }
@@ -237,9 +232,8 @@ export class RestrictionCatalog {
       .filter(owner => owner.hasLimits)
       .map(owner => owner.getLayer().limits);
     const conditionsById = new Map(permit.conditions.map(entry => [entry.structureId, entry]));
-    const unadoptedIds = [...permit.excludedStructureIds, ...conditionsById.keys()].filter(
-      id => !fleet.structures.hasStructure(id),
-    );
+    const namedIds = [...permit.excludedStructureIds, ...conditionsById.keys()];
+    const unadoptedIds = namedIds.filter(id => !fleet.structures.hasStructure(id));
     const mapStructures = bindMapStructures(graph, unadoptedIds);
     const context = {
       graph,
@@ -247,19 +241,25 @@ export class RestrictionCatalog {
       excludedIds: new Set(permit.excludedStructureIds),
       conditionsById,
       structureIndexes: [fleet.structures, mapStructures].filter(index => index.edgeCount > 0),
+      namedMapEdges: [...bindMapStructures(graph, namedIds).getEdges()],
       limitIndexes: [coverage.bans, ...limitIndexes].filter(index => index.edgeCount > 0),
       coverage,
       isEnclosed: getEnclosedEdges(graph),
     };
-    const mapStructureEdges = [...mapStructures.getEdges()];
-    const inputs = { fleetRevision: fleet.revision, permit, mapStructureEdges };
-    const staleEdges = previous && findStaleEdges(fleet, previous.inputs, inputs);
+    const staleEdges = previous && findStaleEdges(fleet, previous, permit);
     const flags = this.getSharedFlags(
       staleEdges
         ? updateRuleFlags(context, previous.rules.flags, staleEdges)
         : buildRuleFlags(context),
     );
     const rules = new TripRules(context, flags, networks, selection.networksNeedingSource);
-    return { rules, flagsKey: flags.key, coverageKey, fleetId, inputs };
+    return {
+      rules,
+      flagsKey: flags.key,
+      coverageKey,
+      fleetId,
+      fleetRevision: fleet.revision,
+      permit,
+    };
   }
 }

@@ -1,6 +1,6 @@
 import { randomLcg } from 'd3-random';
 import { expect, it } from 'vitest';
-import { RestrictionCatalog } from '../../src/restrictions/index.ts';
+import { RestrictionCatalog, RuleFlag } from '../../src/restrictions/index.ts';
 import { toMapStructure } from '../../src/roads/index.ts';
 import { pickItem } from '../audit/randomTrips.ts';
 import { importDrawnMap } from '../support/drawnMap.ts';
@@ -16,6 +16,15 @@ import { drawDividedRoad, drawFlyover, drawRoad } from './maps.ts';
 const EDIT_COUNT = 300;
 /** Unknown clearances and ratings matter to this vehicle. */
 const VEHICLE = { ...RIGID_TRUCK, heightM: 4.6, grossMassT: 60 };
+const BRIDGE_AND_SIDE_ROAD = {
+  drawing: `
+    A---B-C-------D-------E
+
+                  1
+
+                  F`,
+  ways: { AB: {}, BC: { bridge: 'yes' }, CDE: {}, DF: {} },
+};
 
 /** Applies one random edit to `records`, and returns it as a partial update. */
 function editRecords(random, map, structureIds, records) {
@@ -65,4 +74,17 @@ it.each([
       expect(updated.getTripRules(terms).flags).toEqual(rebuilt.getTripRules(terms).flags);
     }
   }
+});
+
+it('keeps an excluded map bridge closed after the fleet moves its copy to another road', async () => {
+  const map = await importDrawnMap(BRIDGE_AND_SIDE_ROAD);
+  const { id } = toMapStructure(map.graph, 0);
+  const permit = { ...HPMV_PERMIT, excludedStructureIds: [id] };
+  const terms = { fleetId: FLEET_ID, vehicle: RIGID_TRUCK, permit, networks: permit.networks };
+  const catalog = new RestrictionCatalog(map.graph);
+  const structures = [{ id, at: '1', kind: 'bridge' }];
+  catalog.updateFleet(FLEET_ID, createUpdate(map, { isFullSnapshot: true, structures }));
+
+  const { flags } = catalog.getTripRules(terms);
+  expect(flags[map.getDirectedEdge('BC')]).toBe(RuleFlag.ClosedByStructure);
 });

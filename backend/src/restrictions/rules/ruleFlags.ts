@@ -184,17 +184,21 @@ export function buildRuleFlags(context: TripContext): KeyedFlags {
   addEnclosedRoadFlags(context, flags);
   addNetworkLimitFlags(context, flags);
   const boundEdges = context.structureIndexes.map(index => [...index.getEdges()]);
-  setEdgeFlags(context, flags, findUncertainEdges(context).concat(...boundEdges));
+  setEdgeFlags(
+    context,
+    flags,
+    findUncertainEdges(context).concat(context.namedMapEdges, ...boundEdges),
+  );
   return { flags, key: hashArray(flags) };
 }
 
-/** `previousFlags` must be of a context that differs from `context` on `changedEdges` alone. */
+/** `previousFlags` must be of a context that differs only in the fleet's structures on `changedEdges`. */
 export function updateRuleFlags(
   context: TripContext,
   previousFlags: Uint8Array,
   changedEdges: readonly number[],
 ): KeyedFlags {
   const flags = previousFlags.slice();
-  setEdgeFlags(context, flags, changedEdges);
+  setEdgeFlags(context, flags, context.namedMapEdges.concat(changedEdges));
   return { flags, key: hashArray(flags) };
 }

@@ -13,6 +13,8 @@ export interface TripContext {
   conditionsById: ReadonlyMap<string, PermitCondition>;
   /** The fleet's structures, and the map structures that the permit names. */
   structureIndexes: StructureIndex[];
+  /** Of the map structures that the permit names. Its terms hold there after a fleet moves its copy. */
+  namedMapEdges: number[];
   /** Bans of the counted networks; heights and dangerous-goods bans of every network. */
   limitIndexes: SpanIndex<NetworkLimitSpan>[];
   coverage: NetworkCoverage;
