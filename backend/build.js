@@ -88,5 +88,10 @@ export async function buildBundles(entryNames) {
     banner: { js: header + REQUIRE_DEFINITION },
     write: false,
   });
-  await Promise.all(outputFiles.map(writeFileAtomically));
+  await Promise.all(outputFiles.map(writeFileAtomically)).catch(cause => {
+    throw new Error(
+      `Cannot write to backend/dist (${cause.code}). Run "npm run build:backend" with write access.`,
+      { cause },
+    );
+  });
 }

@@ -74,3 +74,9 @@ it('fails, and does not run the previous bundle, when the sources do not compile
   await writeProjectFiles({ 'core/src/text.ts': 'export const text = ;' });
   await expect(runPrintCommand()).rejects.toMatchObject({ code: 1, stdout: '' });
 });
+
+it('names the build command when it cannot write the bundle', async () => {
+  await rm(join(directory, 'backend/dist'), { recursive: true });
+  await writeProjectFiles({ 'backend/dist': 'not a directory' });
+  await expect(runPrintCommand()).rejects.toThrow('npm run build:backend');
+});

@@ -5,7 +5,9 @@ import { OperatorError } from '../errors.ts';
 type ErrorClass = new (...parameters: never[]) => Error;
 
 /**
- * Runs `command` with the settings of .env, if that exists. Prints an `OperatorError` or one of `inputErrors` as a message. Other errors keep their stack. */
+ * Runs `command` with the settings of .env, if that exists. Prints an `OperatorError` or one of
+ * `inputErrors` as a message. Other errors keep their stack.
+ */
 export async function runCommand(
   command: () => Promise<void>,
   inputErrors: ErrorClass[] = [],

@@ -3,9 +3,10 @@ import type { RegionVersion } from '../db/regionVersions.ts';
 import {
   findMapStructuresByName,
   findMapStructuresInBox,
-  getEnclosedEdges,
+  getMapRecordIndex,
   isLineUnmatched,
 } from '../restrictions/index.ts';
+import { getEdgeShapes } from '../routing/costs/edgeShapes.ts';
 import { getHairpinOffsets, getUnrestrictedRules } from '../routing/index.ts';
 import { calculateRoutes, checkRoute, traceCorridor } from './planningTasks.ts';
 import type { CacheKeys } from './protocol.ts';
@@ -53,7 +54,8 @@ function isSegmentUnmatched(
 /** Also derives what depends on the graph alone, so that no request waits for it. */
 async function preloadRegion(cache: WorkerCache, region: Region): Promise<void> {
   const { graph } = await cache.loadRegion(region);
-  getEnclosedEdges(graph);
+  getMapRecordIndex(graph);
+  getEdgeShapes(graph);
   getHairpinOffsets(graph);
   getUnrestrictedRules(graph);
 }
