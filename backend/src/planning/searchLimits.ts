@@ -1,7 +1,7 @@
 /** Bounds the work of one request, so that no trip can hold a worker for long. */
 import type { Router } from '../routing/index.ts';
 
-/** For finding the routes: a few seconds of search, and about 90 MB of labels. */
+/** For finding the routes: about ten seconds of search, and 300 MB of labels. */
 export const ROUTE_LABEL_BUDGET = 2_000_000;
 /** For the hidden routes, and again for explaining a missing route. */
 export const EXPLANATION_LABEL_BUDGET = 100_000;

@@ -25,6 +25,8 @@ const RESTARTS = [
   { zoneEdgeCount: 10_000, maxLabelCount: 200_000, minPotentialWeight: 1.25 },
   { zoneEdgeCount: 100_000, maxLabelCount: Infinity, minPotentialWeight: 1.25 },
 ];
+/** Reaching a via point from its far side can take a long loop, which the potential leaves out. */
+const MIN_VIA_ZONE_EDGE_COUNT = 300;
 
 const DESTINATION_BUFFER_INDEX = 0;
 const VIA_BUFFER_INDEX = 1;
@@ -114,8 +116,9 @@ export class TripSearch {
     zoneEdgeCount: number,
   ): PathSearch {
     const destinationGoal = this.getDestinationGoal(zoneEdgeCount);
+    const viaZoneEdgeCount = Math.max(MIN_VIA_ZONE_EDGE_COUNT, zoneEdgeCount);
     this.stopGoals = via
-      ? [this.createStopGoal(via, destinationGoal, zoneEdgeCount), destinationGoal]
+      ? [this.createStopGoal(via, destinationGoal, viaZoneEdgeCount), destinationGoal]
       : [destinationGoal];
     const search = new PathSearch(this.costModel, this.metric, this.buffers);
     search.addOrigins(origin, drivenM, this.stopGoals[0]);
