@@ -11,6 +11,8 @@ import { createRandomRecords, loadRecords, pickPosition } from './randomTrips.ts
 import { RawMap } from './RawMap.ts';
 
 const MAP_COUNT = Number(process.env.RANDOM_MAP_COUNT ?? 20);
+/** In these, a route's last junctions make less progress than they cost. */
+const REGRESSION_SEEDS = [71, 332];
 const TRIPS_PER_MAP = 5;
 /** The length of primary road that costs as much as the sharpest turn on a grid. */
 const MAX_TURN_COST_M = 350;
@@ -63,7 +65,7 @@ describe('alternatives on random maps', () => {
   const listLabels = isFaulty => outcomes.filter(isFaulty).map(({ label }) => label);
 
   beforeAll(async () => {
-    for (let seed = 0; seed < MAP_COUNT; seed++) {
+    for (const seed of new Set([...Array(MAP_COUNT).keys(), ...REGRESSION_SEEDS])) {
       outcomes.push(...(await planUniformTrips(seed)));
     }
   });

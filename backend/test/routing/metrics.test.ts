@@ -54,6 +54,23 @@ describe.each([1, 2, 3, 4, 5, 6, 7, 8])('a random graph with seed %i', seed => {
     }
   });
 
+  test('has exact potentials up to their cost limit, and none too low beyond it', () => {
+    const { graph, random, pickNode } = createRandomGraph(seed);
+    const metric = createMetric(
+      graph,
+      Float32Array.from(graph.headNode, () => pickCost(random)),
+    );
+    const seeds = { nodes: [pickNode(), pickNode()], costs: [0, 40] };
+    const maxCost = 120;
+    const potential = new HierarchyPotential(graph.hierarchy);
+    potential.setSeeds(metric, seeds, 'to_seeds', maxCost);
+    const expectedCosts = computeReferenceCosts(graph, metric.edgeCosts, seeds, 'to_seeds');
+    const limitCost = cost => Math.min(cost, maxCost + 1);
+    expect(expectedCosts.map((_, node) => limitCost(potential.getCost(node)))).toEqual(
+      expectedCosts.map(limitCost),
+    );
+  });
+
   test('has the same metric after partial updates as after a full customization', () => {
     const { graph, random } = createRandomGraph(seed);
     const metric = createMetric(

@@ -1,14 +1,12 @@
 import { getEdge, reverseDirectedEdge, type RoadGraph } from '../../roads/index.ts';
 import type { FoundLeg } from '../search/foundRoute.ts';
-import { estimateRemainingCost } from '../search/goal.ts';
 import type { Label } from '../search/label.ts';
 import type { TripSearch } from '../search/TripSearch.ts';
 import type { KnownRoutes } from './KnownRoutes.ts';
+import { measureSeedCosts } from './seedCosts.ts';
 
 /** A leg with more edges than this has about this many anchors, and not one at every junction. */
 const ANCHOR_COUNT = 32;
-/** Breaks the tie between the anchors along a route in favor of the one nearest a detour. */
-const SEED_COST_DISCOUNT = 0.96;
 const ON_JUNCTION_TOLERANCE_M = 2;
 
 /** A point of a known route at which a detour can fork or rejoin, with totals from the origin. */
@@ -19,7 +17,7 @@ export interface Anchor {
   /** Where a search that forks here starts. */
   label: Label;
   cost: number;
-  /** `cost` without turns. Between two anchors it grows by less than the metric would charge. */
+  /** About `cost` without turns. See seedCosts.ts. */
   seedCost: number;
   distanceM: number;
   /** By known route. */
@@ -103,23 +101,6 @@ function indexJunctions(
   return junctions;
 }
 
-/** Of the steps from `startIndex` up to `endIndex`, each at the lower of its own and its metric cost. */
-function sumLeastCosts(
-  { costModel, metric }: TripSearch,
-  { edges, lengthsM, costs }: FoundLeg,
-  startIndex: number,
-  endIndex: number,
-): number {
-  let sum = 0;
-  for (let index = startIndex; index < endIndex; index++) {
-    if (lengthsM[index] > 0) {
-      const drivenShare = lengthsM[index] / costModel.graph.lengthM[getEdge(edges[index])];
-      sum += Math.min(costs[index], drivenShare * metric.edgeCosts[edges[index]]);
-    }
-  }
-  return sum;
-}
-
 function createLegAnchors(
   search: TripSearch,
   known: KnownRoutes,
@@ -127,28 +108,18 @@ function createLegAnchors(
   startSeedCost: number,
 ): LegAnchors {
   const { graph } = search.costModel;
-  const goal = search.stopGoals[legIndex];
   const routeIndex = known.routes.length - 1;
   const leg = known.routes[routeIndex].legs[legIndex];
-  const { edges, steps } = leg;
+  const { edges } = leg;
   const spacingM = edges.length > ANCHOR_COUNT ? known.routes[0].distanceM / ANCHOR_COUNT : 0;
-  const all = [createAnchor(leg, routeIndex, 0, startSeedCost)];
-  let previousRemainingCost = Infinity;
-  for (const index of [...selectAnchorSteps(graph, leg, spacingM), edges.length - 1]) {
-    const previous = all[all.length - 1];
-    const { directedEdge, position } = steps[index];
-    const stretchCost = sumLeastCosts(search, leg, previous.stepCount, index + 1);
-    const remainingCost = position
-      ? Infinity
-      : estimateRemainingCost(goal, directedEdge, graph.headNode[directedEdge]);
-    // A route that turn rules lead astray makes less progress than it costs.
-    const progress = remainingCost < Infinity ? previousRemainingCost - remainingCost : Infinity;
-    const seedCost =
-      previous.seedCost +
-      SEED_COST_DISCOUNT * Math.max(-stretchCost, Math.min(stretchCost, progress));
-    all.push(createAnchor(leg, routeIndex, index + 1, seedCost));
-    previousRemainingCost = remainingCost;
-  }
+  const stepCounts = [
+    0,
+    ...selectAnchorSteps(graph, leg, spacingM).map(index => index + 1),
+    edges.length,
+  ];
+  const all = measureSeedCosts(search, leg, legIndex, stepCounts).map((seedCost, index) =>
+    createAnchor(leg, routeIndex, stepCounts[index], startSeedCost + seedCost),
+  );
   return { all, junctions: indexJunctions(graph, leg, all), spacingM };
 }
 

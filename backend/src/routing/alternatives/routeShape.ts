@@ -61,6 +61,12 @@ export function hasPointlessDetour(
   }
   const startNode = metric.headNode[edges[first]];
   const endNode = metric.headNode[edges[last]];
-  buffers.forkPotential.setSeeds(metric, { nodes: [startNode], costs: [0] }, 'from_seeds');
-  return windowCost > MAX_WINDOW_STRETCH * buffers.forkPotential.getCost(endNode);
+  const minDirectCost = windowCost / MAX_WINDOW_STRETCH;
+  buffers.forkPotential.setSeeds(
+    metric,
+    { nodes: [startNode], costs: [0] },
+    'from_seeds',
+    minDirectCost,
+  );
+  return buffers.forkPotential.getCost(endNode) < minDirectCost;
 }

@@ -54,7 +54,13 @@ export class HierarchyPotential implements Potential {
     this.seedIndexes = new Int32Array(rankCount);
   }
 
-  setSeeds(metric: Metric, seeds: Seeds, direction: 'to_seeds' | 'from_seeds'): void {
+  /** A cost above `maxCost` may be overstated. A low limit spares the top of the hierarchy. */
+  setSeeds(
+    metric: Metric,
+    seeds: Seeds,
+    direction: 'to_seeds' | 'from_seeds',
+    maxCost = Infinity,
+  ): void {
     const { states, costs, touchedRanks } = this;
     for (let index = 0; index < this.touchedCount; index++) {
       states[touchedRanks[index]] = RankState.Untouched;
@@ -69,7 +75,8 @@ export class HierarchyPotential implements Potential {
       }
     }
     const isToSeeds = direction === 'to_seeds';
-    this.propagateSeeds(isToSeeds ? metric.downwardCosts : metric.upwardCosts);
+    this.propagateSeeds(isToSeeds ? metric.downwardCosts : metric.upwardCosts, maxCost);
+    this.finalizeUnreachedRanks();
     this.evaluationCosts = isToSeeds ? metric.upwardCosts : metric.downwardCosts;
   }
 
@@ -112,12 +119,16 @@ export class HierarchyPotential implements Potential {
     }
   }
 
-  private propagateSeeds(arcCosts: Float32Array): void {
+  private propagateSeeds(arcCosts: Float32Array, maxCost: number): void {
     const { firstArc, arcHead } = this.hierarchy;
     const { costs, seedIndexes, touchedRanks } = this;
     for (let index = this.touchedCount - 1; index >= 0; index--) {
       const rank = touchedRanks[index];
       const rankCost = costs[rank];
+      if (rankCost > maxCost) {
+        costs[rank] = Infinity;
+        continue;
+      }
       const seedIndex = seedIndexes[rank];
       const endArc = firstArc[rank + 1];
       for (let arc = firstArc[rank]; arc < endArc; arc++) {
@@ -128,6 +139,18 @@ export class HierarchyPotential implements Potential {
           seedIndexes[head] = seedIndex;
         }
       }
+    }
+  }
+
+  /** A rank needs no evaluation when its cost and those of all its ancestors are infinite. */
+  private finalizeUnreachedRanks(): void {
+    const { states, costs, touchedRanks } = this;
+    for (
+      let index = 0;
+      index < this.touchedCount && costs[touchedRanks[index]] === Infinity;
+      index++
+    ) {
+      states[touchedRanks[index]] = RankState.Final;
     }
   }
 

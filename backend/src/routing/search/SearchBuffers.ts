@@ -10,7 +10,7 @@ export class SearchBuffers {
   readonly queue = new LabelQueue();
   /** How many more labels the restarted searches may create in all. */
   labelBudget = Infinity;
-  /** Costs from and to the known routes. Once the detours are listed, their searches reuse them. */
+  /** Costs from and to the known routes. Outside `DetourFinder`, they serve short queries. */
   readonly forkPotential: HierarchyPotential;
   readonly rejoinPotential: HierarchyPotential;
   /** By directed edge: a bit for each of those routes that uses it. */
