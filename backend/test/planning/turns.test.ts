@@ -124,6 +124,10 @@ describe('tight turns', () => {
     );
   });
 
+  test.each(['Q', 'R'])('does not open a hairpin bend for a via point on its corner %s', async via => {
+    expect((await planTrip(SWITCHBACK, { vehicle: LONG_COMBINATION, via })).routes).toEqual([]);
+  });
+
   test('takes a rigid truck round a hairpin bend', async () => {
     expect((await planTrip(SWITCHBACK)).paths).toEqual(['QR']);
   });

@@ -19,6 +19,8 @@ import {
 export const HAIRPIN_ANGLE_DEG = 150;
 /** Reversing within this length of road means a radius under 10 m. */
 const HAIRPIN_LENGTH_M = 25;
+/** A via point often snaps to a corner, so a hairpin recorded exactly there would be on neither leg. */
+const CORNER_MARGIN_M = 2;
 
 /** Of 110 degrees. Segments that all differ by less cannot turn through a hairpin. */
 const OPPOSED_ANGLE_COTANGENT = -0.36;
@@ -88,7 +90,7 @@ function findEdgeHairpins(graph: RoadGraph, edge: number): number[] {
       windowAngleDeg -= bends[windowStart++].angleDeg;
     }
     if (Math.abs(windowAngleDeg) >= HAIRPIN_ANGLE_DEG) {
-      offsetsM.push(offsetM);
+      offsetsM.push(Math.max(offsetM / 2, offsetM - CORNER_MARGIN_M));
     }
   }
   return offsetsM;
