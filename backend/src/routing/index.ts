@@ -2,6 +2,7 @@ export { findAlternatives } from './alternatives/findAlternatives.ts';
 export { visitBlockedRoutes } from './blockedRoutes.ts';
 export type { SearchTerms } from './costs/CostModel.ts';
 export { createDrivingProfile } from './costs/drivingProfile.ts';
+export { getEdgeShapes } from './costs/edgeShapes.ts';
 export { getHairpinOffsets } from './costs/hairpins.ts';
 export * from './costs/objectives.ts';
 export { getPathDurationS } from './costs/pathDuration.ts';

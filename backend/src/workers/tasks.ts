@@ -6,8 +6,7 @@ import {
   getMapRecordIndex,
   isLineUnmatched,
 } from '../restrictions/index.ts';
-import { getEdgeShapes } from '../routing/costs/edgeShapes.ts';
-import { getHairpinOffsets, getUnrestrictedRules } from '../routing/index.ts';
+import { getEdgeShapes, getHairpinOffsets, getUnrestrictedRules } from '../routing/index.ts';
 import { calculateRoutes, checkRoute, traceCorridor } from './planningTasks.ts';
 import type { CacheKeys } from './protocol.ts';
 import { prepareStructureImport } from './structureImportTask.ts';

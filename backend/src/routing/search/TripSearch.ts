@@ -182,7 +182,7 @@ export class TripSearch {
     zone.build(positions, zoneEdgeCount);
     const potential = buffers.getGoalPotential(bufferIndex);
     potential.setSeeds(this.metric, zone.frontier, 'to_seeds');
-    const allowsTurnBack = next === null && this.stops.allowsViaTurnBack;
+    const allowsTurnBack = next === null && this.stops.via !== null && this.stops.allowsViaTurnBack;
     return { positions, waypoint: null, zone, potential, allowsTurnBack, next };
   }
 }

@@ -8,8 +8,6 @@ export const AccessPhase = {
   Forbidden: 3,
 } as const;
 
-export const ACCESS_PHASE_COUNT = Object.keys(AccessPhase).length;
-
 export function getNextAccessPhase(phase: number, isLocalAccess: boolean): number {
   if (isLocalAccess) {
     return phase === AccessPhase.Through ? AccessPhase.Entering : phase;
