@@ -78,6 +78,14 @@ function prepareStatements(queryable: Queryable, category: PlaceCategory, termCo
   };
 }
 
+/** Any other common name, such as "Sandy Creek", can begin a locality's name, which ranks higher. */
+function isCommonStreetName(exactMatches: Place[]): boolean {
+  return (
+    exactMatches.length >= MAX_CANDIDATES_PER_CONDITION &&
+    exactMatches.every(({ kind }) => kind === 'street' || kind === 'address')
+  );
+}
+
 export function createCandidateSelector(queryable: Queryable) {
   const statementsByTermCount: Record<PlaceCategory, ReturnType<typeof prepareStatements>[]> = {
     addresses: [],
@@ -104,7 +112,7 @@ export function createCandidateSelector(queryable: Queryable) {
     if (terms.length > 1) {
       const names = joinWords(terms.map(term => term.equivalents));
       const exactMatches = await statements.exact.execute({ ...parameters, names });
-      if (exactMatches.length >= MAX_CANDIDATES_PER_CONDITION) {
+      if (isCommonStreetName(exactMatches)) {
         return exactMatches;
       }
     }

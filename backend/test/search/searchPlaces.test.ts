@@ -43,6 +43,10 @@ const PLACES = [
   ...Array.from({ length: 50 }, (_, index) =>
     createPlace('Queen Street', 'street', null, -40 - index / 10),
   ),
+  ...Array.from({ length: 50 }, (_, index) =>
+    createPlace('Sandy Creek', 'site', null, -40 - index / 10),
+  ),
+  createPlace('Sandy Creek North', 'locality', null),
 ];
 
 let testDatabase;
@@ -110,6 +114,11 @@ describe('the first result', () => {
 
   it('is the nearest of a name that more places have than a query selects', async () => {
     expect((await runSearch('queen st', { lat: -44.9, lon: 175 }))[0].lat).toBe(-44.9);
+  });
+
+  it('is a nearby locality with a longer name when many distant sites have the exact name', async () => {
+    const [place] = await runSearch('sandy creek', { lat: -38, lon: 175 });
+    expect(place.name).toBe('Sandy Creek North');
   });
 
   it.each([-37, -39])('is the nearer of two equal names from latitude %i', async lat => {
