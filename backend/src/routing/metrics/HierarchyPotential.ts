@@ -61,19 +61,8 @@ export class HierarchyPotential implements Potential {
     direction: 'to_seeds' | 'from_seeds',
     maxCost = Infinity,
   ): void {
-    const { states, costs, touchedRanks } = this;
-    for (let index = 0; index < this.touchedCount; index++) {
-      states[touchedRanks[index]] = RankState.Untouched;
-    }
-    this.touchedCount = 0;
-    for (let index = 0; index < seeds.nodes.length; index++) {
-      const rank = this.hierarchy.nodeRank[seeds.nodes[index]];
-      this.reachAncestors(rank);
-      if (seeds.costs[index] < costs[rank]) {
-        costs[rank] = seeds.costs[index];
-        this.seedIndexes[rank] = index;
-      }
-    }
+    this.resetRanks();
+    this.addSeeds(seeds);
     const isToSeeds = direction === 'to_seeds';
     this.propagateSeeds(isToSeeds ? metric.downwardCosts : metric.upwardCosts, maxCost);
     this.finalizeUnreachedRanks();
@@ -94,6 +83,25 @@ export class HierarchyPotential implements Potential {
   /** The cheapest seed of a rank whose cost has been evaluated and is finite. */
   getSeedIndex(rank: number): number {
     return this.seedIndexes[rank];
+  }
+
+  private resetRanks(): void {
+    const { states, touchedRanks } = this;
+    for (let index = 0; index < this.touchedCount; index++) {
+      states[touchedRanks[index]] = RankState.Untouched;
+    }
+    this.touchedCount = 0;
+  }
+
+  private addSeeds({ nodes, costs }: Seeds): void {
+    for (let index = 0; index < nodes.length; index++) {
+      const rank = this.hierarchy.nodeRank[nodes[index]];
+      this.reachAncestors(rank);
+      if (costs[index] < this.costs[rank]) {
+        this.costs[rank] = costs[index];
+        this.seedIndexes[rank] = index;
+      }
+    }
   }
 
   /** Stacks `rank` and its ancestors, up to the first that has `endState`. Returns their count. */
