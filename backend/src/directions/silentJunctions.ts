@@ -2,7 +2,7 @@
  * Remembers the junctions that need no instruction. They are most of a route, routes share them, and
  * deciding one reads the records of every side road.
  */
-import { memoizeByObject } from '../restrictions/index.ts';
+import { memoizeByObject } from '../memoize.ts';
 import type { RoadGraph } from '../roads/index.ts';
 import { hasBearing, type MeasuredLeg } from './measuredLeg.ts';
 

@@ -11,7 +11,6 @@ export {
   findMapStructuresInBox,
 } from './mapStructures.ts';
 export { isLineUnmatched } from './matching/matchLine.ts';
-export { memoizeByObject } from './memoize.ts';
 export type { NetworkData, NetworkFeature } from './networks/networkData.ts';
 export { MATCHER_VERSION, matchNetwork, type NetworkMatch } from './networks/networkMatch.ts';
 export * from './reports/bindingReport.ts';

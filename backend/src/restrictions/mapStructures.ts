@@ -16,7 +16,7 @@ import {
 import { getSynonyms, toSearchWords } from '../search/searchWords.ts';
 import { bindStructure, type BoundSpan } from './binding/bindStructure.ts';
 import { StructureIndex } from './binding/structureIndex.ts';
-import { memoizeByObject } from './memoize.ts';
+import { memoizeByObject } from '../memoize.ts';
 
 const MAX_BOX_RESULTS = 500;
 const MAX_NAME_RESULTS = 30;

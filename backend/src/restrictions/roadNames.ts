@@ -1,6 +1,6 @@
 import { getRoadLabel, getString, NO_STRING, type RoadGraph } from '../roads/index.ts';
 import { getSynonyms, toSearchWords } from '../search/searchWords.ts';
-import { memoizeByObject } from './memoize.ts';
+import { memoizeByObject } from '../memoize.ts';
 
 const getLabelCache = memoizeByObject<RoadGraph, Map<number, string | null>>(() => new Map());
 

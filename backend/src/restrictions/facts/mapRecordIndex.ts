@@ -1,5 +1,5 @@
 import { getEdge, hasEdgeLimits, isFerry, type RoadGraph } from '../../roads/index.ts';
-import { memoizeByObject } from '../memoize.ts';
+import { memoizeByObject } from '../../memoize.ts';
 import { getEnclosedEdges } from '../rules/enclosedRoads.ts';
 
 export const RecordKind = {

@@ -7,7 +7,7 @@ import {
   type LatLon,
 } from '@spanwise/core';
 import type { RoadGraph } from '../../roads/index.ts';
-import { memoizeByObject } from '../memoize.ts';
+import { memoizeByObject } from '../../memoize.ts';
 import { RoadSegments, type Candidate } from './roadSegments.ts';
 
 const MAX_SAMPLE_LENGTH_M = 40;

@@ -7,7 +7,7 @@ import {
 } from '@spanwise/core';
 import simplify from 'simplify-js';
 import { COORDINATE_SCALE, getEdgeLimits, type RoadGraph } from '../../roads/index.ts';
-import { memoizeByObject } from '../memoize.ts';
+import { memoizeByObject } from '../../memoize.ts';
 import type { NetworkLimitSpan } from '../networks/matchFeature.ts';
 import type { NetworkLayer } from '../networks/networkLayer.ts';
 import { getWholeEdgeSpan } from '../spans.ts';

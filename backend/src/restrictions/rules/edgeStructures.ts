@@ -2,7 +2,7 @@ import type { StructureTerms } from '@spanwise/core';
 import { getRoadStructure, type RoadGraph, type RoadStructureType } from '../../roads/index.ts';
 import type { StructureFacts } from '../binding/bindStructure.ts';
 import { getStructureType } from '../binding/sites.ts';
-import { memoizeByObject } from '../memoize.ts';
+import { memoizeByObject } from '../../memoize.ts';
 import type { Interval } from '../spans.ts';
 import type { TripContext } from './tripContext.ts';
 

@@ -11,7 +11,7 @@ import {
   toDirectedEdge,
   type RoadGraph,
 } from '../../roads/index.ts';
-import { memoizeByObject } from '../memoize.ts';
+import { memoizeByObject } from '../../memoize.ts';
 
 /** How much of an edge a local-access rule covers, if any. */
 const LocalExtent = { None: 0, Gate: 1, Whole: 2 } as const;

@@ -18,7 +18,7 @@ import {
 } from '../../roads/index.ts';
 import { getStructureType } from '../binding/sites.ts';
 import { hashArray } from '../hashArray.ts';
-import { memoizeByObject } from '../memoize.ts';
+import { memoizeByObject } from '../../memoize.ts';
 import { getNetworkGaps } from '../networks/coverage.ts';
 import { getWholeEdgeSpan, isEntered, type Interval } from '../spans.ts';
 import {

@@ -1,4 +1,5 @@
 /** Limits are facts about the road. Whether a vehicle fits is decided in restrictions/. */
+import { memoizeByObject } from '../../memoize.ts';
 import type { RoadGraph } from './roadGraph.ts';
 import { getString } from './strings.ts';
 import type { VehicleCondition } from './vehicleConditions.ts';
@@ -47,15 +48,11 @@ export interface LimitTable {
   directionMask: Uint8Array;
 }
 
-const decodedLimits = new WeakMap<LimitTable, Map<number, RoadLimit>>();
+const getDecodedLimits = memoizeByObject<LimitTable, Map<number, RoadLimit>>(() => new Map());
 
 /** Returns the same object for the same `limitStringId`. */
 export function getRoadLimit(graph: RoadGraph, limitStringId: number): RoadLimit {
-  let limitsById = decodedLimits.get(graph.limits);
-  if (!limitsById) {
-    limitsById = new Map();
-    decodedLimits.set(graph.limits, limitsById);
-  }
+  const limitsById = getDecodedLimits(graph.limits);
   let limit = limitsById.get(limitStringId);
   if (!limit) {
     limit = JSON.parse(getString(graph.strings, limitStringId)) as RoadLimit;

@@ -9,6 +9,7 @@ import {
   type LatLon,
 } from '@spanwise/core';
 import Flatbush from 'flatbush';
+import { memoizeByObject } from '../../memoize.ts';
 import { getPoint } from './edgeGeometry.ts';
 import { COORDINATE_SCALE, type RoadGeometry } from './roadGraph.ts';
 
@@ -47,16 +48,9 @@ interface SegmentMatch {
   distanceM: number;
 }
 
-const trees = new WeakMap<SpatialIndex, Flatbush>();
-
-function getTree(index: SpatialIndex): Flatbush {
-  let tree = trees.get(index);
-  if (!tree) {
-    tree = Flatbush.from(index.tree.buffer, index.tree.byteOffset);
-    trees.set(index, tree);
-  }
-  return tree;
-}
+const getTree = memoizeByObject(({ tree }: SpatialIndex) =>
+  Flatbush.from(tree.buffer, tree.byteOffset),
+);
 
 /** The chunks whose bounding boxes intersect `box`. */
 export function findChunksInBox(graph: RoadGeometry, box: BoundingBox): EdgeChunk[] {

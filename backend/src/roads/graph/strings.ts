@@ -1,3 +1,5 @@
+import { memoizeByObject } from '../../memoize.ts';
+
 /** The id of an absent string. */
 export const NO_STRING = 0;
 
@@ -7,17 +9,10 @@ export interface StringTable {
   utf8: Uint8Array;
 }
 
-const buffers = new WeakMap<Uint8Array, Buffer>();
-
 /** A Buffer arrives in a worker as a Uint8Array, and a new view costs more than the decoding. */
-function toBuffer(bytes: Uint8Array): Buffer {
-  let buffer = buffers.get(bytes);
-  if (!buffer) {
-    buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
-    buffers.set(bytes, buffer);
-  }
-  return buffer;
-}
+const toBuffer = memoizeByObject((bytes: Uint8Array) =>
+  Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
+);
 
 export function getString({ firstByte, utf8 }: StringTable, stringId: number): string {
   return toBuffer(utf8).toString('utf8', firstByte[stringId], firstByte[stringId + 1]);

@@ -1,4 +1,4 @@
-import { memoizeByObject } from '../../restrictions/memoize.ts';
+import { memoizeByObject } from '../../memoize.ts';
 import type { Hierarchy } from '../../roads/hierarchy/hierarchy.ts';
 import { getEdge } from '../../roads/index.ts';
 import type { Label } from '../search/label.ts';

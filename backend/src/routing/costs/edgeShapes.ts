@@ -2,7 +2,7 @@
  * A shape is all that a turn depends on of one directed edge, packed into one integer. A search then
  * reads one array for each road at a junction, and not six of the graph's.
  */
-import { memoizeByObject } from '../../restrictions/memoize.ts';
+import { memoizeByObject } from '../../memoize.ts';
 import {
   getEdge,
   getEndBearingDeg,

@@ -5,7 +5,7 @@ import {
   getTurnAngleDeg,
   METERS_PER_DEGREE,
 } from '@spanwise/core';
-import { memoizeByObject } from '../../restrictions/memoize.ts';
+import { memoizeByObject } from '../../memoize.ts';
 import {
   COORDINATE_SCALE,
   getEdge,

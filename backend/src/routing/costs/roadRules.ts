@@ -1,5 +1,5 @@
 import { RuleFlag, type TripRules } from '../../restrictions/index.ts';
-import { memoizeByObject } from '../../restrictions/memoize.ts';
+import { memoizeByObject } from '../../memoize.ts';
 import {
   BACKWARD,
   EdgeFlag,

@@ -1,5 +1,5 @@
 /** Customization: the costs of a hierarchy's arcs for one set of edge costs. */
-import { memoizeByObject } from '../../restrictions/memoize.ts';
+import { memoizeByObject } from '../../memoize.ts';
 import type { Hierarchy } from '../../roads/hierarchy/hierarchy.ts';
 import type { RoadGraph } from '../../roads/index.ts';
 
