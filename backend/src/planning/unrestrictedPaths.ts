@@ -1,4 +1,6 @@
-import type { RoadPath } from '../roads/index.ts';
+import { MIN_NETWORK_SHARE, LOCAL_ACCESS_ALLOWANCE_M } from '@spanwise/core';
+import { CLOSED_FLAGS, RuleFlag } from '../restrictions/index.ts';
+import { getEdge, isFerry, type RoadPath } from '../roads/index.ts';
 import {
   findAlternatives,
   getUnrestrictedRules,
@@ -17,15 +19,26 @@ function hasSameEdges(first: RoadPath, second: RoadPath): boolean {
   });
 }
 
-/**
- * What a search that ignores structures, limits and networks would offer, best first. `checkedPaths`
- * spares a second check of the same path.
- */
-export function findUnrestrictedPaths(
-  context: PlanningContext,
-  variants: readonly TripStops[],
-  checkedPaths: readonly CheckedPath[],
-): CheckedPath[] {
+/** False when the search's own flags and lengths show that the check would find nothing. */
+function mayHaveViolation({ graph, rules }: PlanningContext, path: RoadPath): boolean {
+  let countedM = -2 * LOCAL_ACCESS_ALLOWANCE_M;
+  let offNetworkM = 0;
+  for (const { edges } of path) {
+    for (let index = 0; index < edges.length; index++) {
+      const directedEdge = edges[index];
+      if (rules.flags[directedEdge] & (CLOSED_FLAGS | RuleFlag.LocalAccess)) {
+        return true;
+      }
+      const isWholeRoad = index > 0 && index < edges.length - 1 && !isFerry(graph, directedEdge);
+      countedM += isWholeRoad ? graph.lengthM[getEdge(directedEdge)] : 0;
+      offNetworkM += rules.offNetworkM[getEdge(directedEdge)];
+    }
+  }
+  return Math.ceil(offNetworkM) >= Math.floor((1 - MIN_NETWORK_SHARE) * countedM);
+}
+
+/** What a search that ignores structures, limits and networks would offer, best first. */
+function searchUnrestricted(context: PlanningContext, variants: readonly TripStops[]): RoadPath[] {
   const { profile, turnBanMask } = context.searchTerms;
   const searchTerms = { profile, turnBanMask, rules: getUnrestrictedRules(context.graph) };
   context.router.setLabelBudget(EXPLANATION_LABEL_BUDGET);
@@ -33,11 +46,25 @@ export function findUnrestrictedPaths(
     const search = context.router.createSearch(stops, searchTerms, IGNORE_NETWORK);
     const best = search.findBestRoute();
     if (best) {
-      return [best, ...findAlternatives(search, best)].map(
-        ({ legs }) =>
-          checkedPaths.find(({ path }) => hasSameEdges(path, legs)) ?? checkPath(context, legs),
-      );
+      return [best, ...findAlternatives(search, best)].map(route => route.legs);
     }
   }
   return [];
+}
+
+/**
+ * The unrestricted paths, checked. Beside `compliantPaths` only those that fail are of use, so the
+ * ones that plainly pass are then left out.
+ */
+export function findUnrestrictedPaths(
+  context: PlanningContext,
+  variants: readonly TripStops[],
+  compliantPaths: readonly CheckedPath[],
+): CheckedPath[] {
+  const mayBeHidden = (path: RoadPath) =>
+    !compliantPaths.some(compliant => hasSameEdges(compliant.path, path)) &&
+    mayHaveViolation(context, path);
+  return searchUnrestricted(context, variants)
+    .filter(path => compliantPaths.length === 0 || mayBeHidden(path))
+    .map(path => checkPath(context, path));
 }

@@ -3,7 +3,7 @@ import type { DrivingProfile } from './drivingProfile.ts';
 import { getShapeTurnDeg, ShapeFlag } from './edgeShapes.ts';
 import { HAIRPIN_ANGLE_DEG } from './hairpins.ts';
 
-const TURN_ANGLE_DEG = 45;
+export const TURN_ANGLE_DEG = 45;
 const SHARP_TURN_ANGLE_DEG = 112;
 const REVERSAL_ANGLE_DEG = 180;
 const TURN_TIME_S = 10;

@@ -10,6 +10,8 @@ export interface Potential {
   /** `direction` is that of travel. A seed is identified by its index in the two arrays. */
   setSeeds(metric: Metric, seeds: Seeds, direction: 'to_seeds' | 'from_seeds'): void;
   getCost(node: number): number;
+  /** Whether the cost of the node that has this rank is known already. */
+  isEvaluated(rank: number): boolean;
 }
 
 export interface Seeds {
@@ -18,7 +20,7 @@ export interface Seeds {
 }
 
 /** Turns A* into Dijkstra's algorithm. */
-export const ZERO_POTENTIAL: Potential = { setSeeds() {}, getCost: () => 0 };
+export const ZERO_POTENTIAL: Potential = { setSeeds() {}, getCost: () => 0, isEvaluated: () => true };
 
 /** By rank: its parent in the elimination tree. Reading it from the arcs would miss the cache. */
 const getParentRanks = memoizeByObject(({ nodeRank, firstArc, arcHead }: Hierarchy) => {
@@ -73,8 +75,12 @@ export class HierarchyPotential implements Potential {
     return this.getRankCost(this.hierarchy.nodeRank[node]);
   }
 
+  isEvaluated(rank: number): boolean {
+    return this.states[rank] === RankState.Final;
+  }
+
   getRankCost(rank: number): number {
-    if (this.states[rank] !== RankState.Final) {
+    if (!this.isEvaluated(rank)) {
       this.evaluateAncestors(rank);
     }
     return this.costs[rank];

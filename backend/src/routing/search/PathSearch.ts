@@ -11,16 +11,19 @@ import { LabelStore } from './LabelStore.ts';
 import { getRecentTurnDeg } from './recentTurn.ts';
 import type { SearchBuffers } from './SearchBuffers.ts';
 import type { StopPosition } from './stops.ts';
+import type { StraightRunFinder } from './StraightRunFinder.ts';
 
 /** When the weight adds less than this to an estimate, most deferred turns are expanded anyway. */
 const MIN_DEFERRING_SLACK = 60;
 
 export type SearchOutcome = Label | 'no_route' | 'label_limit';
 
+type EndLabelTest = (label: Label) => boolean;
+
 export interface SearchLimits {
   maxLabelCount: number;
   /** Ends the search before the destination, at the first label that it accepts. */
-  isEndLabel?: (label: Label) => boolean;
+  isEndLabel?: EndLabelTest;
 }
 
 /**
@@ -45,6 +48,9 @@ export class PathSearch {
   private readonly throughCosts: Float32Array;
   private readonly store: LabelStore;
   private readonly queue: LabelQueue;
+  private readonly runFinder: StraightRunFinder;
+  /** Only a label that improves on this tries a straight run, so a flooding search tries few. */
+  private leastEstimate = Infinity;
 
   constructor(costModel: CostModel, metric: Metric, buffers: SearchBuffers) {
     this.exhaustiveM = costModel.allowanceM;
@@ -55,6 +61,7 @@ export class PathSearch {
     this.store = new LabelStore(costModel, buffers.latestLabelIndexes);
     this.queue = buffers.queue;
     this.queue.clear();
+    this.runFinder = buffers.runFinder;
   }
 
   get labels(): readonly Label[] {
@@ -96,14 +103,22 @@ export class PathSearch {
       if (label.position) {
         this.leaveStop(label, label.position, label.goal);
       } else if (label.status !== LabelStatus.Replaced) {
-        const hasEstimate = key > label.cost;
-        if (hasEstimate && isEndLabel?.(label)) {
+        if (key > label.cost && isEndLabel?.(label)) {
           return label;
         }
-        if (hasEstimate && !this.reopensLabels) {
+        const estimate = key - label.cost;
+        const isFarFromGoal = estimate > this.minDeferringEstimate;
+        if (isFarFromGoal && estimate < this.leastEstimate) {
+          this.leastEstimate = estimate;
+          if (this.driveStraightRun(label, label.goal, isEndLabel)) {
+            queue.push(index, key);
+            continue;
+          }
+        }
+        if (estimate > 0 && !this.reopensLabels) {
           label.status = LabelStatus.Final;
         }
-        const mayDefer = key - label.cost > this.minDeferringEstimate && !label.hasDeferredTurns;
+        const mayDefer = isFarFromGoal && !label.hasDeferredTurns;
         const deferredCost = this.leaveJunction(label, label.goal, mayDefer);
         if (deferredCost < Infinity) {
           label.hasDeferredTurns = true;
@@ -112,6 +127,60 @@ export class PathSearch {
       }
     }
     return 'label_limit';
+  }
+
+  /**
+   * Queues a label for each edge of the run ahead, and reads none of its side roads. Their keys fall,
+   * so usually only the last is expanded. Returns whether it added a label.
+   */
+  private driveStraightRun(start: Label, goal: Goal, isEndLabel?: EndLabelTest): boolean {
+    const { graph, runFinder, throughCosts } = this;
+    if (
+      start.accessPhase !== AccessPhase.Through ||
+      start.distanceM < this.costModel.allowanceM ||
+      goal.zone.containsEdge(start.directedEdge)
+    ) {
+      return false;
+    }
+    const tripCost = start.cost + goal.potential.getCost(graph.headNode[start.directedEdge]);
+    const edgeCount = runFinder.findRun(start.directedEdge, throughCosts, goal.potential);
+    let last = start;
+    for (let index = 0; index < edgeCount && !isEndLabel?.(last); index++) {
+      const label = this.driveStraightOn(last, runFinder.edges[index], goal);
+      if (!label || !this.store.addIfCheapest(label)) {
+        break;
+      }
+      this.enqueueLastLabel(label, tripCost - label.cost);
+      last = label;
+    }
+    return last !== start;
+  }
+
+  /** Null when the move is banned, has a turn cost, or comes near the goal. */
+  private driveStraightOn(parent: Label, to: number, goal: Goal): Label | null {
+    const { graph, costModel } = this;
+    const { shapes } = costModel;
+    const fromShape = shapes[parent.directedEdge];
+    const turnState = costModel.getNextTurnState(parent.turnState, to, shapes[to]);
+    if (
+      turnState === TURN_BANNED ||
+      costModel.getTurnCost(fromShape, shapes[to], this.getRecentTurnDeg(parent), false) > 0 ||
+      goal.zone.containsEdge(to) ||
+      getGoalOnEdge(goal, to, graph.headNode[to]) !== goal
+    ) {
+      return null;
+    }
+    const label = new Label(parent, to, turnState);
+    label.goal = goal;
+    this.driveThrough(label);
+    return label;
+  }
+
+  private getRecentTurnDeg(label: Label): number {
+    const { shapes } = this.costModel;
+    return shapes[label.directedEdge] & ShapeFlag.ResetsRecentTurn
+      ? 0
+      : getRecentTurnDeg(this.graph, shapes, label);
   }
 
   private leaveStop(label: Label, { directedEdge, offsetM }: StopPosition, goal: Goal): void {
@@ -134,8 +203,7 @@ export class PathSearch {
     const from = parent.directedEdge;
     const fromShape = shapes[from];
     const node = graph.headNode[from];
-    const recentTurnDeg =
-      fromShape & ShapeFlag.ResetsRecentTurn ? 0 : getRecentTurnDeg(graph, shapes, parent);
+    const recentTurnDeg = this.getRecentTurnDeg(parent);
     const remainingM = goal.zone.getRemainingM(from);
     const isInAllowance = Math.min(parent.distanceM, remainingM) < costModel.allowanceM;
     // Inside the zone, the estimate already includes the turn.
@@ -176,9 +244,14 @@ export class PathSearch {
       this.driveNearStop(label, 0, goal);
       return;
     }
-    label.cost += this.throughCosts[directedEdge];
-    label.distanceM += this.graph.lengthM[getEdge(directedEdge)];
+    this.driveThrough(label);
     this.addLabel(label, getGoalOnEdge(goal, directedEdge, this.graph.headNode[directedEdge]));
+  }
+
+  /** Drives a new label along its whole edge, at the metric's cost. */
+  private driveThrough(label: Label): void {
+    label.cost += this.throughCosts[label.directedEdge];
+    label.distanceM += this.graph.lengthM[getEdge(label.directedEdge)];
   }
 
   /**

@@ -2,12 +2,14 @@ import type { RoadGraph } from '../../roads/index.ts';
 import { HierarchyPotential, type Potential } from '../metrics/HierarchyPotential.ts';
 import { IndexTable } from './IndexTable.ts';
 import { LabelQueue } from './LabelQueue.ts';
+import { StraightRunFinder } from './StraightRunFinder.ts';
 
 /** Everything of the graph's size that a search writes to. It is allocated once, not for each trip. */
 export class SearchBuffers {
   /** By turn state, for `LabelStore`. */
   readonly latestLabelIndexes: IndexTable;
   readonly queue = new LabelQueue();
+  readonly runFinder: StraightRunFinder;
   /** How many more labels the restarted searches may create in all. */
   labelBudget = Infinity;
   /** Costs from and to the known routes. Outside `DetourFinder`, they serve short queries. */
@@ -26,6 +28,7 @@ export class SearchBuffers {
     this.graph = graph;
     this.createPotential = createPotential;
     this.latestLabelIndexes = new IndexTable(graph.turns.stateCount);
+    this.runFinder = new StraightRunFinder(graph);
     this.isNodeVisited = new Uint8Array(graph.nodeCount);
     this.routeMasks = new Uint8Array(2 * graph.edgeCount);
     this.forkPotential = new HierarchyPotential(graph.hierarchy);

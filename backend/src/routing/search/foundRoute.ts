@@ -30,22 +30,22 @@ function getPosition({ position, directedEdge }: Label): StopPosition {
 
 /** The leg that ends at the stop label `end`. */
 function readLeg(graph: RoadGraph, end: Label): FoundLeg {
-  const steps: Label[] = [];
-  const edges: number[] = [];
-  const lengthsM: number[] = [];
-  const costs: number[] = [];
+  let stepCount = 1;
+  for (let label = end.parent; label && !label.position; label = label.parent) {
+    stepCount++;
+  }
+  const steps = new Array<Label>(stepCount);
+  const edges = new Array<number>(stepCount);
+  const lengthsM = new Array<number>(stepCount);
+  const costs = new Array<number>(stepCount);
   let start = end;
-  while (start.parent && (start === end || !start.position)) {
-    steps.push(start);
-    edges.push(start.directedEdge);
-    lengthsM.push(start.distanceM - start.parent.distanceM);
-    costs.push(start.cost - start.parent.cost);
+  for (let index = stepCount - 1; index >= 0 && start.parent; index--) {
+    steps[index] = start;
+    edges[index] = start.directedEdge;
+    lengthsM[index] = start.distanceM - start.parent.distanceM;
+    costs[index] = start.cost - start.parent.cost;
     start = start.parent;
   }
-  steps.reverse();
-  edges.reverse();
-  lengthsM.reverse();
-  costs.reverse();
   const { directedEdge, offsetM } = getPosition(start);
   const isTurnBack = edges[0] !== directedEdge;
   const startM = isTurnBack ? graph.lengthM[getEdge(directedEdge)] - offsetM : offsetM;
