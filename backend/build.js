@@ -5,8 +5,8 @@ import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { build } from 'esbuild';
 
-/** `startServer` runs its worker threads from this bundle. */
-export const WORKER_ENTRY_NAME = 'workers/worker';
+/** `startServer` runs its worker threads from these bundles. */
+export const THREAD_ENTRY_NAMES = ['workers/worker', 'workers/metricHelper'];
 
 const SOURCE_DIRECTORIES = ['src', '../core/src'];
 const CONFIGURATION_PATHS = [
@@ -23,16 +23,31 @@ const EXTERNAL_PACKAGES = ['node-sqlite3-wasm', 'pino', 'piscina'];
 
 /** Bundled CommonJS packages call `require` for Node's own modules. */
 const REQUIRE_DEFINITION = `import { createRequire as createBundleRequire } from 'node:module';
-const require = createBundleRequire(import.meta.url);`;
+const bundleUrl = import.meta.url;
+const require = createBundleRequire(bundleUrl);`;
 
 /** @type {import('esbuild').BuildOptions} */
-export const BUNDLE_OPTIONS = {
+const BUNDLE_OPTIONS = {
   bundle: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',
   external: EXTERNAL_PACKAGES,
   banner: { js: REQUIRE_DEFINITION },
+};
+
+/**
+ * Wraps the code in a function. V8 then treats its top-level functions and values as constants, which
+ * it does not in the scope of a module. Such an entry cannot use a top-level `await`.
+ *
+ * @type {import('esbuild').BuildOptions}
+ */
+export const THREAD_BUNDLE_OPTIONS = {
+  ...BUNDLE_OPTIONS,
+  format: 'iife',
+  globalName: 'entryExports',
+  footer: { js: 'export default entryExports?.default;' },
+  define: { 'import.meta.url': 'bundleUrl' },
 };
 
 function resolvePath(path) {
@@ -67,6 +82,20 @@ async function writeFileAtomically({ path, contents }) {
   await rename(temporaryPath, path);
 }
 
+async function bundleEntry(entryName, header) {
+  const { outputFiles } = await build({
+    ...(THREAD_ENTRY_NAMES.includes(entryName) ? THREAD_BUNDLE_OPTIONS : BUNDLE_OPTIONS),
+    absWorkingDir: import.meta.dirname,
+    entryPoints: [`src/${entryName}.ts`],
+    outfile: `dist/${entryName}.js`,
+    // Otherwise esbuild also reads the app's, whose base a server does not install.
+    tsconfig: 'tsconfig.json',
+    banner: { js: header + REQUIRE_DEFINITION },
+    write: false,
+  });
+  return outputFiles[0];
+}
+
 /**
  * Does nothing when the bundles were built from the current inputs. A bundle is as deep in backend/
  * as the modules that resolve paths from `import.meta.url`, so those paths hold in both.
@@ -78,16 +107,7 @@ export async function buildBundles(entryNames) {
   if (entryNames.every(name => isBundleCurrent(name, header))) {
     return;
   }
-  const { outputFiles } = await build({
-    ...BUNDLE_OPTIONS,
-    absWorkingDir: import.meta.dirname,
-    entryPoints: entryNames.map(name => ({ in: `src/${name}.ts`, out: name })),
-    outdir: 'dist',
-    // Otherwise esbuild also reads the app's, whose base a server does not install.
-    tsconfig: 'tsconfig.json',
-    banner: { js: header + REQUIRE_DEFINITION },
-    write: false,
-  });
+  const outputFiles = await Promise.all(entryNames.map(name => bundleEntry(name, header)));
   await Promise.all(outputFiles.map(writeFileAtomically)).catch(cause => {
     throw new Error(
       `Cannot write to backend/dist (${cause.code}). Run "npm run build:backend" with write access.`,

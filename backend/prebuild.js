@@ -1,4 +1,4 @@
 /** Builds every bundle in advance, for a server whose commands may not write to backend/dist. */
-import { buildBundles, WORKER_ENTRY_NAME } from './build.js';
+import { buildBundles, THREAD_ENTRY_NAMES } from './build.js';
 
-await buildBundles(['cli/serve', 'cli/importRoads', 'cli/importNetwork', WORKER_ENTRY_NAME]);
+await buildBundles(['cli/serve', 'cli/importRoads', 'cli/importNetwork', ...THREAD_ENTRY_NAMES]);

@@ -1,5 +1,5 @@
 import { pino } from 'pino';
-import { buildBundles, WORKER_ENTRY_NAME } from '../../backend/build';
+import { buildBundles, THREAD_ENTRY_NAMES } from '../../backend/build';
 import { systemClock } from '../../backend/src/clock';
 import { createSmtpMailer } from '../../backend/src/mail/mailer';
 import { startServer } from '../../backend/src/server';
@@ -20,7 +20,7 @@ export async function startLocalBackend(
     WORKER_COUNT: '1',
     ...variables,
   });
-  await buildBundles([WORKER_ENTRY_NAME]);
+  await buildBundles(THREAD_ENTRY_NAMES);
   return startServer(settings, {
     mailer: createSmtpMailer(settings),
     clock: systemClock,

@@ -1,7 +1,14 @@
 import type { LatLon, RouteCheckResponse, RouteResponse, TraceResponse } from '@spanwise/core';
 import type { RestrictionCatalog } from '../restrictions/index.ts';
 import { getTurnBanMask, type RoadGraph } from '../roads/index.ts';
-import { createDrivingProfile, Router, type RouterOptions } from '../routing/index.ts';
+import {
+  createDrivingProfile,
+  getUnrestrictedRules,
+  IGNORE_NETWORK,
+  Router,
+  type RouterOptions,
+  type SearchTerms,
+} from '../routing/index.ts';
 import { calculateRoutes } from './calculateRoutes.ts';
 import { checkRoute, type EarlierRoute } from './checkRoute.ts';
 import type { PlanningContext, TripTerms } from './planningContext.ts';
@@ -26,6 +33,9 @@ export class RoutePlanner {
   }
 
   calculateRoutes(terms: TripTerms, points: TripPoints): RouteResponse {
+    // The metric of the hidden routes needs no rules, so it can be built while they are.
+    const unrestrictedTerms = this.createSearchTerms(terms, getUnrestrictedRules(this.graph));
+    this.router.prefetchMetric(unrestrictedTerms, IGNORE_NETWORK);
     return calculateRoutes(this.createContext(terms), points);
   }
 
@@ -37,16 +47,23 @@ export class RoutePlanner {
     return traceCorridor(this.createContext(terms), points);
   }
 
+  private createSearchTerms(
+    { vehicle, permit }: TripTerms,
+    rules: SearchTerms['rules'],
+  ): SearchTerms {
+    return {
+      profile: createDrivingProfile(vehicle, permit),
+      turnBanMask: getTurnBanMask(this.graph, vehicle),
+      rules,
+    };
+  }
+
   private createContext(terms: TripTerms): PlanningContext {
     const { graph, router } = this;
     const { vehicle, permit, networks } = terms;
     router.setLabelBudget(ROUTE_LABEL_BUDGET);
     const rules = this.catalog.getTripRules({ fleetId: permit.fleetId, vehicle, permit, networks });
-    const searchTerms = {
-      profile: createDrivingProfile(vehicle, permit),
-      turnBanMask: getTurnBanMask(graph, vehicle),
-      rules,
-    };
+    const searchTerms = this.createSearchTerms(terms, rules);
     return { graph, router, rules, searchTerms, ...terms };
   }
 }

@@ -4,6 +4,7 @@ import { CostModel, type SearchTerms } from './costs/CostModel.ts';
 import { getProfileKey, type DrivingProfile } from './costs/drivingProfile.ts';
 import { computeBaseCosts } from './costs/edgeCosts.ts';
 import type { Objective } from './costs/objectives.ts';
+import type { MetricHelpers } from './metrics/customization.ts';
 import { HierarchyPotential, type Potential } from './metrics/HierarchyPotential.ts';
 import { MetricCache } from './metrics/MetricCache.ts';
 import { SearchBuffers } from './search/SearchBuffers.ts';
@@ -15,6 +16,7 @@ const MAX_CACHED_PROFILE_COUNT = 6;
 
 export interface RouterOptions {
   metricCacheBytes?: number;
+  metricHelpers?: MetricHelpers;
   /** `() => ZERO_POTENTIAL` makes the search Dijkstra's algorithm. */
   createPotential?: () => Potential;
 }
@@ -32,7 +34,7 @@ export class Router {
       createPotential = () => new HierarchyPotential(graph.hierarchy),
     } = options;
     this.graph = graph;
-    this.metrics = new MetricCache(graph, metricCacheBytes);
+    this.metrics = new MetricCache(graph, metricCacheBytes, options.metricHelpers);
     this.buffers = new SearchBuffers(graph, createPotential);
     this.baseCosts = new LRUCache({
       max: MAX_CACHED_PROFILE_COUNT,
@@ -49,9 +51,18 @@ export class Router {
     return this.buffers.labelBudget <= 0;
   }
 
+  /** Starts on the metric of a search that is to come. It invalidates the current trip search. */
+  prefetchMetric(terms: SearchTerms, objective: Objective): void {
+    this.metrics.prefetchMetric(this.createCostModel(terms, objective));
+  }
+
   createSearch(stops: TripStops, terms: SearchTerms, objective: Objective): TripSearch {
-    const baseCosts = this.baseCosts.memo(getProfileKey(terms.profile), { context: terms.profile });
-    const costModel = new CostModel(this.graph, terms, objective, baseCosts);
+    const costModel = this.createCostModel(terms, objective);
     return new TripSearch(stops, costModel, this.metrics.getMetric(costModel), this.buffers);
+  }
+
+  private createCostModel(terms: SearchTerms, objective: Objective): CostModel {
+    const baseCosts = this.baseCosts.memo(getProfileKey(terms.profile), { context: terms.profile });
+    return new CostModel(this.graph, terms, objective, baseCosts);
   }
 }

@@ -7,6 +7,8 @@ export { getHairpinOffsets } from './costs/hairpins.ts';
 export * from './costs/objectives.ts';
 export { getPathDurationS } from './costs/pathDuration.ts';
 export { getUnrestrictedRules } from './costs/roadRules.ts';
+export type { Customization, MetricHelpers } from './metrics/customization.ts';
+export { getRankBatches } from './metrics/eliminationTree.ts';
 export { ZERO_POTENTIAL } from './metrics/HierarchyPotential.ts';
 export { Router, type RouterOptions } from './Router.ts';
 export type { FoundRoute } from './search/foundRoute.ts';

@@ -8,6 +8,7 @@ import { networkSources } from '../db/schema/regions.ts';
 import { RoutePlanner } from '../planning/index.ts';
 import { RestrictionCatalog } from '../restrictions/index.ts';
 import type { RoadGraph } from '../roads/index.ts';
+import { getMetricHelperCount, MetricHelperThreads } from './metricHelperThreads.ts';
 import type { GraphAttachment } from './protocol.ts';
 
 /** One worker's planner and catalog for one graph file. */
@@ -21,7 +22,8 @@ export class RegionCache {
   constructor({ graph, version }: GraphAttachment, metricCacheBytes: number) {
     this.graph = graph;
     this.catalog = new RestrictionCatalog(graph);
-    this.planner = new RoutePlanner(graph, this.catalog, { metricCacheBytes });
+    const metricHelpers = new MetricHelperThreads(getMetricHelperCount(graph));
+    this.planner = new RoutePlanner(graph, this.catalog, { metricCacheBytes, metricHelpers });
     this.version = { ...version, networkSourceIds: [] };
   }
 

@@ -6,7 +6,12 @@ import {
   getMapRecordIndex,
   isLineUnmatched,
 } from '../restrictions/index.ts';
-import { getEdgeShapes, getHairpinOffsets, getUnrestrictedRules } from '../routing/index.ts';
+import {
+  getEdgeShapes,
+  getHairpinOffsets,
+  getRankBatches,
+  getUnrestrictedRules,
+} from '../routing/index.ts';
 import { calculateRoutes, checkRoute, traceCorridor } from './planningTasks.ts';
 import type { CacheKeys } from './protocol.ts';
 import { prepareStructureImport } from './structureImportTask.ts';
@@ -56,6 +61,7 @@ async function preloadRegion(cache: WorkerCache, region: Region): Promise<void> 
   getMapRecordIndex(graph);
   getEdgeShapes(graph);
   getHairpinOffsets(graph);
+  getRankBatches(graph.hierarchy);
   getUnrestrictedRules(graph);
 }
 

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
+import { createCustomization, finishCustomization } from '../../src/routing/metrics/customization.ts';
 import { HierarchyPotential } from '../../src/routing/metrics/HierarchyPotential.ts';
 import {
   allocateMetric,
-  customizeMetric,
   revertMetric,
   updateMetric,
 } from '../../src/routing/metrics/metric.ts';
@@ -14,7 +14,8 @@ function pickCost(random) {
 
 function createMetric(graph, edgeCosts) {
   const metric = allocateMetric(graph);
-  customizeMetric(metric, edge => edgeCosts[edge]);
+  metric.edgeCosts.set(edgeCosts);
+  finishCustomization(createCustomization(metric));
   return metric;
 }
 

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Member, Membership, SignInResponse } from '@spanwise/core';
 import { pino } from 'pino';
-import { buildBundles, WORKER_ENTRY_NAME } from '../../build.js';
+import { buildBundles, THREAD_ENTRY_NAMES } from '../../build.js';
 import { createSmtpMailer } from '../../src/mail/mailer.ts';
 import { startServer } from '../../src/server.ts';
 import { parseSettings } from '../../src/settings.ts';
@@ -83,7 +83,7 @@ export async function startBackend(variables: Record<string, string>) {
   const settings = parseSettings(variables);
   const logLines: string[] = [];
   let clockOffsetMs = 0;
-  await buildBundles([WORKER_ENTRY_NAME]);
+  await buildBundles(THREAD_ENTRY_NAMES);
   const server = await startServer(settings, {
     mailer: createSmtpMailer(settings),
     clock: { now: () => Date.now() + clockOffsetMs },

@@ -1,5 +1,12 @@
 import { CLOSED_FLAGS, RuleFlag } from '../../restrictions/index.ts';
-import { getEdge, getNextTurnState, type RoadGraph } from '../../roads/index.ts';
+import {
+  BACKWARD,
+  FORWARD,
+  getEdge,
+  getNextTurnState,
+  toDirectedEdge,
+  type RoadGraph,
+} from '../../roads/index.ts';
 import type { DrivingProfile } from './drivingProfile.ts';
 import { getEdgeShapes, ShapeFlag } from './edgeShapes.ts';
 import { containsHairpin, getHairpinOffsets, type HairpinOffsets } from './hairpins.ts';
@@ -133,20 +140,47 @@ export class CostModel {
 
   /** The cost of a whole edge in the middle of a trip, where local-access roads are closed. */
   getThroughCost(directedEdge: number): number {
-    const edge = getEdge(directedEdge);
-    const flags = this.flags[directedEdge];
-    const baseCost = this.baseCosts[directedEdge];
-    if (flags & RuleFlag.LocalAccess || baseCost === Infinity) {
-      return Infinity;
+    const lengthM = this.graph.lengthM[getEdge(directedEdge)];
+    return this.flags[directedEdge] & RuleFlag.LocalAccess
+      ? Infinity
+      : this.getSpanCost(directedEdge, 0, lengthM, Infinity, Infinity);
+  }
+
+  /** `getThroughCost` of every directed edge. Only the few with a flag or a hairpin need all of it. */
+  writeThroughCosts(edgeCosts: Float32Array): void {
+    edgeCosts.set(this.baseCosts);
+    if (this.countsNetwork) {
+      this.addOffNetworkCosts(edgeCosts);
     }
-    const lengthM = this.graph.lengthM[edge];
-    if (flags !== 0 || this.hairpins?.hasHairpin[edge]) {
-      return this.getSpanCost(directedEdge, 0, lengthM, Infinity, Infinity);
+    this.writeFlaggedCosts(edgeCosts);
+    for (const edge of this.hairpins?.offsetsByEdge.keys() ?? []) {
+      for (const directedEdge of [toDirectedEdge(edge, FORWARD), toDirectedEdge(edge, BACKWARD)]) {
+        edgeCosts[directedEdge] = this.getThroughCost(directedEdge);
+      }
     }
-    const offNetworkM = this.countsNetwork ? Math.min(lengthM, this.offNetworkM[edge]) : 0;
-    return offNetworkM > 0
-      ? baseCost + this.getOffNetworkCost(baseCost / lengthM, offNetworkM, 0)
-      : baseCost;
+  }
+
+  private addOffNetworkCosts(edgeCosts: Float32Array): void {
+    const { baseCosts, offNetworkM } = this;
+    const { lengthM, edgeCount } = this.graph;
+    for (let directedEdge = 0; directedEdge < 2 * edgeCount; directedEdge++) {
+      const edge = getEdge(directedEdge);
+      const baseCost = baseCosts[directedEdge];
+      const countedM = Math.min(lengthM[edge], offNetworkM[edge]);
+      if (countedM > 0 && baseCost < Infinity) {
+        edgeCosts[directedEdge] =
+          baseCost + this.getOffNetworkCost(baseCost / lengthM[edge], countedM, 0);
+      }
+    }
+  }
+
+  private writeFlaggedCosts(edgeCosts: Float32Array): void {
+    const { flags } = this;
+    for (let directedEdge = 0; directedEdge < flags.length; directedEdge++) {
+      if (flags[directedEdge] !== 0) {
+        edgeCosts[directedEdge] = this.getThroughCost(directedEdge);
+      }
+    }
   }
 
   private getOffNetworkM(directedEdge: number, fromM: number, toM: number): number {

@@ -1,9 +1,8 @@
-import { memoizeByObject } from '../../memoize.ts';
 import type { Hierarchy } from '../../roads/hierarchy/hierarchy.ts';
+import { getParentRanks, NO_RANK } from './eliminationTree.ts';
 import type { Metric } from './metric.ts';
 
 const RankState = { Untouched: 0, Reached: 1, Final: 2 } as const;
-const NO_RANK = -1;
 
 /** The cost between any node and the cheapest of some seed nodes, each with a cost of its own. */
 export interface Potential {
@@ -20,16 +19,11 @@ export interface Seeds {
 }
 
 /** Turns A* into Dijkstra's algorithm. */
-export const ZERO_POTENTIAL: Potential = { setSeeds() {}, getCost: () => 0, isEvaluated: () => true };
-
-/** By rank: its parent in the elimination tree. Reading it from the arcs would miss the cache. */
-const getParentRanks = memoizeByObject(({ nodeRank, firstArc, arcHead }: Hierarchy) => {
-  const parentRanks = new Int32Array(nodeRank.length);
-  for (let rank = 0; rank < parentRanks.length; rank++) {
-    parentRanks[rank] = firstArc[rank] < firstArc[rank + 1] ? arcHead[firstArc[rank]] : NO_RANK;
-  }
-  return parentRanks;
-});
+export const ZERO_POTENTIAL: Potential = {
+  setSeeds() {},
+  getCost: () => 0,
+  isEvaluated: () => true,
+};
 
 /**
  * Exact costs in a metric, evaluated on demand and memoized (CCH-Potentials: Strasser and Zeitz,

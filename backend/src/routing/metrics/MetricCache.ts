@@ -5,12 +5,12 @@ import { getProfileKey } from '../costs/drivingProfile.ts';
 import { countsNetwork, IGNORE_NETWORK, PREFER_NETWORK } from '../costs/objectives.ts';
 import { findChangedEdges, type EdgeRules } from './changedEdges.ts';
 import {
-  allocateMetric,
-  customizeMetric,
-  getMetricByteLength,
-  updateMetric,
-  type Metric,
-} from './metric.ts';
+  createCustomization,
+  finishCustomization,
+  NO_METRIC_HELPERS,
+  type Customization,
+} from './customization.ts';
+import { allocateMetric, getMetricByteLength, updateMetric, type Metric } from './metric.ts';
 import {
   createPatch,
   EMPTY_PATCH,
@@ -32,6 +32,8 @@ const FALLBACK_AGE_FACTOR = 4;
 /** One metric in memory. With a patch, it serves any rules that differ from its own in few edges. */
 interface MetricSlot {
   metric: Metric;
+  /** Set until the metric is first used. Helper threads may be writing to it. */
+  customization: Customization | null;
   familyKey: string;
   /** The metric was customized for these, and each patch is relative to that state. */
   rules: EdgeRules;
@@ -61,9 +63,18 @@ function getVariantKey(costModel: CostModel): string {
   ].join();
 }
 
+function getFinishedMetric(slot: MetricSlot): Metric {
+  if (slot.customization) {
+    finishCustomization(slot.customization);
+    slot.customization = null;
+  }
+  return slot.metric;
+}
+
 /** Updates from the applied patch, which after an edit differs in only a few edges. */
 function patchSlot(slot: MetricSlot, costModel: CostModel, changedEdges: number[]): void {
-  const { metric, appliedPatch } = slot;
+  const { appliedPatch } = slot;
+  const metric = getFinishedMetric(slot);
   const patchedEdges = appliedPatch.indexes.filter(index => index < metric.edgeCosts.length);
   const costsByEdge = new Map(
     [...patchedEdges, ...changedEdges].map(edge => [edge, costModel.getThroughCost(edge)]),
@@ -80,7 +91,11 @@ export class MetricCache {
   private slots: MetricSlot[] = [];
   private useCount = 0;
 
-  constructor(graph: RoadGraph, maxBytes: number) {
+  constructor(
+    graph: RoadGraph,
+    maxBytes: number,
+    private readonly helpers = NO_METRIC_HELPERS,
+  ) {
     const maxPatchBytes = Math.ceil(PATCH_BYTE_SHARE * maxBytes);
     const slotCount = Math.floor((maxBytes - maxPatchBytes) / getMetricByteLength(graph));
     this.maxSlotCount = Math.min(MAX_METRIC_COUNT, Math.max(MIN_METRIC_COUNT, slotCount));
@@ -91,8 +106,23 @@ export class MetricCache {
     });
   }
 
-  /** The metric is valid until the next call, which may change its costs. */
+  /** Lets the helpers build a missing metric while this thread does other work. */
+  prefetchMetric(costModel: CostModel): void {
+    this.getVariant(costModel);
+  }
+
+  /** The metric is valid until the next call of either method, which may change its costs. */
   getMetric(costModel: CostModel): Metric {
+    const { slot, patch } = this.getVariant(costModel);
+    const metric = getFinishedMetric(slot);
+    if (slot.appliedPatch !== patch) {
+      replacePatch(metric, slot.appliedPatch, patch);
+      slot.appliedPatch = patch;
+    }
+    return metric;
+  }
+
+  private getVariant(costModel: CostModel): Variant {
     const key = getVariantKey(costModel);
     let variant = this.variants.get(key);
     if (!variant) {
@@ -100,13 +130,8 @@ export class MetricCache {
       variant = { slot, patch: slot.appliedPatch };
       this.variants.set(key, variant);
     }
-    const { slot, patch } = variant;
-    if (slot.appliedPatch !== patch) {
-      replacePatch(slot.metric, slot.appliedPatch, patch);
-      slot.appliedPatch = patch;
-    }
-    slot.lastUse = ++this.useCount;
-    return slot.metric;
+    variant.slot.lastUse = ++this.useCount;
+    return variant;
   }
 
   private patchSimilarSlot(costModel: CostModel): MetricSlot | null {
@@ -122,14 +147,18 @@ export class MetricCache {
   }
 
   private addSlot(costModel: CostModel): MetricSlot {
+    this.helpers.startThreads();
     const metric =
       this.slots.length < this.maxSlotCount
         ? allocateMetric(costModel.graph)
-        : this.evictSlot().metric;
-    customizeMetric(metric, edge => costModel.getThroughCost(edge));
+        : getFinishedMetric(this.evictSlot());
+    costModel.writeThroughCosts(metric.edgeCosts);
+    const customization = createCustomization(metric);
+    this.helpers.postCustomization(customization);
     const { flags, offNetworkM } = costModel.terms.rules;
     const slot = {
       metric,
+      customization,
       familyKey: getFamilyKey(costModel),
       rules: { flags, offNetworkM },
       isFallback: ![PREFER_NETWORK, IGNORE_NETWORK].includes(costModel.objective),

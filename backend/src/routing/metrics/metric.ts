@@ -70,19 +70,20 @@ function applyLowerTriangles(metric: Metric, rank: number, arcByHead: Int32Array
   }
 }
 
-/** Requires the arcs of every lower rank to be up to date. */
+/** Reads only the arcs of the rank's descendants, and writes only its own. */
 function customizeRank(metric: Metric, rank: number, arcByHead: Int32Array): void {
   applyEdgeCosts(metric, rank, arcByHead);
   applyLowerTriangles(metric, rank, arcByHead);
 }
 
-function getCostCount({ hierarchy, headNode }: MetricGraph): number {
-  return headNode.length + 2 * hierarchy.arcHead.length;
+export function getMetricByteLength({ hierarchy, headNode }: MetricGraph): number {
+  return Float32Array.BYTES_PER_ELEMENT * (headNode.length + 2 * hierarchy.arcHead.length);
 }
 
-/** Its costs are all zero until `customizeMetric` sets them. */
+/** All zeros, in memory that helper threads can write to. */
 export function allocateMetric({ hierarchy, headNode }: MetricGraph): Metric {
-  const allCosts = new Float32Array(getCostCount({ hierarchy, headNode }));
+  const byteLength = getMetricByteLength({ hierarchy, headNode });
+  const allCosts = new Float32Array(new SharedArrayBuffer(byteLength));
   const downwardStart = headNode.length + hierarchy.arcHead.length;
   return {
     hierarchy,
@@ -94,14 +95,11 @@ export function allocateMetric({ hierarchy, headNode }: MetricGraph): Metric {
   };
 }
 
-export function customizeMetric(metric: Metric, getCost: (directedEdge: number) => number): void {
-  const { hierarchy, edgeCosts } = metric;
-  for (let directedEdge = 0; directedEdge < edgeCosts.length; directedEdge++) {
-    edgeCosts[directedEdge] = getCost(directedEdge);
-  }
-  const { arcByHead } = getBuffers(hierarchy);
-  for (let rank = 0; rank < hierarchy.nodeRank.length; rank++) {
-    customizeRank(metric, rank, arcByHead);
+/** `ranks` ascend, and each of their descendants is among them or is up to date. */
+export function customizeRanks(metric: Metric, ranks: Int32Array): void {
+  const { arcByHead } = getBuffers(metric.hierarchy);
+  for (let index = 0; index < ranks.length; index++) {
+    customizeRank(metric, ranks[index], arcByHead);
   }
 }
 
@@ -186,8 +184,4 @@ export function revertMetric({ allCosts }: Metric, journal: CostJournal): void {
   for (let entry = journal.indexes.length - 1; entry >= 0; entry--) {
     allCosts[journal.indexes[entry]] = journal.previousCosts[entry];
   }
-}
-
-export function getMetricByteLength(graph: MetricGraph): number {
-  return Float32Array.BYTES_PER_ELEMENT * getCostCount(graph);
 }

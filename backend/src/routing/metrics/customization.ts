@@ -1,0 +1,62 @@
+/**
+ * Customizes a whole metric, with the help of other threads where there are any. Every thread claims
+ * one batch of ranks after another, so a helper that starts late or never only costs time.
+ */
+import { getRankBatches, TOP_BATCH, type RankBatches } from './eliminationTree.ts';
+import { customizeRanks, type Metric } from './metric.ts';
+
+const Counter = { ClaimedBatches: 0, FinishedBatches: 1 } as const;
+
+/** Can be posted to another thread, which then writes to the same memory. */
+export interface Customization {
+  metric: Metric;
+  batches: RankBatches;
+  /** By `Counter`. The top batch is not counted. */
+  counters: Int32Array;
+}
+
+export interface MetricHelpers {
+  /** Lets the threads load while the edge costs of a metric are computed. */
+  startThreads(): void;
+  /** Has each thread call `customizeBatches`, and returns without waiting. */
+  postCustomization(customization: Customization): void;
+}
+
+export const NO_METRIC_HELPERS: MetricHelpers = { startThreads() {}, postCustomization() {} };
+
+function customizeBatch({ metric, batches }: Customization, batch: number): void {
+  const { ranks, firstRank } = batches;
+  customizeRanks(metric, ranks.subarray(firstRank[batch], firstRank[batch + 1]));
+}
+
+function waitForBatches({ batches, counters }: Customization): void {
+  let finishedCount = Atomics.load(counters, Counter.FinishedBatches);
+  while (finishedCount < batches.lastBatch) {
+    Atomics.wait(counters, Counter.FinishedBatches, finishedCount);
+    finishedCount = Atomics.load(counters, Counter.FinishedBatches);
+  }
+}
+
+/** `metric` must have its edge costs, and nothing else may use it until `finishCustomization`. */
+export function createCustomization(metric: Metric): Customization {
+  const counters = new Int32Array(new SharedArrayBuffer(2 * Int32Array.BYTES_PER_ELEMENT));
+  return { metric, batches: getRankBatches(metric.hierarchy), counters };
+}
+
+/** Returns when every batch is claimed. Other threads may still be working on theirs. */
+export function customizeBatches(customization: Customization): void {
+  const { batches, counters } = customization;
+  const claimBatch = () => 1 + Atomics.add(counters, Counter.ClaimedBatches, 1);
+  for (let batch = claimBatch(); batch <= batches.lastBatch; batch = claimBatch()) {
+    customizeBatch(customization, batch);
+    Atomics.add(counters, Counter.FinishedBatches, 1);
+    Atomics.notify(counters, Counter.FinishedBatches);
+  }
+}
+
+/** Only the thread that created the customization calls this. */
+export function finishCustomization(customization: Customization): void {
+  customizeBatches(customization);
+  waitForBatches(customization);
+  customizeBatch(customization, TOP_BATCH);
+}
