@@ -15,5 +15,6 @@ export type { NetworkData, NetworkFeature } from './networks/networkData.ts';
 export { MATCHER_VERSION, matchNetwork, type NetworkMatch } from './networks/networkMatch.ts';
 export * from './reports/bindingReport.ts';
 export { formatMatchReport, measureNetworkMatch } from './reports/matchReport.ts';
+export { getMapIntervals } from './rules/edgeStructures.ts';
 export { CLOSED_FLAGS, RuleFlag } from './rules/ruleFlags.ts';
 export type { TripRules } from './tripRules.ts';

@@ -7,6 +7,7 @@ export { getHairpinOffsets } from './costs/hairpins.ts';
 export * from './costs/objectives.ts';
 export { getPathDurationS } from './costs/pathDuration.ts';
 export { getUnrestrictedRules } from './costs/roadRules.ts';
+export { getRoadTypes } from './costs/roadTypes.ts';
 export type { Customization, MetricHelpers } from './metrics/customization.ts';
 export { getRankBatches } from './metrics/eliminationTree.ts';
 export { ZERO_POTENTIAL } from './metrics/HierarchyPotential.ts';

@@ -3,6 +3,7 @@ import type { RegionVersion } from '../db/regionVersions.ts';
 import {
   findMapStructuresByName,
   findMapStructuresInBox,
+  getMapIntervals,
   getMapRecordIndex,
   isLineUnmatched,
 } from '../restrictions/index.ts';
@@ -10,6 +11,7 @@ import {
   getEdgeShapes,
   getHairpinOffsets,
   getRankBatches,
+  getRoadTypes,
   getUnrestrictedRules,
 } from '../routing/index.ts';
 import { calculateRoutes, checkRoute, traceCorridor } from './planningTasks.ts';
@@ -58,10 +60,12 @@ function isSegmentUnmatched(
 /** Also derives what depends on the graph alone, so that no request waits for it. */
 async function preloadRegion(cache: WorkerCache, region: Region): Promise<void> {
   const { graph } = await cache.loadRegion(region);
+  getMapIntervals(graph);
   getMapRecordIndex(graph);
   getEdgeShapes(graph);
   getHairpinOffsets(graph);
   getRankBatches(graph.hierarchy);
+  getRoadTypes(graph);
   getUnrestrictedRules(graph);
 }
 

@@ -31,27 +31,21 @@ export function createMapFacts(
   };
 }
 
-/** Filled on first use. `intervals` is in the order of `edgeSpans`, in which a route reads it. */
-const getMapCache = memoizeByObject(({ structures }: RoadGraph) => ({
-  factsByStructure: new Array<StructureFacts | undefined>(structures.count),
-  intervals: new Array<StructureInterval | undefined>(structures.edgeSpans.length),
-}));
-
-/** All the spans of one structure share one `facts` object. */
-function createMapInterval(graph: RoadGraph, spanIndex: number): StructureInterval {
-  const { spanStructure, spanStartM, spanEndM } = graph.structures;
-  const { factsByStructure } = getMapCache(graph);
-  const mapStructureIndex = spanStructure[spanIndex];
-  const facts = (factsByStructure[mapStructureIndex] ??= createMapFacts(
-    getRoadStructure(graph, mapStructureIndex),
-  ));
-  return { startM: spanStartM[spanIndex], endM: spanEndM[spanIndex], facts, mapStructureIndex };
-}
-
-function getMapInterval(graph: RoadGraph, entry: number): StructureInterval {
-  const { intervals } = getMapCache(graph);
-  return (intervals[entry] ??= createMapInterval(graph, graph.structures.edgeSpans[entry]));
-}
+/**
+ * In the order of `edgeSpans`, so that those of one road are close in memory. All the spans of one
+ * structure share one `facts` object.
+ */
+export const getMapIntervals = memoizeByObject((graph: RoadGraph): StructureInterval[] => {
+  const { count, edgeSpans, spanStructure, spanStartM, spanEndM } = graph.structures;
+  const factsByStructure = new Array<StructureFacts | undefined>(count);
+  return Array.from(edgeSpans, spanIndex => {
+    const mapStructureIndex = spanStructure[spanIndex];
+    const facts = (factsByStructure[mapStructureIndex] ??= createMapFacts(
+      getRoadStructure(graph, mapStructureIndex),
+    ));
+    return { startM: spanStartM[spanIndex], endM: spanEndM[spanIndex], facts, mapStructureIndex };
+  });
+});
 
 export function getStructureTerms(context: TripContext, structureId: string): StructureTerms {
   return {
@@ -76,7 +70,7 @@ export function getStructureIntervals(context: TripContext, edge: number): Struc
   }
   const { firstEdgeSpan } = context.graph.structures;
   for (let entry = firstEdgeSpan[edge]; entry < firstEdgeSpan[edge + 1]; entry++) {
-    const interval = getMapInterval(context.graph, entry);
+    const interval = getMapIntervals(context.graph)[entry];
     if (!intervals.some(other => other.mapStructureIndex === interval.mapStructureIndex)) {
       intervals.push(interval);
     }

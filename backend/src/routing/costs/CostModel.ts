@@ -8,6 +8,7 @@ import {
   type RoadGraph,
 } from '../../roads/index.ts';
 import type { DrivingProfile } from './drivingProfile.ts';
+import { getProfileValues, type EdgeValues } from './edgeCosts.ts';
 import { getEdgeShapes, ShapeFlag } from './edgeShapes.ts';
 import { containsHairpin, getHairpinOffsets, type HairpinOffsets } from './hairpins.ts';
 import { FEWEST_CLOSURES, countsNetwork, type Objective } from './objectives.ts';
@@ -42,12 +43,12 @@ export class CostModel {
   /** Starts as the objective's. */
   potentialWeight: number;
   private readonly countsNetwork: boolean;
-  private readonly baseCosts: Float32Array;
+  private readonly baseCosts: EdgeValues;
   private readonly flags: Uint8Array;
   private readonly offNetworkM: Float32Array;
   private readonly hairpins: HairpinOffsets | null;
 
-  constructor(graph: RoadGraph, terms: SearchTerms, objective: Objective, baseCosts: Float32Array) {
+  constructor(graph: RoadGraph, terms: SearchTerms, objective: Objective) {
     this.graph = graph;
     this.shapes = getEdgeShapes(graph);
     this.terms = terms;
@@ -55,7 +56,7 @@ export class CostModel {
     this.allowanceM = objective.allowanceM;
     this.countsNetwork = countsNetwork(objective);
     this.potentialWeight = objective.potentialWeight;
-    this.baseCosts = baseCosts;
+    this.baseCosts = getProfileValues(graph, terms.profile).baseCosts;
     this.flags = terms.rules.flags;
     this.offNetworkM = terms.rules.offNetworkM;
     this.hairpins = terms.profile.isLong ? getHairpinOffsets(graph) : null;
@@ -78,7 +79,7 @@ export class CostModel {
   ): number {
     const flags = this.getSpanFlags(directedEdge, fromM, toM);
     const closureCost = flags & CLOSED_FLAGS ? this.getClosureCost(directedEdge, flags) : 0;
-    const baseCost = this.baseCosts[directedEdge];
+    const baseCost = this.baseCosts.getValue(directedEdge);
     if (
       baseCost + closureCost === Infinity ||
       (this.hairpins !== null &&
@@ -148,10 +149,7 @@ export class CostModel {
 
   /** `getThroughCost` of every directed edge. Only the few with a flag or a hairpin need all of it. */
   writeThroughCosts(edgeCosts: Float32Array): void {
-    edgeCosts.set(this.baseCosts);
-    if (this.countsNetwork) {
-      this.addOffNetworkCosts(edgeCosts);
-    }
+    this.writePlainCosts(edgeCosts);
     this.writeFlaggedCosts(edgeCosts);
     for (const edge of this.hairpins?.offsetsByEdge.keys() ?? []) {
       for (const directedEdge of [toDirectedEdge(edge, FORWARD), toDirectedEdge(edge, BACKWARD)]) {
@@ -160,17 +158,17 @@ export class CostModel {
     }
   }
 
-  private addOffNetworkCosts(edgeCosts: Float32Array): void {
+  private writePlainCosts(edgeCosts: Float32Array): void {
     const { baseCosts, offNetworkM } = this;
-    const { lengthM, edgeCount } = this.graph;
-    for (let directedEdge = 0; directedEdge < 2 * edgeCount; directedEdge++) {
+    const { lengthM } = this.graph;
+    for (let directedEdge = 0; directedEdge < edgeCosts.length; directedEdge++) {
       const edge = getEdge(directedEdge);
-      const baseCost = baseCosts[directedEdge];
-      const countedM = Math.min(lengthM[edge], offNetworkM[edge]);
-      if (countedM > 0 && baseCost < Infinity) {
-        edgeCosts[directedEdge] =
-          baseCost + this.getOffNetworkCost(baseCost / lengthM[edge], countedM, 0);
-      }
+      const cost = baseCosts.getValue(directedEdge);
+      const countedM = this.countsNetwork ? Math.min(lengthM[edge], offNetworkM[edge]) : 0;
+      edgeCosts[directedEdge] =
+        countedM > 0 && cost < Infinity
+          ? cost + this.getOffNetworkCost(cost / lengthM[edge], countedM, 0)
+          : cost;
     }
   }
 

@@ -1,20 +1,15 @@
 /** Time and cost of driving an edge. A cost is in seconds: the time, weighted by preference. */
-import {
-  BACKWARD,
-  EdgeFlag,
-  FeatureKind,
-  FORWARD,
-  getDirection,
-  getEdge,
-  getSpeedLimitKmh,
-  hasEdgeFlag,
-  includesDirection,
-  isOneWay,
-  RoadClass,
-  toDirectedEdge,
-  type RoadGraph,
-} from '../../roads/index.ts';
-import type { DrivingProfile } from './drivingProfile.ts';
+import { LRUCache } from 'lru-cache';
+import { memoizeByObject } from '../../memoize.ts';
+import { EdgeFlag, FeatureKind, getEdge, RoadClass, type RoadGraph } from '../../roads/index.ts';
+import { getProfileKey, type DrivingProfile } from './drivingProfile.ts';
+import { getRoadTypes, type RoadType } from './roadTypes.ts';
+
+/** A time or a cost, as a linear function of an edge's length. */
+interface Rate {
+  perM: number;
+  fixed: number;
+}
 
 interface RoadClassTerms {
   /** Assumed where the road data has no limit. */
@@ -60,104 +55,106 @@ const WIDE_ONE_LANE_COST_FACTOR = 5;
 const HANDLING_PENALTY = 240;
 const FORD_PENALTY = 600;
 
-function getSpeedKmh(graph: RoadGraph, profile: DrivingProfile, directedEdge: number): number {
-  const edge = getEdge(directedEdge);
-  const { defaultLimitKmh, maxSpeedKmh } = ROAD_CLASS_TERMS[graph.roadClass[edge]];
+const AGAINST_ONE_WAY_RATE: Rate = { perM: 0, fixed: Infinity };
+const MAX_CACHED_PROFILE_COUNT = 64;
+
+function getSpeedKmh(
+  { roadClass, flags, speedLimitKmh }: RoadType,
+  profile: DrivingProfile,
+): number {
+  const { defaultLimitKmh, maxSpeedKmh } = ROAD_CLASS_TERMS[roadClass];
   return Math.min(
-    SHARE_OF_SPEED_LIMIT * (getSpeedLimitKmh(graph, directedEdge) ?? defaultLimitKmh),
+    SHARE_OF_SPEED_LIMIT * (speedLimitKmh ?? defaultLimitKmh),
     maxSpeedKmh,
     profile.topSpeedKmh,
-    hasEdgeFlag(graph, edge, EdgeFlag.Link) ? LINK_SPEED_KMH : Infinity,
-    hasEdgeFlag(graph, edge, EdgeFlag.Unsealed) ? UNSEALED_SPEED_KMH : Infinity,
-    hasEdgeFlag(graph, edge, EdgeFlag.Roundabout) ? ROUNDABOUT_SPEED_KMH : Infinity,
+    flags & EdgeFlag.Link ? LINK_SPEED_KMH : Infinity,
+    flags & EdgeFlag.Unsealed ? UNSEALED_SPEED_KMH : Infinity,
+    flags & EdgeFlag.Roundabout ? ROUNDABOUT_SPEED_KMH : Infinity,
   );
 }
 
-function sumFeatureValues(
-  { features }: RoadGraph,
-  directedEdge: number,
-  valuesByKind: Partial<Record<number, number>>,
-): number {
-  const edge = getEdge(directedEdge);
-  let total = 0;
-  for (let entry = features.firstEntry[edge]; entry < features.firstEntry[edge + 1]; entry++) {
-    if (includesDirection(features.directionMask[entry], getDirection(directedEdge))) {
-      total += valuesByKind[features.kind[entry]] ?? 0;
-    }
+function sumFeatureValues(type: RoadType, valuesByKind: Partial<Record<number, number>>): number {
+  return type.featureKinds.reduce((total, kind) => total + (valuesByKind[kind] ?? 0), 0);
+}
+
+function getTimeRate(type: RoadType, profile: DrivingProfile): Rate {
+  if (type.ferryDurationS !== null) {
+    return { perM: 0, fixed: type.ferryDurationS };
   }
-  return total;
+  const waitS = type.flags & EdgeFlag.Alternating ? ALTERNATING_LANE_DELAY_S : 0;
+  return {
+    perM: 3.6 / getSpeedKmh(type, profile),
+    fixed: waitS + sumFeatureValues(type, FEATURE_DELAYS_S),
+  };
 }
 
-export function getEdgeTimeS(
-  graph: RoadGraph,
-  profile: DrivingProfile,
-  directedEdge: number,
-): number {
-  const edge = getEdge(directedEdge);
-  if (hasEdgeFlag(graph, edge, EdgeFlag.Ferry)) {
-    return graph.ferryDurationS[edge];
-  }
-  const drivingTimeS = (3.6 * graph.lengthM[edge]) / getSpeedKmh(graph, profile, directedEdge);
-  const waitS = hasEdgeFlag(graph, edge, EdgeFlag.Alternating) ? ALTERNATING_LANE_DELAY_S : 0;
-  return drivingTimeS + waitS + sumFeatureValues(graph, directedEdge, FEATURE_DELAYS_S);
-}
-
-/** Ramps and roundabouts usually have one lane, but are built wide for turning trucks. */
-function isOneLaneRoad(graph: RoadGraph, edge: number): boolean {
-  const isTurningLane =
-    isOneWay(graph, edge) && hasEdgeFlag(graph, edge, EdgeFlag.Link | EdgeFlag.Roundabout);
-  return (
-    hasEdgeFlag(graph, edge, EdgeFlag.Alternating) ||
-    (graph.laneCount[edge] === 1 && !isTurningLane)
-  );
-}
-
-function getCostFactor(graph: RoadGraph, profile: DrivingProfile, edge: number): number {
-  if (hasEdgeFlag(graph, edge, EdgeFlag.Ferry)) {
+function getCostFactor({ roadClass, flags, isOneLane }: RoadType, profile: DrivingProfile): number {
+  if (flags & EdgeFlag.Ferry) {
     return 1;
   }
-  let factor = ROAD_CLASS_TERMS[graph.roadClass[edge]].costFactor;
-  if (hasEdgeFlag(graph, edge, EdgeFlag.Link)) {
+  let factor = ROAD_CLASS_TERMS[roadClass].costFactor;
+  if (flags & EdgeFlag.Link) {
     factor *= LINK_COST_FACTOR;
   }
-  if (hasEdgeFlag(graph, edge, EdgeFlag.Unsealed)) {
+  if (flags & EdgeFlag.Unsealed) {
     factor *= profile.hasLowClearance ? LOW_CLEARANCE_UNSEALED_COST_FACTOR : UNSEALED_COST_FACTOR;
   }
-  if (profile.isWide && isOneLaneRoad(graph, edge)) {
+  if (profile.isWide && isOneLane) {
     factor *= WIDE_ONE_LANE_COST_FACTOR;
   }
   return factor;
 }
 
-/** Whether every input of the base cost is equal in both directions, as it is on most edges. */
-function isSymmetric(graph: RoadGraph, edge: number): boolean {
-  const { speedLimitDeciKmh, features } = graph;
-  return (
-    !isOneWay(graph, edge) &&
-    speedLimitDeciKmh[toDirectedEdge(edge, FORWARD)] ===
-      speedLimitDeciKmh[toDirectedEdge(edge, BACKWARD)] &&
-    features.firstEntry[edge] === features.firstEntry[edge + 1]
-  );
-}
-
-/** By directed edge, before any restriction. Infinity against a one-way. */
-export function computeBaseCosts(graph: RoadGraph, profile: DrivingProfile): Float32Array {
-  const featurePenalties = {
+function getCostRate(type: RoadType, profile: DrivingProfile): Rate {
+  const featurePenalty = sumFeatureValues(type, {
     [FeatureKind.Hump]: profile.hasLowClearance ? HANDLING_PENALTY : 0,
     [FeatureKind.LevelCrossing]: profile.hasLowClearance ? HANDLING_PENALTY : 0,
     [FeatureKind.MiniRoundabout]: profile.isLong ? HANDLING_PENALTY : 0,
-  };
-  const costs = new Float32Array(2 * graph.edgeCount).fill(Infinity);
-  for (let directedEdge = 0; directedEdge < costs.length; directedEdge++) {
-    const edge = getEdge(directedEdge);
-    if (getDirection(directedEdge) === BACKWARD && isSymmetric(graph, edge)) {
-      costs[directedEdge] = costs[toDirectedEdge(edge, FORWARD)];
-    } else if (graph.isDirectionOpen[directedEdge]) {
-      costs[directedEdge] =
-        getEdgeTimeS(graph, profile, directedEdge) * getCostFactor(graph, profile, edge) +
-        sumFeatureValues(graph, directedEdge, featurePenalties) +
-        (hasEdgeFlag(graph, edge, EdgeFlag.Ford) ? FORD_PENALTY : 0);
-    }
+  });
+  const fordPenalty = type.flags & EdgeFlag.Ford ? FORD_PENALTY : 0;
+  const time = getTimeRate(type, profile);
+  const factor = getCostFactor(type, profile);
+  return { perM: factor * time.perM, fixed: factor * time.fixed + featurePenalty + fordPenalty };
+}
+
+/** The times or the costs of all directed edges. Both are infinite against a one-way. */
+export class EdgeValues {
+  private readonly lengthM: Float32Array;
+  private readonly typeIndexes: Int32Array;
+  /** By type index: `perM`, then `fixed`. */
+  private readonly rates: Float64Array;
+
+  constructor(graph: RoadGraph, getRate: (type: RoadType) => Rate) {
+    const { types, typeIndexes } = getRoadTypes(graph);
+    const rates = types.map(type => (type ? getRate(type) : AGAINST_ONE_WAY_RATE));
+    this.lengthM = graph.lengthM;
+    this.typeIndexes = typeIndexes;
+    this.rates = new Float64Array(rates.flatMap(({ perM, fixed }) => [perM, fixed]));
   }
-  return costs;
+
+  getValue(directedEdge: number): number {
+    const rateIndex = 2 * this.typeIndexes[directedEdge];
+    return this.rates[rateIndex] * this.lengthM[getEdge(directedEdge)] + this.rates[rateIndex + 1];
+  }
+}
+
+interface ProfileValues {
+  timesS: EdgeValues;
+  /** Before any restriction. */
+  baseCosts: EdgeValues;
+}
+
+const getProfileCache = memoizeByObject(
+  (graph: RoadGraph) =>
+    new LRUCache<string, ProfileValues, DrivingProfile>({
+      max: MAX_CACHED_PROFILE_COUNT,
+      memoMethod: (_key, _staleValue, { context: profile }) => ({
+        timesS: new EdgeValues(graph, type => getTimeRate(type, profile)),
+        baseCosts: new EdgeValues(graph, type => getCostRate(type, profile)),
+      }),
+    }),
+);
+
+export function getProfileValues(graph: RoadGraph, profile: DrivingProfile): ProfileValues {
+  return getProfileCache(graph).memo(getProfileKey(profile), { context: profile });
 }

@@ -1,6 +1,6 @@
 import { getEdge, type PathLeg, type RoadGraph, type RoadPath } from '../../roads/index.ts';
 import type { DrivingProfile } from './drivingProfile.ts';
-import { getEdgeTimeS } from './edgeCosts.ts';
+import { getProfileValues } from './edgeCosts.ts';
 import { getEdgeShapes } from './edgeShapes.ts';
 import { getTurnTimeS } from './turnCosts.ts';
 
@@ -10,12 +10,13 @@ function getLegDurationS(
   { edges, startM, endM }: PathLeg,
 ): number {
   const shapes = getEdgeShapes(graph);
+  const { timesS } = getProfileValues(graph, profile);
   let durationS = 0;
   for (let index = 0; index < edges.length; index++) {
     const lengthM = graph.lengthM[getEdge(edges[index])];
     const drivenM = (index === edges.length - 1 ? endM : lengthM) - (index === 0 ? startM : 0);
     if (drivenM > 0) {
-      durationS += (getEdgeTimeS(graph, profile, edges[index]) * drivenM) / lengthM;
+      durationS += (timesS.getValue(edges[index]) * drivenM) / lengthM;
     }
     if (index > 0) {
       durationS += getTurnTimeS(profile, shapes[edges[index - 1]], shapes[edges[index]]);

@@ -15,7 +15,6 @@ import { TURN_ANGLE_DEG } from '../costs/turnCosts.ts';
 import type { Potential } from '../metrics/HierarchyPotential.ts';
 
 const NO_EDGE = -1;
-const UNKNOWN_EDGE = -2;
 const MIN_EDGE_COUNT = 2;
 const MAX_EDGE_COUNT = 64;
 /** Covers the rounding of a metric's 32-bit costs. */
@@ -45,11 +44,11 @@ export class StraightRunFinder {
   /** By index in `edges`: the rank of the head, and the cost from the start of the run to there. */
   private readonly headRanks = new Int32Array(MAX_EDGE_COUNT);
   private readonly totalCosts = new Float64Array(MAX_EDGE_COUNT);
-  /** By directed edge, filled on first use. */
+  /** By directed edge, filled on first use. Zero also means not known, so unused pages take no memory. */
   private readonly continuations: Int32Array;
 
   constructor(private readonly graph: RoadGraph) {
-    this.continuations = new Int32Array(2 * graph.edgeCount).fill(UNKNOWN_EDGE);
+    this.continuations = new Int32Array(2 * graph.edgeCount);
   }
 
   /** Returns how many of `edges` form a run from the head of `from`. */
@@ -98,9 +97,6 @@ export class StraightRunFinder {
   }
 
   private getContinuation(from: number): number {
-    if (this.continuations[from] === UNKNOWN_EDGE) {
-      this.continuations[from] = findContinuation(this.graph, from);
-    }
-    return this.continuations[from];
+    return (this.continuations[from] ||= findContinuation(this.graph, from));
   }
 }
