@@ -59,7 +59,7 @@ function isSegmentUnmatched(
 
 /** Also derives what depends on the graph alone, so that no request waits for it. */
 async function preloadRegion(cache: WorkerCache, region: Region): Promise<void> {
-  const { graph } = await cache.loadRegion(region);
+  const { graph } = await cache.preloadRegion(region);
   getMapIntervals(graph);
   getMapRecordIndex(graph);
   getEdgeShapes(graph);

@@ -8,6 +8,7 @@ import type { Fleet, Permit, Region, Structure, Vehicle } from '@spanwise/core';
 import { LRUCache } from 'lru-cache';
 import { createDatabase, readSnapshot, type Database, type Queryable } from '../db/connection.ts';
 import { selectFleet } from '../db/fleetChanges.ts';
+import { selectLargeFleets } from '../db/largeFleets.ts';
 import { findRecord, selectRecords } from '../db/recordStore.ts';
 import {
   requireRegionVersion,
@@ -19,6 +20,7 @@ import { RegionCache } from './regionCache.ts';
 
 const MAX_CACHED_TRIP_RECORDS = 500;
 const MAX_CACHED_STRUCTURE_IDS = 500_000;
+const MAX_PRELOADED_FLEETS = 3;
 
 export interface TripIds {
   vehicleId: string;
@@ -76,8 +78,15 @@ export class WorkerCache {
     return regionCache;
   }
 
-  loadRegion(region: Region): Promise<RegionCache> {
-    return readSnapshot(this.database, snapshot => this.updateRegion(snapshot, region));
+  /** Returns the region's cache, holding the fleets that would take longest to load in a request. */
+  preloadRegion(region: Region): Promise<RegionCache> {
+    return readSnapshot(this.database, async snapshot => {
+      const regionCache = await this.updateRegion(snapshot, region);
+      for (const fleet of await selectLargeFleets(snapshot, region, MAX_PRELOADED_FLEETS)) {
+        await regionCache.updateFleet(snapshot, fleet.id, fleet.revision);
+      }
+      return regionCache;
+    });
   }
 
   /** Returns the region's cache, holding the fleet's structures and segments. */
