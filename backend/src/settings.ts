@@ -34,7 +34,7 @@ const serverSchema = z
     TRUSTED_PROXY_COUNT: integerSchema.nonnegative().default(0),
     WORKER_COUNT: integerSchema.positive().default(DEFAULT_WORKER_COUNT),
     WORKER_QUEUE_LIMIT: integerSchema.positive().default(256),
-    METRIC_CACHE_MB: integerSchema.positive().default(800),
+    METRIC_CACHE_MB: integerSchema.positive().default(840),
   })
   .transform(values => ({
     smtpUrl: values.SMTP_URL,

@@ -16,15 +16,19 @@ import { OperatorSource } from './networks/operatorSource.ts';
 import { selectLayers } from './networks/selectLayers.ts';
 import { buildOverlays } from './overlays/buildOverlays.ts';
 import { getEnclosedEdges } from './rules/enclosedRoads.ts';
-import { buildRuleFlags, updateRuleFlags, type KeyedFlags } from './rules/ruleFlags.ts';
+import { FlagCache } from './rules/FlagCache.ts';
+import { buildRuleFlags, updateRuleFlags } from './rules/ruleFlags.ts';
+import type { TripContext } from './rules/tripContext.ts';
 import { TripRules } from './tripRules.ts';
 
 const MEBIBYTE = 2 ** 20;
-const MAX_FLAG_BYTES = 24 * MEBIBYTE;
+const MAX_FLAG_BYTES = 12 * MEBIBYTE;
 const MAX_COVERAGE_BYTES = 32 * MEBIBYTE;
 const MAX_CACHE_ENTRIES = 128;
 /** About 150 MiB. */
 const MAX_FLEET_SPANS = 1_000_000;
+/** About 50 MiB, for the structures that the permits of the cached rules name. */
+const MAX_PERMIT_STRUCTURE_IDS = 150_000;
 const FLAG_BYTES_PER_EDGE = 2;
 const COVERAGE_BYTES_PER_EDGE = 5;
 
@@ -57,12 +61,24 @@ export interface OverlayQuery {
 }
 
 interface CachedRules {
-  rules: TripRules;
+  context: TripContext;
+  networks: Network[];
+  networksNeedingSource: Network[];
   flagsKey: string;
   coverageKey: string;
   fleetId: string;
   fleetRevision: number;
   permit: TripTerms['permit'];
+}
+
+interface LoadedRules {
+  cached: CachedRules;
+  flags: Uint8Array;
+}
+
+function toTripRules({ cached, flags }: LoadedRules): TripRules {
+  const { context, flagsKey: key, networks, networksNeedingSource } = cached;
+  return new TripRules(context, { flags, key }, networks, networksNeedingSource);
 }
 
 /** The edges whose fleet structures changed after `cached` was built. Null when more changed. */
@@ -86,7 +102,7 @@ export class RestrictionCatalog {
   private sourcesByKey = new Map<string, OperatorSource>();
   private readonly fleets: LRUCache<string, FleetRestrictions>;
   private readonly coverages: LRUCache<string, NetworkCoverage>;
-  private readonly flagArrays: LRUCache<string, KeyedFlags>;
+  private readonly flagArrays: FlagCache;
   private readonly tripRules: LRUCache<string, CachedRules>;
 
   constructor(private readonly graph: RoadGraph) {
@@ -104,11 +120,14 @@ export class RestrictionCatalog {
       max: getCapacity(MAX_COVERAGE_BYTES, COVERAGE_BYTES_PER_EDGE * graph.edgeCount),
       dispose: (_, key) => this.evictRules(cached => cached.coverageKey === key),
     });
-    this.flagArrays = new LRUCache({
-      max: getCapacity(MAX_FLAG_BYTES, FLAG_BYTES_PER_EDGE * graph.edgeCount),
-      dispose: (_, key) => this.evictRules(cached => cached.flagsKey === key),
+    this.flagArrays = new FlagCache(
+      getCapacity(MAX_FLAG_BYTES, FLAG_BYTES_PER_EDGE * graph.edgeCount),
+    );
+    this.tripRules = new LRUCache({
+      max: MAX_CACHE_ENTRIES,
+      maxSize: MAX_PERMIT_STRUCTURE_IDS,
+      sizeCalculation: ({ context }) => 1 + context.excludedIds.size + context.conditionsById.size,
     });
-    this.tripRules = new LRUCache({ max: MAX_CACHE_ENTRIES });
   }
 
   hasNetworkSource(key: string): boolean {
@@ -150,15 +169,17 @@ export class RestrictionCatalog {
   getTripRules(terms: TripTerms): TripRules {
     const { fleetId, vehicle, permit, networks } = terms;
     const key = JSON.stringify([fleetId, permit.id, permit.version, networks, vehicle]);
-    let cached = this.tripRules.get(key);
-    if (cached?.fleetRevision !== this.getFleet(fleetId).revision) {
-      cached = this.buildTripRules(terms, cached);
-      this.tripRules.set(key, cached);
+    const cached = this.tripRules.get(key);
+    const flags = cached && this.flagArrays.findFlags(cached.flagsKey);
+    const previous = cached && flags ? { cached, flags } : null;
+    if (previous?.cached.fleetRevision === this.getFleet(fleetId).revision) {
+      // Reading marks the coverage as recently used, so that one in use is the last to be evicted.
+      this.coverages.get(previous.cached.coverageKey);
+      return toTripRules(previous);
     }
-    // Reading marks the arrays as recently used, so that those in use are the last to be evicted.
-    this.flagArrays.get(cached.flagsKey);
-    this.coverages.get(cached.coverageKey);
-    return cached.rules;
+    const built = this.buildTripRules(terms, previous);
+    this.tripRules.set(key, built.cached);
+    return toTripRules(built);
   }
 
   getOverlays({ fleetId, networks, box, zoom }: OverlayQuery): OverlayCollection {
@@ -208,19 +229,11 @@ export class RestrictionCatalog {
     return coverage;
   }
 
-  /** Vehicles and permits that close the same edges share one array. */
-  private getSharedFlags(built: KeyedFlags): KeyedFlags {
-    if (!this.flagArrays.has(built.key)) {
-      this.flagArrays.set(built.key, built);
-    }
-    return this.flagArrays.get(built.key) ?? built;
-  }
-
   /** `previous` is for the same terms at an earlier revision of the fleet. */
   private buildTripRules(
     { fleetId, vehicle, permit, networks: enabled }: TripTerms,
-    previous?: CachedRules,
-  ): CachedRules {
+    previous: LoadedRules | null,
+  ): LoadedRules {
     const { graph } = this;
     const fleet = this.getFleet(fleetId);
     const networks = [...new Set(enabled)].filter(network => permit.networks.includes(network));
@@ -246,20 +259,20 @@ export class RestrictionCatalog {
       coverage,
       isEnclosed: getEnclosedEdges(graph),
     };
-    const staleEdges = previous && findStaleEdges(fleet, previous, permit);
-    const flags = this.getSharedFlags(
-      staleEdges
-        ? updateRuleFlags(context, previous.rules.flags, staleEdges)
-        : buildRuleFlags(context),
-    );
-    const rules = new TripRules(context, flags, networks, selection.networksNeedingSource);
-    return {
-      rules,
-      flagsKey: flags.key,
+    const staleEdges = previous && findStaleEdges(fleet, previous.cached, permit);
+    const built = staleEdges
+      ? updateRuleFlags(context, previous.flags, staleEdges)
+      : buildRuleFlags(context);
+    const cached = {
+      context,
+      networks,
+      networksNeedingSource: selection.networksNeedingSource,
+      flagsKey: built.key,
       coverageKey,
       fleetId,
       fleetRevision: fleet.revision,
       permit,
     };
+    return { cached, flags: this.flagArrays.addFlags(built) };
   }
 }

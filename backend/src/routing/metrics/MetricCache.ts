@@ -13,21 +13,21 @@ import {
 import { allocateMetric, getMetricByteLength, updateMetric, type Metric } from './metric.ts';
 import {
   createPatch,
+  detachPatch,
   EMPTY_PATCH,
   getPatchByteLength,
-  replacePatch,
-  toJournal,
+  togglePatch,
   type MetricPatch,
 } from './metricPatch.ts';
 
-/** The share of the byte limit that is for patches. */
-const PATCH_BYTE_SHARE = 0.05;
+/** Patches also get the bytes that are too few for another metric. */
+const MIN_PATCH_BYTE_SHARE = 0.05;
 const MAX_PATCH_COUNT = 1000;
 const MAX_METRIC_COUNT = 128;
 /** Every request uses two metrics, so that many are kept however large the graph is. */
 const MIN_METRIC_COUNT = 2;
 /** For eviction, a metric that few requests need ages this many times as fast. */
-const FALLBACK_AGE_FACTOR = 4;
+const FALLBACK_AGE_FACTOR = 24;
 
 /** One metric in memory. With a patch, it serves any rules that differ from its own in few edges. */
 interface MetricSlot {
@@ -79,7 +79,7 @@ function patchSlot(slot: MetricSlot, costModel: CostModel, changedEdges: number[
   const costsByEdge = new Map(
     [...patchedEdges, ...changedEdges].map(edge => [edge, costModel.getThroughCost(edge)]),
   );
-  const journal = toJournal(appliedPatch);
+  const journal = detachPatch(metric, appliedPatch);
   updateMetric(metric, costsByEdge, journal);
   slot.appliedPatch = createPatch(metric, journal);
 }
@@ -96,12 +96,13 @@ export class MetricCache {
     maxBytes: number,
     private readonly helpers = NO_METRIC_HELPERS,
   ) {
-    const maxPatchBytes = Math.ceil(PATCH_BYTE_SHARE * maxBytes);
-    const slotCount = Math.floor((maxBytes - maxPatchBytes) / getMetricByteLength(graph));
+    const metricBytes = getMetricByteLength(graph);
+    const minPatchBytes = Math.ceil(MIN_PATCH_BYTE_SHARE * maxBytes);
+    const slotCount = Math.floor((maxBytes - minPatchBytes) / metricBytes);
     this.maxSlotCount = Math.min(MAX_METRIC_COUNT, Math.max(MIN_METRIC_COUNT, slotCount));
     this.variants = new LRUCache({
       max: MAX_PATCH_COUNT,
-      maxSize: maxPatchBytes,
+      maxSize: Math.max(minPatchBytes, maxBytes - this.maxSlotCount * metricBytes),
       sizeCalculation: ({ patch }) => 1 + getPatchByteLength(patch),
     });
   }
@@ -116,7 +117,8 @@ export class MetricCache {
     const { slot, patch } = this.getVariant(costModel);
     const metric = getFinishedMetric(slot);
     if (slot.appliedPatch !== patch) {
-      replacePatch(metric, slot.appliedPatch, patch);
+      togglePatch(metric, slot.appliedPatch);
+      togglePatch(metric, patch);
       slot.appliedPatch = patch;
     }
     return metric;

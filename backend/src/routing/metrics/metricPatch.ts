@@ -2,19 +2,18 @@
 import { revertMetric, type CostJournal, type Metric } from './metric.ts';
 
 export interface MetricPatch {
-  /** Into `Metric.allCosts`. */
+  /** Into `Metric.allCosts`, without repeats. */
   indexes: Int32Array;
-  originalCosts: Float32Array;
-  costs: Float32Array;
+  /** The costs that the metric does not have: those of its first state while the patch is applied. */
+  otherCosts: Float32Array;
 }
 
 export const EMPTY_PATCH: MetricPatch = {
   indexes: new Int32Array(),
-  originalCosts: new Float32Array(),
-  costs: new Float32Array(),
+  otherCosts: new Float32Array(),
 };
 
-/** `journal` must hold every change that `metric` has had since its first state. */
+/** `journal` must hold every change since the first state of `metric`. The patch is left applied. */
 export function createPatch(metric: Metric, journal: CostJournal): MetricPatch {
   const { allCosts } = metric;
   const currentCosts = journal.indexes.map(index => allCosts[index]);
@@ -29,28 +28,32 @@ export function createPatch(metric: Metric, journal: CostJournal): MetricPatch {
       allCosts[index] = currentCosts[entry];
     }
   });
-  return {
-    indexes: new Int32Array(indexes),
-    originalCosts: new Float32Array(originalCosts),
-    costs: new Float32Array(indexes.map(index => allCosts[index])),
-  };
+  return { indexes: new Int32Array(indexes), otherCosts: new Float32Array(originalCosts) };
 }
 
-export function toJournal({ indexes, originalCosts }: MetricPatch): CostJournal {
-  return { indexes: Array.from(indexes), previousCosts: Array.from(originalCosts) };
-}
-
-function writeCosts({ allCosts }: Metric, indexes: Int32Array, costs: Float32Array): void {
+/** Leaves the costs of an applied patch in the metric, as the first changes of a new journal. */
+export function detachPatch(
+  { allCosts }: Metric,
+  { indexes, otherCosts }: MetricPatch,
+): CostJournal {
+  const journal: CostJournal = { indexes: [], previousCosts: [] };
   for (let entry = 0; entry < indexes.length; entry++) {
-    allCosts[indexes[entry]] = costs[entry];
+    journal.indexes.push(indexes[entry]);
+    journal.previousCosts.push(otherCosts[entry]);
+    otherCosts[entry] = allCosts[indexes[entry]];
+  }
+  return journal;
+}
+
+/** Applies the patch to a metric in its first state, or takes it off again. */
+export function togglePatch({ allCosts }: Metric, { indexes, otherCosts }: MetricPatch): void {
+  for (let entry = 0; entry < indexes.length; entry++) {
+    const cost = allCosts[indexes[entry]];
+    allCosts[indexes[entry]] = otherCosts[entry];
+    otherCosts[entry] = cost;
   }
 }
 
-export function replacePatch(metric: Metric, applied: MetricPatch, next: MetricPatch): void {
-  writeCosts(metric, applied.indexes, applied.originalCosts);
-  writeCosts(metric, next.indexes, next.costs);
-}
-
-export function getPatchByteLength({ indexes, originalCosts, costs }: MetricPatch): number {
-  return indexes.byteLength + originalCosts.byteLength + costs.byteLength;
+export function getPatchByteLength({ indexes, otherCosts }: MetricPatch): number {
+  return indexes.byteLength + otherCosts.byteLength;
 }
