@@ -106,6 +106,28 @@ export class CostModel {
     return cost + this.getOffNetworkCost(baseCost / lengthM, countedM, offNetworkM - countedM);
   }
 
+  /** True for the great majority, which have no flag and no hairpin. */
+  isPlainEdge(directedEdge: number): boolean {
+    return this.flags[directedEdge] === 0 && !this.hairpins?.hasHairpin[getEdge(directedEdge)];
+  }
+
+  /** A quicker `getSpanCost` for the whole of a plain edge, all inside an allowance or all outside. */
+  getPlainCost(directedEdge: number, isInAllowance: boolean): number {
+    const baseCost = this.baseCosts.getValue(directedEdge);
+    if (!this.countsNetwork || baseCost === Infinity) {
+      return baseCost;
+    }
+    const lengthM = this.graph.lengthM[getEdge(directedEdge)];
+    if (isInAllowance && this.objective.hasShortestAccess) {
+      return SHORTEST_ACCESS_COST_PER_M * lengthM;
+    }
+    const offNetworkM = this.offNetworkM[getEdge(directedEdge)];
+    const countedM = isInAllowance ? 0 : offNetworkM;
+    return offNetworkM > 0
+      ? baseCost + this.getOffNetworkCost(baseCost / lengthM, countedM, offNetworkM - countedM)
+      : baseCost;
+  }
+
   getTurnCost(
     fromShape: number,
     toShape: number,
@@ -147,7 +169,7 @@ export class CostModel {
       : this.getSpanCost(directedEdge, 0, lengthM, Infinity, Infinity);
   }
 
-  /** `getThroughCost` of every directed edge. Only the few with a flag or a hairpin need all of it. */
+  /** `getThroughCost` of every directed edge. */
   writeThroughCosts(edgeCosts: Float32Array): void {
     this.writePlainCosts(edgeCosts);
     this.writeFlaggedCosts(edgeCosts);
@@ -159,16 +181,8 @@ export class CostModel {
   }
 
   private writePlainCosts(edgeCosts: Float32Array): void {
-    const { baseCosts, offNetworkM } = this;
-    const { lengthM } = this.graph;
     for (let directedEdge = 0; directedEdge < edgeCosts.length; directedEdge++) {
-      const edge = getEdge(directedEdge);
-      const cost = baseCosts.getValue(directedEdge);
-      const countedM = this.countsNetwork ? Math.min(lengthM[edge], offNetworkM[edge]) : 0;
-      edgeCosts[directedEdge] =
-        countedM > 0 && cost < Infinity
-          ? cost + this.getOffNetworkCost(cost / lengthM[edge], countedM, 0)
-          : cost;
+      edgeCosts[directedEdge] = this.getPlainCost(directedEdge, false);
     }
   }
 

@@ -86,16 +86,18 @@ export class ArrivalZone {
     const { costModel } = this;
     const { directedEdge, remainingCost, remainingM } = entry;
     const lengthM = costModel.graph.lengthM[getEdge(directedEdge)];
+    const isInAllowance = remainingM + lengthM < costModel.allowanceM;
     const cost =
-      remainingCost + costModel.getSpanCost(directedEdge, 0, lengthM, Infinity, remainingM);
+      remainingCost +
+      (isInAllowance && costModel.isPlainEdge(directedEdge)
+        ? costModel.getPlainCost(directedEdge, true)
+        : costModel.getSpanCost(directedEdge, 0, lengthM, Infinity, remainingM));
     if (cost === Infinity) {
       return;
     }
     const flags = costModel.terms.rules.flags[directedEdge];
     const isInside =
-      remainingM + lengthM < costModel.allowanceM ||
-      (flags & RuleFlag.LocalAccess) !== 0 ||
-      this.entries.length < minEdgeCount;
+      isInAllowance || (flags & RuleFlag.LocalAccess) !== 0 || this.entries.length < minEdgeCount;
     if (isInside) {
       this.addPredecessors(entry, directedEdge, flags, cost, remainingM + lengthM);
     } else {
@@ -123,7 +125,9 @@ export class ArrivalZone {
     for (let slot = graph.firstOutgoing[node]; slot < endSlot; slot++) {
       const from = reverseDirectedEdge(graph.outgoing[slot]);
       const fromShape = shapes[from];
+      const knownCost = this.getRemainingCost(from);
       if (
+        knownCost <= cost ||
         from === reverseDirectedEdge(to) ||
         !(fromShape & ShapeFlag.Open) ||
         (!allowsLocalAccess && terms.rules.flags[from] & RuleFlag.LocalAccess) ||
@@ -132,7 +136,7 @@ export class ArrivalZone {
         continue;
       }
       const remainingCost = cost + costModel.getTurnCost(fromShape, toShape, 0, isInAllowance);
-      if (remainingCost < this.getRemainingCost(from)) {
+      if (remainingCost < knownCost) {
         if (!(shapes[reverseDirectedEdge(from)] & ShapeFlag.DeadEnd)) {
           this.queue.push(this.entries.length, remainingCost);
         }

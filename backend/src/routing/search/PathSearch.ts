@@ -236,16 +236,31 @@ export class PathSearch {
 
   private driveWholeEdge(label: Label, goal: Goal, isInAllowance: boolean): void {
     const { directedEdge } = label;
-    if (
-      isInAllowance ||
-      label.accessPhase !== AccessPhase.Through ||
-      goal.zone.containsEdge(directedEdge)
-    ) {
+    if (label.accessPhase !== AccessPhase.Through || goal.zone.containsEdge(directedEdge)) {
+      this.driveNearStop(label, 0, goal);
+    } else if (isInAllowance) {
+      this.driveInAllowance(label, goal);
+    } else {
+      this.driveThrough(label);
+      this.addLabel(label, getGoalOnEdge(goal, directedEdge, this.graph.headNode[directedEdge]));
+    }
+  }
+
+  /** Most labels of a short trip are on plain edges near the origin, which need no estimate. */
+  private driveInAllowance(label: Label, goal: Goal): void {
+    const { directedEdge } = label;
+    const endM = label.distanceM + this.graph.lengthM[getEdge(directedEdge)];
+    if (endM >= this.exhaustiveM || !this.costModel.isPlainEdge(directedEdge)) {
       this.driveNearStop(label, 0, goal);
       return;
     }
-    this.driveThrough(label);
-    this.addLabel(label, getGoalOnEdge(goal, directedEdge, this.graph.headNode[directedEdge]));
+    label.cost += this.costModel.getPlainCost(directedEdge, true);
+    label.distanceM = endM;
+    label.goal = goal;
+    if (this.store.addIfCheapest(label)) {
+      this.queue.push(this.labels.length - 1, label.cost);
+      this.departureLabels.push(label);
+    }
   }
 
   /** Drives a new label along its whole edge, at the metric's cost. */
