@@ -92,3 +92,16 @@ test('keeps a metric that is larger than its byte limit', () => {
   const router = new Router(graph, { metricCacheBytes: 1000 });
   expect(getMetric(router, [8])).toBe(getMetric(router, [8]));
 });
+
+test.each([
+  ['used', [8], 10],
+  ['patched', [8, 400], 10],
+  ['evicted', listManyEdges(500), 2],
+])('finishes a prefetched metric before it is %s', (_, closedEdges, capacity) => {
+  const router = createRouterWithCapacity(capacity);
+  router.prefetchMetric(createTerms(graph, [8]), PREFER_NETWORK);
+  router.prefetchMetric(createTerms(graph), IGNORE_NETWORK);
+  expect(getMetric(router, closedEdges).allCosts).toEqual(
+    getMetric(new Router(graph), closedEdges).allCosts,
+  );
+});
