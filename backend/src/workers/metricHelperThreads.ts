@@ -15,6 +15,13 @@ export function getMetricHelperCount({ hierarchy }: RoadGraph): number {
   return Math.min(MAX_HELPER_COUNT, availableParallelism() - 1, usefulCount);
 }
 
+/** A thread that fails to load claims no batch, so the calculation goes on without it. */
+function startThread(): Worker {
+  return new Worker(HELPER_BUNDLE_URL, { execArgv: [] }).on('error', error =>
+    process.emitWarning(error),
+  );
+}
+
 /**
  * The threads end with the calculation that started them. An idle one would never collect its
  * garbage, and so would keep a replaced graph in memory.
@@ -26,9 +33,7 @@ export class MetricHelperThreads implements MetricHelpers {
 
   startThreads(): void {
     if (!this.threads) {
-      this.threads = Array.from({ length: this.threadCount }, () =>
-        new Worker(HELPER_BUNDLE_URL, { execArgv: [] }).on('error', process.emitWarning),
-      );
+      this.threads = Array.from({ length: this.threadCount }, startThread);
       setImmediate(() => this.stopThreads());
     }
   }

@@ -12,8 +12,25 @@ const ROAD_TAGS = [
   { highway: 'secondary', oneway: 'yes' },
 ];
 
+/** Bans going straight on from each of `fromWays`. */
+function createStraightOnBans(ways, fromWays) {
+  return fromWays.flatMap(({ id, nodeIds: [startId, endId] }) =>
+    ways
+      .filter(({ nodeIds }) => nodeIds[0] === endId && nodeIds[1] === 2 * endId - startId)
+      .map(nextWay => ({
+        id,
+        tags: { type: 'restriction', restriction: 'no_straight_on' },
+        members: [
+          { type: 'way', ref: id, role: 'from' },
+          { type: 'node', ref: endId, role: 'via' },
+          { type: 'way', ref: nextWay.id, role: 'to' },
+        ],
+      })),
+  );
+}
+
 /** An irregular grid of 12 km by 12 km, with roads of several classes. */
-export async function importGridGraph() {
+export async function importGridGraph({ turnBanShare = 0 } = {}) {
   const random = randomLcg(7);
   const pickIndex = randomInt.source(random)(ROAD_TAGS.length);
   const nodes = Array.from({ length: SIDE_LENGTH ** 2 }, (_, index) => ({
@@ -35,7 +52,11 @@ export async function importGridGraph() {
     )
     .filter(([, endId]) => endId <= nodes.length)
     .map((nodeIds, index) => ({ id: index + 1, nodeIds, tags: ROAD_TAGS[pickIndex()] }));
-  return (await importOsmData({ nodes, ways })).graph;
+  const relations = createStraightOnBans(
+    ways,
+    ways.filter(() => random() < turnBanShare),
+  );
+  return (await importOsmData({ nodes, ways, relations })).graph;
 }
 
 /** Every third edge is off the network. */

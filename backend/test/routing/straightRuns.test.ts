@@ -11,7 +11,7 @@ const TOP_SPEED_KMH = 2;
 let graph;
 
 beforeAll(async () => {
-  graph = await importGridGraph();
+  graph = await importGridGraph({ turnBanShare: 0.1 });
 });
 
 test('finds only runs that a cheapest way to the goal follows', () => {

@@ -1,8 +1,10 @@
 import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import { beforeAll, expect, test, vi } from 'vitest';
 import { buildBundles, THREAD_ENTRY_NAMES } from '../../build.js';
 import {
   createCustomization,
+  customizeBatches,
   finishCustomization,
 } from '../../src/routing/metrics/customization.ts';
 import { allocateMetric, customizeRanks } from '../../src/routing/metrics/metric.ts';
@@ -10,6 +12,7 @@ import { MetricHelperThreads } from '../../src/workers/metricHelperThreads.ts';
 import { createRandomGraph } from '../support/randomGraph.ts';
 
 const THREAD_START_TIMEOUT_MS = 20_000;
+const FINISHED_COUNTER = 1;
 const { graph, random } = createRandomGraph(1, 40);
 const edgeCosts = Float32Array.from(graph.headNode, () => 100 * random());
 
@@ -49,7 +52,9 @@ test('helpers build every batch of a metric that its owner has left waiting', as
 
 test('the owner of a metric shares its batches with helpers that are at work', () => {
   const { customization } = startCustomization();
-  expect(Atomics.wait(customization.counters, 1, 0, THREAD_START_TIMEOUT_MS)).not.toBe('timed-out');
+  expect(
+    Atomics.wait(customization.counters, FINISHED_COUNTER, 0, THREAD_START_TIMEOUT_MS),
+  ).not.toBe('timed-out');
   finishCustomization(customization);
   expect(countWrongCosts(customization.metric)).toBe(0);
 });
@@ -60,4 +65,19 @@ test('helpers that start late exit without touching a finished metric', async ()
   customization.metric.allCosts.fill(-1);
   await Promise.all(helpers.threads.map(thread => once(thread, 'exit')));
   expect(new Set(customization.metric.allCosts)).toEqual(new Set([-1]));
+});
+
+test('the owner waits for a batch that another thread has not finished', () => {
+  const customization = createCustomization(createMetric());
+  const { counters, batches } = customization;
+  customizeBatches(customization);
+  counters[FINISHED_COUNTER]--;
+  const finishBatch = `const { workerData } = require('node:worker_threads');
+    setTimeout(() => {
+      Atomics.add(workerData, ${FINISHED_COUNTER}, 1);
+      Atomics.notify(workerData, ${FINISHED_COUNTER});
+    }, 200);`;
+  new Worker(finishBatch, { eval: true, execArgv: [], workerData: counters });
+  finishCustomization(customization);
+  expect(counters[FINISHED_COUNTER]).toBe(batches.lastBatch);
 });

@@ -106,27 +106,35 @@ export class PathSearch {
         if (key > label.cost && isEndLabel?.(label)) {
           return label;
         }
-        const estimate = key - label.cost;
-        const isFarFromGoal = estimate > this.minDeferringEstimate;
-        if (isFarFromGoal && estimate < this.leastEstimate) {
-          this.leastEstimate = estimate;
-          if (this.driveStraightRun(label, label.goal, isEndLabel)) {
-            queue.push(index, key);
-            continue;
-          }
-        }
-        if (estimate > 0 && !this.reopensLabels) {
-          label.status = LabelStatus.Final;
-        }
-        const mayDefer = isFarFromGoal && !label.hasDeferredTurns;
-        const deferredCost = this.leaveJunction(label, label.goal, mayDefer);
+        const deferredCost = this.expandLabel(label, label.goal, key - label.cost, isEndLabel);
         if (deferredCost < Infinity) {
-          label.hasDeferredTurns = true;
           queue.push(index, key + deferredCost);
         }
       }
     }
     return 'label_limit';
+  }
+
+  /** Returns the least turn cost of the moves that it leaves for later, or Infinity if there are none. */
+  private expandLabel(
+    label: Label,
+    goal: Goal,
+    estimate: number,
+    isEndLabel?: EndLabelTest,
+  ): number {
+    const isFarFromGoal = estimate > this.minDeferringEstimate;
+    if (isFarFromGoal && estimate < this.leastEstimate) {
+      this.leastEstimate = estimate;
+      if (this.driveStraightRun(label, goal, isEndLabel)) {
+        return 0;
+      }
+    }
+    if (estimate > 0 && !this.reopensLabels) {
+      label.status = LabelStatus.Final;
+    }
+    const deferredCost = this.leaveJunction(label, goal, isFarFromGoal && !label.hasDeferredTurns);
+    label.hasDeferredTurns = deferredCost < Infinity;
+    return deferredCost;
   }
 
   /**
@@ -162,9 +170,10 @@ export class PathSearch {
     const { shapes } = costModel;
     const fromShape = shapes[parent.directedEdge];
     const turnState = costModel.getNextTurnState(parent.turnState, to, shapes[to]);
+    const recentTurnDeg = getRecentTurnDeg(graph, shapes, parent);
     if (
       turnState === TURN_BANNED ||
-      costModel.getTurnCost(fromShape, shapes[to], this.getRecentTurnDeg(parent), false) > 0 ||
+      costModel.getTurnCost(fromShape, shapes[to], recentTurnDeg, false) > 0 ||
       goal.zone.containsEdge(to) ||
       getGoalOnEdge(goal, to, graph.headNode[to]) !== goal
     ) {
@@ -174,13 +183,6 @@ export class PathSearch {
     label.goal = goal;
     this.driveThrough(label);
     return label;
-  }
-
-  private getRecentTurnDeg(label: Label): number {
-    const { shapes } = this.costModel;
-    return shapes[label.directedEdge] & ShapeFlag.ResetsRecentTurn
-      ? 0
-      : getRecentTurnDeg(this.graph, shapes, label);
   }
 
   private leaveStop(label: Label, { directedEdge, offsetM }: StopPosition, goal: Goal): void {
@@ -203,7 +205,7 @@ export class PathSearch {
     const from = parent.directedEdge;
     const fromShape = shapes[from];
     const node = graph.headNode[from];
-    const recentTurnDeg = this.getRecentTurnDeg(parent);
+    const recentTurnDeg = getRecentTurnDeg(graph, shapes, parent);
     const remainingM = goal.zone.getRemainingM(from);
     const isInAllowance = Math.min(parent.distanceM, remainingM) < costModel.allowanceM;
     // Inside the zone, the estimate already includes the turn.

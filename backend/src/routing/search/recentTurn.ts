@@ -40,7 +40,7 @@ function getTurnSinceEntryDeg(shapes: Int32Array, link: PathLink): number {
  * The largest signed change of heading that ends at the head of the link's edge and begins at a
  * junction within the window. Going round a roundabout counts only if it is a small one.
  */
-export function getRecentTurnDeg(graph: RoadGraph, shapes: Int32Array, link: PathLink): number {
+function measureRecentTurnDeg(graph: RoadGraph, shapes: Int32Array, link: PathLink): number {
   if (shapes[link.directedEdge] & ShapeFlag.SmallRoundabout) {
     return getTurnSinceEntryDeg(shapes, link);
   }
@@ -65,4 +65,11 @@ export function getRecentTurnDeg(graph: RoadGraph, shapes: Int32Array, link: Pat
       largestDeg = totalDeg;
     }
   }
+}
+
+/** See `measureRecentTurnDeg`. Most edges are too long to have a recent turn. */
+export function getRecentTurnDeg(graph: RoadGraph, shapes: Int32Array, link: PathLink): number {
+  return shapes[link.directedEdge] & ShapeFlag.ResetsRecentTurn
+    ? 0
+    : measureRecentTurnDeg(graph, shapes, link);
 }
