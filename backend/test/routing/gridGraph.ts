@@ -5,6 +5,7 @@ import { importOsmData } from '../support/drawnMap.ts';
 
 const SIDE_LENGTH = 30;
 const PROFILE = { topSpeedKmh: 90, isLong: false, isWide: false, hasLowClearance: false };
+const ALL_TURN_BANS = ~0;
 const ROAD_TAGS = [
   { highway: 'primary' },
   { highway: 'tertiary' },
@@ -73,7 +74,7 @@ export function createTerms(graph, closedEdges = []) {
     getOffNetworkM: (directedEdge, fromM, toM) =>
       Math.min(offNetworkM[directedEdge >> 1], toM - fromM),
   };
-  return { profile: PROFILE, turnBanMask: 0, rules };
+  return { profile: PROFILE, turnBanMask: ALL_TURN_BANS, rules };
 }
 
 export function createStops(originEdge, destinationEdge, viaEdge = null) {

@@ -1,11 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { createCustomization, finishCustomization } from '../../src/routing/metrics/customization.ts';
-import { HierarchyPotential } from '../../src/routing/metrics/HierarchyPotential.ts';
 import {
-  allocateMetric,
-  revertMetric,
-  updateMetric,
-} from '../../src/routing/metrics/metric.ts';
+  createCustomization,
+  finishCustomization,
+} from '../../src/routing/metrics/customization.ts';
+import { HierarchyPotential } from '../../src/routing/metrics/HierarchyPotential.ts';
+import { allocateMetric, revertMetric, updateMetric } from '../../src/routing/metrics/metric.ts';
 import { createRandomGraph } from '../support/randomGraph.ts';
 
 function pickCost(random) {
