@@ -31,9 +31,10 @@ function createStraightOnBans(ways, fromWays) {
 }
 
 /** An irregular grid of 12 km by 12 km, with roads of several classes. */
-export async function importGridGraph({ turnBanShare = 0 } = {}) {
+export async function importGridGraph({ turnBanShare = 0, extraWayTags = [] } = {}) {
   const random = randomLcg(7);
-  const pickIndex = randomInt.source(random)(ROAD_TAGS.length);
+  const wayTags = [...ROAD_TAGS, ...extraWayTags];
+  const pickIndex = randomInt.source(random)(wayTags.length);
   const nodes = Array.from({ length: SIDE_LENGTH ** 2 }, (_, index) => ({
     id: index + 1,
     ...offsetPoint(
@@ -52,7 +53,7 @@ export async function importGridGraph({ turnBanShare = 0 } = {}) {
           ],
     )
     .filter(([, endId]) => endId <= nodes.length)
-    .map((nodeIds, index) => ({ id: index + 1, nodeIds, tags: ROAD_TAGS[pickIndex()] }));
+    .map((nodeIds, index) => ({ id: index + 1, nodeIds, tags: wayTags[pickIndex()] }));
   const relations = createStraightOnBans(
     ways,
     ways.filter(() => random() < turnBanShare),

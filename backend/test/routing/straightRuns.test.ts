@@ -7,11 +7,13 @@ import { createStops, createTerms, importGridGraph } from './gridGraph.ts';
 
 /** Slow enough for a trip across the grid to count as far from its goal. */
 const TOP_SPEED_KMH = 2;
+/** Boarding is a straight move that has a turn cost. */
+const FERRY_TAGS = { route: 'ferry', hgv: 'yes' };
 
 let graph;
 
 beforeAll(async () => {
-  graph = await importGridGraph({ turnBanShare: 0.1 });
+  graph = await importGridGraph({ turnBanShare: 0.1, extraWayTags: [FERRY_TAGS] });
 });
 
 test('finds only runs that a cheapest way to the goal follows', () => {
