@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import type { Region } from '@spanwise/core';
 import type { Logger } from 'pino';
+import { collectGarbage } from './collectGarbage.ts';
 import type { Queryable } from './db/connection.ts';
 import {
   findRegionVersion,
@@ -23,7 +24,8 @@ export class GraphStore {
   getGraph({ region, graphFileName }: RegionVersion): Promise<RoadGraph> {
     let entry = this.entries.get(region);
     if (entry?.fileName !== graphFileName) {
-      entry = { fileName: graphFileName, graph: this.readGraph(region, graphFileName) };
+      const graph = this.readGraph(region, graphFileName);
+      entry = { fileName: graphFileName, graph: entry ? graph.finally(collectGarbage) : graph };
       this.entries.set(region, entry);
     }
     return entry.graph;

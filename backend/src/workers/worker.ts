@@ -42,7 +42,7 @@ export default async function runTask<Name extends TaskName>({
 }: TaskMessage<Name>): Promise<TaskOutcome> {
   try {
     if (attachment) {
-      cache.addGraph(attachment);
+      await cache.addGraph(attachment);
     }
     return { type: 'completed', json: JSON.stringify((await tasks[name](cache, input)) ?? null) };
   } catch (error) {

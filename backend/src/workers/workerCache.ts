@@ -6,6 +6,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Fleet, Permit, Region, Structure, Vehicle } from '@spanwise/core';
 import { LRUCache } from 'lru-cache';
+import { collectGarbage } from '../collectGarbage.ts';
 import { createDatabase, readSnapshot, type Database, type Queryable } from '../db/connection.ts';
 import { selectFleet } from '../db/fleetChanges.ts';
 import { selectLargeFleets } from '../db/largeFleets.ts';
@@ -63,10 +64,15 @@ export class WorkerCache {
     this.database = createDatabase(settings.databaseUrl, { max: 1, idleTimeoutMillis: 0 });
   }
 
-  addGraph(attachment: GraphAttachment): void {
+  async addGraph(attachment: GraphAttachment): Promise<void> {
     const { region, graphFileName } = attachment.version;
-    if (this.regions.get(region)?.version.graphFileName !== graphFileName) {
-      this.regions.set(region, new RegionCache(attachment, this.settings.metricCacheBytes));
+    const previousFileName = this.regions.get(region)?.version.graphFileName;
+    if (previousFileName === graphFileName) {
+      return;
+    }
+    this.regions.set(region, new RegionCache(attachment, this.settings.metricCacheBytes));
+    if (previousFileName) {
+      await collectGarbage();
     }
   }
 

@@ -2,6 +2,9 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import { createApiClient } from '../../../dev/stack/apiClient.ts';
 import { createDatabase } from '../../src/db/connection.ts';
 import { LARGE_FLEET_STRUCTURE_COUNT, selectLargeFleets } from '../../src/db/largeFleets.ts';
+import { selectRegionVersions } from '../../src/db/regionVersions.ts';
+import { GraphStore } from '../../src/graphStore.ts';
+import { WorkerCache } from '../../src/workers/workerCache.ts';
 import { STRUCTURE_INPUT } from '../support/recordInputs.ts';
 import { createTripRequest, importMap } from '../support/riverMap.ts';
 import { startBackend, startTestServer } from '../support/testServer.ts';
@@ -40,6 +43,16 @@ it('selects the fleet with many structures, and not the one with few', async () 
 
 it('does not count the structures of another region', async () => {
   expect(await selectLargeFleets(database, 'AU', 3)).toEqual([]);
+});
+
+it('holds the large fleet after a preload', async ({ onTestFinished }) => {
+  const [version] = await selectRegionVersions(database);
+  const graph = await new GraphStore(server.settings.dataDirectory).getGraph(version);
+  const cache = new WorkerCache(server.settings);
+  onTestFinished(() => cache.database.$client.end());
+  await cache.addGraph({ version, graph });
+  const { catalog } = await cache.preloadRegion('NZ');
+  expect(catalog.getFleetRevision(manager.fleet.id)).toBeGreaterThan(0);
 });
 
 it('applies an edit to a fleet that the backend loaded at its start', async ({
