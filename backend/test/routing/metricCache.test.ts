@@ -6,6 +6,7 @@ import {
   Router,
   STRONGLY_PREFER_NETWORK,
 } from '../../src/routing/index.ts';
+import { customizeBatches } from '../../src/routing/metrics/customization.ts';
 import { getMetricByteLength } from '../../src/routing/metrics/metric.ts';
 import { createStops, createTerms, importGridGraph } from './gridGraph.ts';
 
@@ -94,14 +95,25 @@ test('keeps a metric that is larger than its byte limit', () => {
 });
 
 test.each([
-  ['used', [8], 10],
-  ['patched', [8, 400], 10],
-  ['evicted', listManyEdges(500), 2],
-])('finishes a prefetched metric before it is %s', (_, closedEdges, capacity) => {
-  const router = createRouterWithCapacity(capacity);
+  ['used', [8]],
+  ['patched', [8, 400]],
+])('finishes a prefetched metric before it is %s', (_, closedEdges) => {
+  const router = new Router(graph);
   router.prefetchMetric(createTerms(graph, [8]), PREFER_NETWORK);
-  router.prefetchMetric(createTerms(graph), IGNORE_NETWORK);
   expect(getMetric(router, closedEdges).allCosts).toEqual(
     getMetric(new Router(graph), closedEdges).allCosts,
   );
+});
+
+test('leaves a late helper no batch of a prefetched metric whose memory is reused', () => {
+  const customizations = [];
+  const postCustomization = customization => customizations.push(customization);
+  const metricHelpers = { startThreads() {}, postCustomization };
+  const router = new Router(graph, { metricCacheBytes: 1000, metricHelpers });
+  router.prefetchMetric(createTerms(graph, [8]), PREFER_NETWORK);
+  router.prefetchMetric(createTerms(graph), IGNORE_NETWORK);
+  const { allCosts } = getMetric(router, listManyEdges(500));
+  allCosts.fill(-1);
+  customizeBatches(customizations[0]);
+  expect(new Set(allCosts)).toEqual(new Set([-1]));
 });

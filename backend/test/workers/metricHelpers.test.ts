@@ -12,6 +12,7 @@ import { MetricHelperThreads } from '../../src/workers/metricHelperThreads.ts';
 import { createRandomGraph } from '../support/randomGraph.ts';
 
 const THREAD_START_TIMEOUT_MS = 20_000;
+const CLAIMED_COUNTER = 0;
 const FINISHED_COUNTER = 1;
 const { graph, random } = createRandomGraph(1, 40);
 const edgeCosts = Float32Array.from(graph.headNode, () => 100 * random());
@@ -50,7 +51,7 @@ test('helpers build every batch of a metric that its owner has left waiting', as
   expect(countWrongCosts(metric)).toBe(0);
 });
 
-test('the owner of a metric shares its batches with helpers that are at work', () => {
+test('the owner of a metric shares its batches with running helpers', () => {
   const { customization } = startCustomization();
   expect(
     Atomics.wait(customization.counters, FINISHED_COUNTER, 0, THREAD_START_TIMEOUT_MS),
@@ -80,4 +81,12 @@ test('the owner waits for a batch that another thread has not finished', () => {
   new Worker(finishBatch, { eval: true, execArgv: [], workerData: counters });
   finishCustomization(customization);
   expect(counters[FINISHED_COUNTER]).toBe(batches.lastBatch);
+});
+
+test('the owner builds the metric in new memory when a helper never finishes its batch', () => {
+  const customization = createCustomization(createMetric());
+  customization.counters[CLAIMED_COUNTER]++;
+  const metric = finishCustomization(customization);
+  expect(metric.allCosts.buffer).not.toBe(customization.metric.allCosts.buffer);
+  expect(countWrongCosts(metric)).toBe(0);
 });

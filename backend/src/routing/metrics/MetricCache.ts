@@ -65,7 +65,7 @@ function getVariantKey(costModel: CostModel): string {
 
 function getFinishedMetric(slot: MetricSlot): Metric {
   if (slot.customization) {
-    finishCustomization(slot.customization);
+    slot.metric = finishCustomization(slot.customization);
     slot.customization = null;
   }
   return slot.metric;

@@ -1,11 +1,13 @@
 /**
  * Customizes a whole metric, with the help of other threads where there are any. Every thread claims
- * one batch of ranks after another, so a helper that starts late or never only costs time.
+ * one batch of ranks after another, so a helper that starts late or fails only costs time.
  */
 import { getRankBatches, TOP_BATCH, type RankBatches } from './eliminationTree.ts';
-import { customizeRanks, type Metric } from './metric.ts';
+import { allocateMetric, customizeRanks, type Metric } from './metric.ts';
 
 const Counter = { ClaimedBatches: 0, FinishedBatches: 1 } as const;
+/** A batch takes milliseconds, so a helper that needs this long has died or stalled. */
+const BATCH_TIMEOUT_MS = 2000;
 
 /** Can be posted to another thread, which then writes to the same memory. */
 export interface Customization {
@@ -29,12 +31,22 @@ function customizeBatch({ metric, batches }: Customization, batch: number): void
   customizeRanks(metric, ranks.subarray(firstRank[batch], firstRank[batch + 1]));
 }
 
-function waitForBatches({ batches, counters }: Customization): void {
+/** Returns false if no batch finishes for `BATCH_TIMEOUT_MS`. */
+function waitForBatches({ batches, counters }: Customization): boolean {
   let finishedCount = Atomics.load(counters, Counter.FinishedBatches);
   while (finishedCount < batches.lastBatch) {
-    Atomics.wait(counters, Counter.FinishedBatches, finishedCount);
+    const outcome = Atomics.wait(
+      counters,
+      Counter.FinishedBatches,
+      finishedCount,
+      BATCH_TIMEOUT_MS,
+    );
+    if (outcome === 'timed-out') {
+      return false;
+    }
     finishedCount = Atomics.load(counters, Counter.FinishedBatches);
   }
+  return true;
 }
 
 /** `metric` must have its edge costs, and nothing else may use it until `finishCustomization`. */
@@ -54,9 +66,16 @@ export function customizeBatches(customization: Customization): void {
   }
 }
 
-/** Only the thread that created the customization calls this. */
-export function finishCustomization(customization: Customization): void {
+/** Returns the finished metric. Only the thread that created the customization calls this. */
+export function finishCustomization(customization: Customization): Metric {
+  const { metric } = customization;
   customizeBatches(customization);
-  waitForBatches(customization);
-  customizeBatch(customization, TOP_BATCH);
+  if (waitForBatches(customization)) {
+    customizeBatch(customization, TOP_BATCH);
+    return metric;
+  }
+  // A stalled helper may still write to `metric`, so this thread starts again alone, in new memory.
+  const replacement = allocateMetric(metric);
+  replacement.edgeCosts.set(metric.edgeCosts);
+  return finishCustomization(createCustomization(replacement));
 }

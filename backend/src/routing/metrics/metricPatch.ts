@@ -4,13 +4,13 @@ import { revertMetric, type CostJournal, type Metric } from './metric.ts';
 export interface MetricPatch {
   /** Into `Metric.allCosts`, without repeats. */
   indexes: Int32Array;
-  /** The costs that the metric does not have: those of its first state while the patch is applied. */
-  otherCosts: Float32Array;
+  /** The costs of the first state while the patch is applied, and the patched costs while it is not. */
+  inactiveCosts: Float32Array;
 }
 
 export const EMPTY_PATCH: MetricPatch = {
   indexes: new Int32Array(),
-  otherCosts: new Float32Array(),
+  inactiveCosts: new Float32Array(),
 };
 
 /** `journal` must hold every change since the first state of `metric`. The patch is left applied. */
@@ -28,32 +28,35 @@ export function createPatch(metric: Metric, journal: CostJournal): MetricPatch {
       allCosts[index] = currentCosts[entry];
     }
   });
-  return { indexes: new Int32Array(indexes), otherCosts: new Float32Array(originalCosts) };
+  return { indexes: new Int32Array(indexes), inactiveCosts: new Float32Array(originalCosts) };
 }
 
-/** Leaves the costs of an applied patch in the metric, as the first changes of a new journal. */
+/**
+ * Sets an applied patch to its unapplied state, but leaves its costs in the metric. Returns a journal
+ * that has them as its first changes.
+ */
 export function detachPatch(
   { allCosts }: Metric,
-  { indexes, otherCosts }: MetricPatch,
+  { indexes, inactiveCosts }: MetricPatch,
 ): CostJournal {
   const journal: CostJournal = { indexes: [], previousCosts: [] };
   for (let entry = 0; entry < indexes.length; entry++) {
     journal.indexes.push(indexes[entry]);
-    journal.previousCosts.push(otherCosts[entry]);
-    otherCosts[entry] = allCosts[indexes[entry]];
+    journal.previousCosts.push(inactiveCosts[entry]);
+    inactiveCosts[entry] = allCosts[indexes[entry]];
   }
   return journal;
 }
 
-/** Applies the patch to a metric in its first state, or takes it off again. */
-export function togglePatch({ allCosts }: Metric, { indexes, otherCosts }: MetricPatch): void {
+/** Applies the patch to a metric in its first state, or reverts it if it is applied. */
+export function togglePatch({ allCosts }: Metric, { indexes, inactiveCosts }: MetricPatch): void {
   for (let entry = 0; entry < indexes.length; entry++) {
     const cost = allCosts[indexes[entry]];
-    allCosts[indexes[entry]] = otherCosts[entry];
-    otherCosts[entry] = cost;
+    allCosts[indexes[entry]] = inactiveCosts[entry];
+    inactiveCosts[entry] = cost;
   }
 }
 
-export function getPatchByteLength({ indexes, otherCosts }: MetricPatch): number {
-  return indexes.byteLength + otherCosts.byteLength;
+export function getPatchByteLength({ indexes, inactiveCosts }: MetricPatch): number {
+  return indexes.byteLength + inactiveCosts.byteLength;
 }
