@@ -42,7 +42,7 @@ export class Router {
     return this.buffers.labelBudget <= 0;
   }
 
-  /** Starts on the metric of a search that is to come. It invalidates the current trip search. */
+  /** Starts building the metric for a later `createSearch`. It invalidates the current trip search. */
   prefetchMetric(terms: SearchTerms, objective: Objective): void {
     this.metrics.prefetchMetric(new CostModel(this.graph, terms, objective));
   }

@@ -1,6 +1,6 @@
 import { randomInt, randomLcg } from 'd3-random';
-import { beforeAll, expect, test } from 'vitest';
-import { IGNORE_NETWORK, Router } from '../../src/routing/index.ts';
+import { beforeAll, expect, test, vi } from 'vitest';
+import { IGNORE_NETWORK, PREFER_NETWORK, Router } from '../../src/routing/index.ts';
 import { HierarchyPotential } from '../../src/routing/metrics/HierarchyPotential.ts';
 import { StraightRunFinder } from '../../src/routing/search/StraightRunFinder.ts';
 import { createStops, createTerms, importGridGraph } from './gridGraph.ts';
@@ -38,15 +38,24 @@ test('finds only runs that a cheapest way to the goal follows', () => {
   expect(Math.max(...excessCosts)).toBeLessThanOrEqual(0.1);
 });
 
-test.each([false, true])('runs leave the cost of a route as it is, with isLong %s', isLong => {
+test.each([
+  ['a truck', { objective: IGNORE_NETWORK }],
+  ['a long vehicle', { objective: IGNORE_NETWORK, isLong: true }],
+  ['a trip with allowances', { objective: PREFER_NETWORK }],
+  ['a trip with a via point', { objective: PREFER_NETWORK, hasVia: true }],
+])('runs do not change the cost for %s', (_, { objective, isLong = false, hasVia = false }) => {
   const terms = createTerms(graph);
   terms.profile = { ...terms.profile, topSpeedKmh: TOP_SPEED_KMH, isLong };
   const routerWithRuns = new Router(graph);
   const routerWithoutRuns = new Router(graph);
+  const findRun = vi.spyOn(routerWithRuns.buffers.runFinder, 'findRun');
   routerWithoutRuns.buffers.runFinder.findRun = () => 0;
   const pickEdge = randomInt.source(randomLcg(5))(graph.edgeCount);
-  const trips = Array.from({ length: 100 }, () => createStops(pickEdge(), pickEdge()));
+  const trips = Array.from({ length: 100 }, () =>
+    createStops(pickEdge(), pickEdge(), hasVia ? pickEdge() : null),
+  );
   const getCosts = router =>
-    trips.map(stops => router.createSearch(stops, terms, IGNORE_NETWORK).findBestRoute()?.cost);
+    trips.map(stops => router.createSearch(stops, terms, objective).findBestRoute()?.cost);
   expect(getCosts(routerWithRuns)).toEqual(getCosts(routerWithoutRuns));
+  expect(findRun).toHaveReturnedWith(2);
 });

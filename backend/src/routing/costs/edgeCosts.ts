@@ -132,9 +132,12 @@ export class EdgeValues {
     this.rates = new Float64Array(rates.flatMap(({ perM, fixed }) => [perM, fixed]));
   }
 
+  /** Rounded to 32 bits, so that a cost equals its copy in a metric. */
   getValue(directedEdge: number): number {
+    const { rates } = this;
     const rateIndex = 2 * this.typeIndexes[directedEdge];
-    return this.rates[rateIndex] * this.lengthM[getEdge(directedEdge)] + this.rates[rateIndex + 1];
+    const lengthM = this.lengthM[getEdge(directedEdge)];
+    return Math.fround(rates[rateIndex] * lengthM + rates[rateIndex + 1]);
   }
 }
 

@@ -12,8 +12,13 @@ import {
   includesDirection,
   isFerry,
   isOneWay,
+  RoadClass,
   type RoadGraph,
 } from '../../roads/index.ts';
+
+/** The values of a `Uint16Array`. */
+const SPEED_LIMIT_COUNT = 2 ** 16;
+const ROAD_CLASS_COUNT = Object.keys(RoadClass).length;
 
 export interface RoadType {
   roadClass: number;
@@ -70,11 +75,10 @@ export function readRoadType(graph: RoadGraph, directedEdge: number): RoadType {
 function getTypeKey(graph: RoadGraph, directedEdge: number): number | string {
   const { firstEntry } = graph.features;
   const edge = getEdge(directedEdge);
-  const key =
-    graph.edgeFlags[edge] * 2 ** 21 +
-    graph.speedLimitDeciKmh[directedEdge] * 2 ** 5 +
-    graph.roadClass[edge] * 2 +
-    (isOneLaneRoad(graph, edge) ? 1 : 0);
+  let key = graph.edgeFlags[edge];
+  key = key * SPEED_LIMIT_COUNT + graph.speedLimitDeciKmh[directedEdge];
+  key = key * ROAD_CLASS_COUNT + graph.roadClass[edge];
+  key = key * 2 + (isOneLaneRoad(graph, edge) ? 1 : 0);
   return firstEntry[edge] === firstEntry[edge + 1] && !isFerry(graph, directedEdge)
     ? key
     : [key, graph.ferryDurationS[edge], ...listFeatureKinds(graph, directedEdge)].join();

@@ -19,8 +19,14 @@ export class LabelStore {
     latestIndexes.clear();
   }
 
-  /** Adds a label at the head of its edge, unless a rival is as cheap. Returns whether it did. */
+  /**
+   * Adds a label at the head of its edge, unless its move is forbidden or a rival is as cheap. Returns
+   * whether it did.
+   */
   addIfCheapest(label: Label): boolean {
+    if (label.cost === Infinity) {
+      return false;
+    }
     const latest = this.findLatestLabel(label.turnState);
     let rival = latest;
     while (rival && !this.areRivals(label, rival)) {

@@ -115,7 +115,10 @@ export class PathSearch {
     return 'label_limit';
   }
 
-  /** Returns the least turn cost of the moves that it leaves for later, or Infinity if there are none. */
+  /**
+   * Returns a lower bound on the turn cost of the moves that it defers, or Infinity if it defers none.
+   * A straight run defers them all.
+   */
   private expandLabel(
     label: Label,
     goal: Goal,
@@ -319,7 +322,7 @@ export class PathSearch {
   /** The label is at the head of its edge. Returns whether it is kept. */
   private addLabel(label: Label, goal: Goal): boolean {
     label.goal = goal;
-    const isKept = label.cost < Infinity && this.store.addIfCheapest(label);
+    const isKept = this.store.addIfCheapest(label);
     if (isKept) {
       this.enqueueLastLabel(label, this.estimateCostFrom(label, goal));
     }
