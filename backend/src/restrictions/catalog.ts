@@ -18,17 +18,16 @@ import { buildOverlays } from './overlays/buildOverlays.ts';
 import { getEnclosedEdges } from './rules/enclosedRoads.ts';
 import { FlagCache } from './rules/FlagCache.ts';
 import { buildRuleFlags, updateRuleFlags } from './rules/ruleFlags.ts';
-import type { TripContext } from './rules/tripContext.ts';
+import { estimateContextBytes, type TripContext } from './rules/tripContext.ts';
 import { TripRules } from './tripRules.ts';
 
 const MEBIBYTE = 2 ** 20;
 const MAX_FLAG_BYTES = 12 * MEBIBYTE;
 const MAX_COVERAGE_BYTES = 32 * MEBIBYTE;
+const MAX_CONTEXT_BYTES = 64 * MEBIBYTE;
 const MAX_CACHE_ENTRIES = 128;
 /** About 150 MiB. */
 const MAX_FLEET_SPANS = 1_000_000;
-/** About 50 MiB, for the structures that the permits of the cached rules name. */
-const MAX_PERMIT_STRUCTURE_IDS = 150_000;
 const FLAG_BYTES_PER_EDGE = 2;
 const COVERAGE_BYTES_PER_EDGE = 5;
 
@@ -125,8 +124,8 @@ export class RestrictionCatalog {
     );
     this.tripRules = new LRUCache({
       max: MAX_CACHE_ENTRIES,
-      maxSize: MAX_PERMIT_STRUCTURE_IDS,
-      sizeCalculation: ({ context }) => 1 + context.excludedIds.size + context.conditionsById.size,
+      maxSize: MAX_CONTEXT_BYTES,
+      sizeCalculation: ({ context }) => 1 + estimateContextBytes(context),
     });
   }
 
