@@ -33,7 +33,7 @@ export class RoutePlanner {
   }
 
   calculateRoutes(terms: TripTerms, points: TripPoints): RouteResponse {
-    // The metric of the hidden routes needs no rules, so it can be built while they are.
+    // The hidden routes' metric needs no trip rules, so helpers build it during `createContext`.
     const unrestrictedTerms = this.createSearchTerms(terms, getUnrestrictedRules(this.graph));
     this.router.prefetchMetric(unrestrictedTerms, IGNORE_NETWORK);
     return calculateRoutes(this.createContext(terms), points);

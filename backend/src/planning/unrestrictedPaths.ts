@@ -19,7 +19,10 @@ function hasSameEdges(first: RoadPath, second: RoadPath): boolean {
   });
 }
 
-/** False when the search's own flags and lengths show that the check would find nothing. */
+/**
+ * False only if `checkPath` would find no violation. For the network share, `countedM` is a lower
+ * bound and `offNetworkM` an upper bound.
+ */
 function mayHaveViolation({ graph, rules }: PlanningContext, path: RoadPath): boolean {
   let countedM = -2 * LOCAL_ACCESS_ALLOWANCE_M;
   let offNetworkM = 0;
@@ -53,8 +56,8 @@ function searchUnrestricted(context: PlanningContext, variants: readonly TripSto
 }
 
 /**
- * The unrestricted paths, checked. Beside `compliantPaths` only those that fail are of use, so the
- * ones that plainly pass are then left out.
+ * The unrestricted paths, checked. Unless `compliantPaths` is empty, it omits those that cannot have
+ * a violation.
  */
 export function findUnrestrictedPaths(
   context: PlanningContext,

@@ -1,4 +1,4 @@
-/** A long hidden route gets the full check only if the search's flags and lengths leave a doubt. */
+/** `mayHaveViolation` must pass every long route that breaks a rule on to the full check. */
 import { describe, expect, test } from 'vitest';
 import { planTrip } from '../support/drawnTrip.ts';
 import { DECK } from '../support/restrictedMap.ts';
