@@ -16,5 +16,6 @@ export { MATCHER_VERSION, matchNetwork, type NetworkMatch } from './networks/net
 export * from './reports/bindingReport.ts';
 export { formatMatchReport, measureNetworkMatch } from './reports/matchReport.ts';
 export { getMapIntervals } from './rules/edgeStructures.ts';
+export { getEnclosedEdges } from './rules/enclosedRoads.ts';
 export { CLOSED_FLAGS, RuleFlag } from './rules/ruleFlags.ts';
 export type { TripRules } from './tripRules.ts';

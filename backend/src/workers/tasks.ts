@@ -4,16 +4,10 @@ import {
   findMapStructuresByName,
   findMapStructuresInBox,
   getMapIntervals,
-  getMapRecordIndex,
   isLineUnmatched,
 } from '../restrictions/index.ts';
-import {
-  getEdgeShapes,
-  getHairpinOffsets,
-  getRankBatches,
-  getRoadTypes,
-  getUnrestrictedRules,
-} from '../routing/index.ts';
+import { getUnrestrictedRules } from '../routing/index.ts';
+import { setGraphTables, type GraphTables } from './graphTables.ts';
 import { calculateRoutes, checkRoute, traceCorridor } from './planningTasks.ts';
 import type { CacheKeys } from './protocol.ts';
 import { prepareStructureImport } from './structureImportTask.ts';
@@ -57,16 +51,18 @@ function isSegmentUnmatched(
   return isLineUnmatched(cache.getRegionCache(version).graph, polyline);
 }
 
-/** Also derives what depends on the graph alone, so that no request waits for it. */
 async function preloadRegion(cache: WorkerCache, region: Region): Promise<void> {
   const { graph } = await cache.preloadRegion(region);
+  // These depend on the graph alone, but are objects that threads cannot share.
   getMapIntervals(graph);
-  getMapRecordIndex(graph);
-  getEdgeShapes(graph);
-  getHairpinOffsets(graph);
-  getRankBatches(graph.hierarchy);
-  getRoadTypes(graph);
   getUnrestrictedRules(graph);
+}
+
+function storeGraphTables(
+  cache: WorkerCache,
+  { version, tables }: { version: RegionVersion; tables: GraphTables },
+): void {
+  setGraphTables(cache.getRegionCache(version).graph, tables);
 }
 
 export const TASKS = {
@@ -78,4 +74,5 @@ export const TASKS = {
   isSegmentUnmatched,
   prepareStructureImport,
   preloadRegion,
+  storeGraphTables,
 };

@@ -1,6 +1,8 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { RequestError } from '../errors.ts';
 import type { GraphStore } from '../graphStore.ts';
 import type { Settings } from '../settings.ts';
+import { getGraphTables } from './graphTables.ts';
 import type {
   GraphAttachment,
   TaskInput,
@@ -41,18 +43,24 @@ export class WorkerPool {
     return this.sendMessage({ name, input });
   }
 
-  /** Sends one task for each worker. While all are idle, each of them receives one. */
+  /** Blocks this thread while the workers load, so call it only before the server listens. */
   async preloadRegion(attachment: GraphAttachment): Promise<void> {
-    const input = attachment.version.region;
-    await Promise.all(
-      Array.from({ length: this.threads.options.workerCount }, () =>
-        this.sendMessage({ name: 'preloadRegion', input, attachment }),
-      ),
-    );
+    const { version, graph } = attachment;
+    const [, tables] = await Promise.all([
+      this.broadcastMessage({ name: 'preloadRegion', input: version.region, attachment }),
+      yieldToEventLoop().then(() => getGraphTables(graph)),
+    ]);
+    await this.broadcastMessage({ name: 'storeGraphTables', input: { version, tables } });
   }
 
   close(): Promise<void> {
     return this.threads.close();
+  }
+
+  /** Sends one task for each worker. While all are idle, each of them receives one. */
+  private async broadcastMessage(message: TaskMessage): Promise<void> {
+    const { workerCount } = this.threads.options;
+    await Promise.all(Array.from({ length: workerCount }, () => this.sendMessage(message)));
   }
 
   private async sendMessage(message: TaskMessage): Promise<string> {

@@ -1,5 +1,6 @@
 import { getEdge, hasEdgeLimits, isFerry, type RoadGraph } from '../../roads/index.ts';
 import { memoizeByObject } from '../../memoize.ts';
+import { createSharedArray } from '../../sharedArray.ts';
 import { getEnclosedEdges } from '../rules/enclosedRoads.ts';
 
 export const RecordKind = {
@@ -18,7 +19,7 @@ export const RecordKind = {
 export const getMapRecordIndex = memoizeByObject((graph: RoadGraph) => {
   const { firstEdgeSpan } = graph.structures;
   const isEnclosed = getEnclosedEdges(graph);
-  const recordKinds = new Uint8Array(2 * graph.edgeCount);
+  const recordKinds = createSharedArray(Uint8Array, 2 * graph.edgeCount);
   for (let directedEdge = 0; directedEdge < recordKinds.length; directedEdge++) {
     const edge = getEdge(directedEdge);
     recordKinds[directedEdge] =

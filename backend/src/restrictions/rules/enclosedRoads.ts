@@ -12,6 +12,7 @@ import {
   type RoadGraph,
 } from '../../roads/index.ts';
 import { memoizeByObject } from '../../memoize.ts';
+import { createSharedArray } from '../../sharedArray.ts';
 
 /** How much of an edge a local-access rule covers, if any. */
 const LocalExtent = { None: 0, Gate: 1, Whole: 2 } as const;
@@ -79,7 +80,7 @@ export const getEnclosedEdges = memoizeByObject((graph: RoadGraph): Uint8Array =
   const isConnected = isPublic.slice();
   extendReach(graph, isConnected, edge => isRoad(graph, edge));
 
-  const isEnclosed = new Uint8Array(graph.edgeCount);
+  const isEnclosed = createSharedArray(Uint8Array, graph.edgeCount);
   for (let edge = 0; edge < graph.edgeCount; edge++) {
     const firstNode = graph.headNode[toDirectedEdge(edge, BACKWARD)];
     const lastNode = graph.headNode[toDirectedEdge(edge, FORWARD)];

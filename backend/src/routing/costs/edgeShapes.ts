@@ -12,6 +12,7 @@ import {
   isRoundabout,
   type RoadGraph,
 } from '../../roads/index.ts';
+import { createSharedArray } from '../../sharedArray.ts';
 
 /** Turns at most this far apart are one maneuver, such as a turn across a median. */
 export const TURN_WINDOW_M = 45;
@@ -97,7 +98,7 @@ function computeShape(graph: RoadGraph, directedEdge: number): number {
 
 /** By directed edge. */
 export const getEdgeShapes = memoizeByObject((graph: RoadGraph) => {
-  const shapes = new Int32Array(2 * graph.edgeCount);
+  const shapes = createSharedArray(Int32Array, 2 * graph.edgeCount);
   for (let directedEdge = 0; directedEdge < shapes.length; directedEdge++) {
     shapes[directedEdge] = computeShape(graph, directedEdge);
   }

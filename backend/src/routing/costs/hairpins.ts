@@ -15,6 +15,7 @@ import {
   EdgeFlag,
   hasEdgeFlag,
 } from '../../roads/index.ts';
+import { createSharedArray } from '../../sharedArray.ts';
 
 export const HAIRPIN_ANGLE_DEG = 150;
 /** Reversing within this length of road means a radius under 10 m. */
@@ -97,7 +98,7 @@ function findEdgeHairpins(graph: RoadGraph, edge: number): number[] {
 }
 
 function findHairpins(graph: RoadGraph): HairpinOffsets {
-  const hasHairpin = new Uint8Array(graph.edgeCount);
+  const hasHairpin = createSharedArray(Uint8Array, graph.edgeCount);
   const offsetsByEdge = new Map<number, number[]>();
   for (let edge = 0; edge < graph.edgeCount; edge++) {
     const isExempt = hasEdgeFlag(graph, edge, EdgeFlag.Roundabout | EdgeFlag.Ferry);

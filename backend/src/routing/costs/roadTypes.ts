@@ -15,6 +15,7 @@ import {
   RoadClass,
   type RoadGraph,
 } from '../../roads/index.ts';
+import { createSharedArray } from '../../sharedArray.ts';
 
 /** The values of a `Uint16Array`. */
 const SPEED_LIMIT_COUNT = 2 ** 16;
@@ -86,7 +87,7 @@ function getTypeKey(graph: RoadGraph, directedEdge: number): number | string {
 
 export const getRoadTypes = memoizeByObject((graph: RoadGraph): RoadTypeTable => {
   const types: RoadTypeTable['types'] = [null];
-  const typeIndexes = new Int32Array(2 * graph.edgeCount);
+  const typeIndexes = createSharedArray(Int32Array, 2 * graph.edgeCount);
   const indexesByKey = new Map<number | string, number>();
   for (let directedEdge = 0; directedEdge < typeIndexes.length; directedEdge++) {
     if (graph.isDirectionOpen[directedEdge]) {

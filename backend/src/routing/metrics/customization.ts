@@ -2,6 +2,7 @@
  * Customizes a whole metric, with the help of other threads where there are any. Every thread claims
  * one batch of ranks after another, so a helper that starts late or fails only costs time.
  */
+import { createSharedArray } from '../../sharedArray.ts';
 import { getRankBatches, TOP_BATCH, type RankBatches } from './eliminationTree.ts';
 import { allocateMetric, customizeRanks, type Metric } from './metric.ts';
 
@@ -51,7 +52,7 @@ function waitForBatches({ batches, counters }: Customization): boolean {
 
 /** `metric` must have its edge costs, and nothing else may use it until `finishCustomization`. */
 export function createCustomization(metric: Metric): Customization {
-  const counters = new Int32Array(new SharedArrayBuffer(2 * Int32Array.BYTES_PER_ELEMENT));
+  const counters = createSharedArray(Int32Array, Object.keys(Counter).length);
   return { metric, batches: getRankBatches(metric.hierarchy), counters };
 }
 

@@ -1,6 +1,7 @@
 import { memoizeByObject } from '../../memoize.ts';
 import { groupIndexesByKey } from '../../roads/hierarchy/adjacency.ts';
 import type { Hierarchy } from '../../roads/hierarchy/hierarchy.ts';
+import { createSharedArray } from '../../sharedArray.ts';
 
 export const NO_RANK = -1;
 /** Holds the ranks whose subtree is too large for a batch. */
@@ -60,7 +61,7 @@ function assignBatches(parentRanks: Int32Array): { batchByRank: Int32Array; last
 export const getRankBatches = memoizeByObject((hierarchy: Hierarchy): RankBatches => {
   const { batchByRank, lastBatch } = assignBatches(getParentRanks(hierarchy));
   const { first, indexes } = groupIndexesByKey(batchByRank, lastBatch + 1);
-  const ranks = new Int32Array(new SharedArrayBuffer(indexes.byteLength));
+  const ranks = createSharedArray(Int32Array, indexes.length);
   ranks.set(indexes);
   return { lastBatch, firstRank: first, ranks };
 });
