@@ -48,6 +48,7 @@ export class WorkerPool {
     const { version, graph } = attachment;
     const [, tables] = await Promise.all([
       this.broadcastMessage({ name: 'preloadRegion', input: version.region, attachment }),
+      // Yields first, so that the tasks are posted before this thread blocks.
       yieldToEventLoop().then(() => getGraphTables(graph)),
     ]);
     await this.broadcastMessage({ name: 'storeGraphTables', input: { version, tables } });
