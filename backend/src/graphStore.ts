@@ -18,14 +18,17 @@ export class GraphStore {
   constructor(
     private readonly dataDirectory: string,
     private readonly logger: Logger,
+    /** Has the workers free the graph that `version` replaces. */
+    private readonly releaseInWorkers: (version: RegionVersion) => Promise<void>,
   ) {}
 
-  /** Reads the file on first use, and releases the region's previous graph. */
-  getGraph({ region, graphFileName }: RegionVersion): Promise<RoadGraph> {
+  /** Reads the file on first use. */
+  getGraph(version: RegionVersion): Promise<RoadGraph> {
+    const { region, graphFileName } = version;
     let entry = this.entries.get(region);
     if (entry?.fileName !== graphFileName) {
-      const graph = this.readGraph(region, graphFileName);
-      entry = { fileName: graphFileName, graph: entry ? graph.finally(collectGarbage) : graph };
+      const graph = entry ? this.replaceGraph(version) : this.readGraph(region, graphFileName);
+      entry = { fileName: graphFileName, graph };
       this.entries.set(region, entry);
     }
     return entry.graph;
@@ -35,6 +38,13 @@ export class GraphStore {
   async findCurrentGraph(queryable: Queryable, region: Region): Promise<RoadGraph | null> {
     const version = findRegionVersion(await selectRegionVersions(queryable), region);
     return version ? this.getGraph(version) : null;
+  }
+
+  /** Frees the previous graph first, so that the two are not in memory together. */
+  private async replaceGraph(version: RegionVersion): Promise<RoadGraph> {
+    await this.releaseInWorkers(version);
+    await collectGarbage();
+    return this.readGraph(version.region, version.graphFileName);
   }
 
   private async readGraph(region: Region, fileName: string): Promise<RoadGraph> {

@@ -96,7 +96,9 @@ export async function startServer(
     SEARCH_SESSION_SETTINGS,
   );
   const searchPlaces = createPlaceSearch(searchDatabase);
-  const graphs = new GraphStore(settings.dataDirectory, dependencies.logger);
+  const graphs: GraphStore = new GraphStore(settings.dataDirectory, dependencies.logger, version =>
+    workers.releaseReplacedGraph(version),
+  );
   const workers = new WorkerPool(settings, graphs);
   const services = {
     ...dependencies,

@@ -65,6 +65,10 @@ function storeGraphTables(
   setGraphTables(cache.getRegionCache(version).graph, tables);
 }
 
+function releaseReplacedGraph(cache: WorkerCache, version: RegionVersion): Promise<void> {
+  return cache.releaseReplacedGraph(version);
+}
+
 export const TASKS = {
   calculateRoutes,
   checkRoute,
@@ -75,4 +79,5 @@ export const TASKS = {
   prepareStructureImport,
   preloadRegion,
   storeGraphTables,
+  releaseReplacedGraph,
 };

@@ -65,13 +65,18 @@ export class WorkerCache {
   }
 
   async addGraph(attachment: GraphAttachment): Promise<void> {
-    const { region, graphFileName } = attachment.version;
-    const previousFileName = this.regions.get(region)?.version.graphFileName;
-    if (previousFileName === graphFileName) {
-      return;
+    const { region } = attachment.version;
+    await this.releaseReplacedGraph(attachment.version);
+    if (!this.regions.has(region)) {
+      this.regions.set(region, new RegionCache(attachment, this.settings.metricCacheBytes));
     }
-    this.regions.set(region, new RegionCache(attachment, this.settings.metricCacheBytes));
-    if (previousFileName) {
+  }
+
+  /** Frees the graph and the caches of `region`, unless they are for `graphFileName`. */
+  async releaseReplacedGraph({ region, graphFileName }: RegionVersion): Promise<void> {
+    const heldFileName = this.regions.get(region)?.version.graphFileName;
+    if (heldFileName && heldFileName !== graphFileName) {
+      this.regions.delete(region);
       await collectGarbage();
     }
   }

@@ -1,4 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import type { RegionVersion } from '../db/regionVersions.ts';
 import { RequestError } from '../errors.ts';
 import type { GraphStore } from '../graphStore.ts';
 import type { Settings } from '../settings.ts';
@@ -52,6 +53,11 @@ export class WorkerPool {
       yieldToEventLoop().then(() => getGraphTables(graph)),
     ]);
     await this.broadcastMessage({ name: 'storeGraphTables', input: { version, tables } });
+  }
+
+  /** A failure is harmless: a worker that misses this frees the graph when it gets the new one. */
+  async releaseReplacedGraph(version: RegionVersion): Promise<void> {
+    await this.broadcastMessage({ name: 'releaseReplacedGraph', input: version }).catch(() => {});
   }
 
   close(): Promise<void> {

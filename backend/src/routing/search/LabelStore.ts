@@ -20,8 +20,8 @@ export class LabelStore {
   }
 
   /**
-   * Adds a label at the head of its edge, unless its move is forbidden or a rival is as cheap. Returns
-   * whether it did.
+   * Adds a label at the head of its edge, unless its move is forbidden or a label with the same state
+   * is as cheap. Returns whether it did.
    */
   addIfCheapest(label: Label): boolean {
     if (label.cost === Infinity) {
