@@ -95,11 +95,13 @@ test('keeps a metric that is larger than its byte limit', () => {
 });
 
 test.each([
-  ['used', [8]],
-  ['patched', [8, 400]],
-])('finishes a prefetched metric before it is %s', (_, closedEdges) => {
-  const router = new Router(graph);
+  ['used', [8], 10],
+  ['patched', [8, 400], 10],
+  ['evicted', listManyEdges(500), 2],
+])('gives the right costs when a prefetched metric is %s', (_, closedEdges, capacity) => {
+  const router = createRouterWithCapacity(capacity);
   router.prefetchMetric(createTerms(graph, [8]), PREFER_NETWORK);
+  router.prefetchMetric(createTerms(graph), IGNORE_NETWORK);
   expect(getMetric(router, closedEdges).allCosts).toEqual(
     getMetric(new Router(graph), closedEdges).allCosts,
   );
