@@ -2,6 +2,7 @@
 import { memoizeByObject } from '../../memoize.ts';
 import type { Hierarchy } from '../../roads/hierarchy/hierarchy.ts';
 import type { RoadGraph } from '../../roads/index.ts';
+import { createSharedArray } from '../../sharedArray.ts';
 
 type MetricGraph = Pick<RoadGraph, 'hierarchy' | 'headNode'>;
 
@@ -76,14 +77,17 @@ function customizeRank(metric: Metric, rank: number, arcByHead: Int32Array): voi
   applyLowerTriangles(metric, rank, arcByHead);
 }
 
-export function getMetricByteLength({ hierarchy, headNode }: MetricGraph): number {
-  return Float32Array.BYTES_PER_ELEMENT * (headNode.length + 2 * hierarchy.arcHead.length);
+function getCostCount({ hierarchy, headNode }: MetricGraph): number {
+  return headNode.length + 2 * hierarchy.arcHead.length;
+}
+
+export function getMetricByteLength(graph: MetricGraph): number {
+  return Float32Array.BYTES_PER_ELEMENT * getCostCount(graph);
 }
 
 /** All zeros, in memory that helper threads can write to. */
 export function allocateMetric({ hierarchy, headNode }: MetricGraph): Metric {
-  const byteLength = getMetricByteLength({ hierarchy, headNode });
-  const allCosts = new Float32Array(new SharedArrayBuffer(byteLength));
+  const allCosts = createSharedArray(Float32Array, getCostCount({ hierarchy, headNode }));
   const downwardStart = headNode.length + hierarchy.arcHead.length;
   return {
     hierarchy,
