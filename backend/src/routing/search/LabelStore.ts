@@ -24,7 +24,7 @@ export class LabelStore {
    * is as cheap. Returns whether it did.
    */
   addIfCheapest(label: Label): boolean {
-    if (label.cost === Infinity) {
+    if (!Number.isFinite(label.cost)) {
       return false;
     }
     const latest = this.findLatestLabel(label.turnState);
